@@ -1,0 +1,20 @@
+import { accountErrors } from "./accounts";
+import { chatErrors } from "./chat";
+import { generalErrors } from "./general";
+
+export const ERRORS = {
+  ...generalErrors,
+  ...accountErrors,
+  ...chatErrors,
+};
+
+export type ErrorCode = keyof typeof ERRORS;
+
+export function isErrorCode(text: string): text is ErrorCode {
+  return Object.hasOwn(ERRORS, text);
+}
+
+/** Names the error that a failed check gives, on the backend and in forms. */
+export function orElse(code: ErrorCode): { error: ErrorCode; abort: true } {
+  return { error: code, abort: true };
+}
