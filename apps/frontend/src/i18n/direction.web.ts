@@ -1,0 +1,7 @@
+export function applyDirection(
+  language: string,
+  direction: "ltr" | "rtl",
+): void {
+  document.documentElement.lang = language;
+  document.documentElement.dir = direction;
+}

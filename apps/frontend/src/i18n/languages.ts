@@ -1,0 +1,25 @@
+import type { ResourceLanguage } from "i18next";
+
+export interface Language {
+  /** A BCP 47 tag. */
+  code: string;
+  /** What its own speakers call it. */
+  name: string;
+  /** Its namespaces and dayjs locale. English is always there. */
+  load?: () => Promise<{ words: ResourceLanguage; dates: ILocale }>;
+}
+
+export const ENGLISH: Language = { code: "en", name: "English" };
+
+export const LANGUAGES: readonly Language[] = [ENGLISH];
+
+const withoutRegion = (tag: string): string | undefined =>
+  tag.toLowerCase().split("-")[0];
+
+/** The first of the wanted languages that we have, in any regional form. */
+export function bestLanguage(wanted: readonly string[]): Language {
+  const [best = ENGLISH] = wanted.flatMap((tag) =>
+    LANGUAGES.filter(({ code }) => withoutRegion(code) === withoutRegion(tag)),
+  );
+  return best;
+}

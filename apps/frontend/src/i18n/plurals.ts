@@ -1,0 +1,3 @@
+// Hermes has no plural rules, and i18next would quietly guess without them.
+import "@formatjs/intl-pluralrules/polyfill-force.js";
+import "@formatjs/intl-pluralrules/locale-data/en.js";
