@@ -1,0 +1,65 @@
+import { useEffect, useRef } from "react";
+import { useTheme } from "../theme/useTheme";
+import { placeBeside } from "./anchor";
+import { Column } from "./Box";
+import { Text } from "./Text";
+
+const DELAY_MS = 450;
+
+/** Names its parent from the browser's top layer, where nothing can clip it. */
+export function Tooltip({ text }: { text: string }) {
+  const { colors } = useTheme();
+  const ref = useRef<HTMLDivElement>(null);
+
+  useEffect(() => {
+    const tip = ref.current;
+    const control = tip?.parentElement;
+    if (!tip || !control) return;
+    const timer = setTimeout(() => {
+      tip.showPopover();
+      const size = tip.getBoundingClientRect();
+      const { x, y, width, height } = control.getBoundingClientRect();
+      const centred = {
+        x: x + (width - size.width) / 2,
+        y,
+        width: size.width,
+        height,
+      };
+      const { left, top } = placeBeside(centred, size, {
+        width: innerWidth,
+        height: innerHeight,
+      });
+      tip.style.inset = `${top}px auto auto ${left}px`;
+    }, DELAY_MS);
+    const hide = () => {
+      clearTimeout(timer);
+      tip.hidden = true;
+    };
+    control.addEventListener("pointerdown", hide);
+    return () => {
+      clearTimeout(timer);
+      control.removeEventListener("pointerdown", hide);
+    };
+  }, []);
+
+  return (
+    <div
+      ref={ref}
+      popover="manual"
+      aria-hidden
+      style={{
+        margin: 0,
+        padding: 0,
+        border: 0,
+        background: "none",
+        pointerEvents: "none",
+      }}
+    >
+      <Column fill={colors.text} radius="sm" px={2} py={1} maxWidth={260}>
+        <Text variant="caption" weight="medium" color={colors.surface}>
+          {text}
+        </Text>
+      </Column>
+    </div>
+  );
+}

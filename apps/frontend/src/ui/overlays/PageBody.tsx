@@ -1,0 +1,89 @@
+import { observer } from "mobx-react";
+import { use, type ReactNode } from "react";
+import { ScrollView } from "react-native";
+import Animated, { css } from "react-native-reanimated";
+import { Column } from "../base/Box";
+import { Dense } from "../layout/density";
+import { Divider } from "../layout/Divider";
+import { ENTER_MS } from "../theme/metrics";
+import { useTheme } from "../theme/useTheme";
+import { EnclosingPage, type OpenSheet, type Page, type Sheet } from "./sheets";
+
+const slideFrom = (translateX: number) =>
+  css.keyframes({ from: { opacity: 0, transform: [{ translateX }] } });
+const SLIDE = { ltr: slideFrom(48), rtl: slideFrom(-48) };
+
+/** Draws one of a page's parts, and again when the stores that it reads change. */
+export const Part = observer(function Part({
+  draw,
+  sheet,
+}: {
+  draw: (sheet: Sheet) => ReactNode;
+  sheet: Sheet;
+}) {
+  return <>{draw(sheet)}</>;
+});
+
+export function PageBody({
+  sheet,
+  page,
+  hidden,
+}: {
+  sheet: OpenSheet;
+  page: Page;
+  hidden: boolean;
+}) {
+  const { reducedMotion, rtl } = useTheme();
+  const { scroll = true, padded = scroll, size = "fit" } = page;
+  const roomy = use(Dense) ? 1.5 : 4;
+  const space = padded ? roomy : 0;
+  const content = (
+    <Column
+      grow
+      shrink={!scroll}
+      flex={!scroll && size !== "fit"}
+      gap={space}
+      px={space}
+      pb={space}
+      pt={padded && page.title ? 1.5 : space}
+    >
+      <Part draw={page.content} sheet={sheet} />
+    </Column>
+  );
+  return (
+    <EnclosingPage value={page}>
+      <Animated.View
+        style={{
+          display: hidden ? "none" : "flex",
+          flexGrow: 1,
+          flexShrink: 1,
+          ...(page !== sheet.first &&
+            !reducedMotion && {
+              animationName: SLIDE[rtl ? "rtl" : "ltr"],
+              animationDuration: ENTER_MS,
+            }),
+        }}
+      >
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={{ flexGrow: 1 }}
+          >
+            {content}
+          </ScrollView>
+        ) : (
+          content
+        )}
+        {page.footer && (
+          <>
+            <Divider />
+            <Column px={4} py={3} gap={2}>
+              <Part draw={page.footer} sheet={sheet} />
+            </Column>
+          </>
+        )}
+      </Animated.View>
+    </EnclosingPage>
+  );
+}

@@ -1,0 +1,25 @@
+import { withAlpha } from "./contrast";
+import { useTheme } from "./useTheme";
+
+/** Carries the theme to what the browser draws: scrollbars, focus, selection. */
+export function SystemChrome() {
+  const { colors, intents, dark } = useTheme();
+  return (
+    <>
+      <meta name="theme-color" content={colors.page} />
+      <style>{`
+        html, body { background: ${colors.page}; overscroll-behavior: none; }
+        html {
+          color-scheme: ${dark ? "dark" : "light"};
+          scrollbar-color: ${withAlpha(colors.text, 0.25)} transparent;
+          -webkit-font-smoothing: antialiased;
+        }
+        * { scrollbar-width: thin; }
+        ::selection { background: ${withAlpha(intents.brand.fill, 0.35)}; }
+        :focus-visible { outline: 2px solid ${colors.text}; outline-offset: -2px; }
+        :is(input, textarea, [contenteditable], [tabindex="-1"]:not([role])):focus-visible { outline: none; }
+        input:autofill { background-clip: text; -webkit-text-fill-color: ${colors.text}; }
+      `}</style>
+    </>
+  );
+}
