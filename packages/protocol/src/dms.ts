@@ -5,7 +5,6 @@ import {
   MAX_GROUP_SIZE,
   smallEnvelopeSchema,
 } from "./envelopes";
-import { orElse } from "./errors";
 import { bytes32, deviceKeyId, signature } from "./keys";
 import { LIMITS } from "./limits";
 import { noAnswer, noInput, route } from "./route";
@@ -21,10 +20,7 @@ export const groupName = line(
   { min: 0, max: LIMITS.titleLength.max },
   "title_length",
 );
-export const reportReason = paragraph(
-  { min: 0, max: 1000 },
-  "report_reason_length",
-);
+export const reportReason = paragraph({ min: 0, max: 1000 }, "invalid_request");
 
 /** One signed step in the history of who is in a conversation. */
 const rosterChangeSchema = z.object({
@@ -33,7 +29,7 @@ const rosterChangeSchema = z.object({
   previous: bytes32.nullable(),
   /** A conversation starts with `pair` or `group`. Leaving is removing oneself. */
   action: z.enum(["pair", "group", "add", "remove", "rename"]),
-  userIds: z.array(id).max(MAX_GROUP_SIZE, orElse("group_full")),
+  userIds: z.array(id).max(MAX_GROUP_SIZE),
   /** It governs the messages whose `seq` is higher. */
   afterSeq: z.int().nonnegative(),
   authorId: id,

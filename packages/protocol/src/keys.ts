@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { orElse } from "./errors";
 import { LIMITS } from "./limits";
 import { noAnswer, noInput, route } from "./route";
 import { id, instant } from "./values";
@@ -35,9 +34,7 @@ export const keyListSchema = z.object({
   madeAt: instant,
   identityKey: bytes32,
   historyKey: bytes32,
-  devices: z
-    .array(deviceKeysSchema)
-    .max(LIMITS.devicesPerUser, orElse("device_limit")),
+  devices: z.array(deviceKeysSchema).max(LIMITS.devicesPerUser),
   recovery: z
     .object({
       boxKey: bytes32,
