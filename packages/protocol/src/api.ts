@@ -10,6 +10,14 @@ import { serverEvents, serverRoutes } from "./servers";
 import { threadEvents, threadRoutes } from "./threads";
 import { unreadCommands, unreadEvents, unreadRoutes } from "./unreads";
 import { userEvents, userRoutes } from "./users";
+import { mediaCommands, mediaEvents, mediaRoutes } from "./media";
+import {
+  communityCommands,
+  communityEvents,
+  communityRoutes,
+} from "./community";
+import { boardCommands, boardEvents, boardRoutes } from "./boards";
+import { dmCommands, dmEvents, dmRoutes } from "./dms";
 
 /** Every HTTP route. */
 export const ROUTES = {
@@ -21,6 +29,10 @@ export const ROUTES = {
   ...messageRoutes,
   ...threadRoutes,
   ...unreadRoutes,
+  ...mediaRoutes,
+  ...communityRoutes,
+  ...boardRoutes,
+  ...dmRoutes,
 };
 
 /** Everything that a client sends on the socket. */
@@ -30,6 +42,10 @@ const commands = [
   ...reactionCommands,
   ...presenceCommands,
   ...unreadCommands,
+  ...mediaCommands,
+  ...communityCommands,
+  ...boardCommands,
+  ...dmCommands,
 ];
 
 /** Everything that the backend sends on the socket. */
@@ -43,6 +59,10 @@ const events = [
   ...threadEvents,
   ...presenceEvents,
   ...unreadEvents,
+  ...mediaEvents,
+  ...communityEvents,
+  ...boardEvents,
+  ...dmEvents,
 ];
 
 export type Routes = typeof ROUTES;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { attachmentSchema } from "./attachments";
+import { sealedSchema } from "./envelopes";
 import { orElse } from "./errors";
 import { LIMITS } from "./limits";
 import { peopleSchema } from "./members";
@@ -47,6 +48,8 @@ export const messageSchema = z.object({
   /** The conversation's `rev` at its last change. */
   rev: z.int(),
   body: z.string(),
+  /** In a direct conversation, this holds all of the content. */
+  sealed: sealedSchema.optional(),
   replyToId: id.optional(),
   /** The thread that grew from it. */
   threadId: id.optional(),

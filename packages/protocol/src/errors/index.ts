@@ -1,11 +1,19 @@
 import { accountErrors } from "./accounts";
 import { chatErrors } from "./chat";
 import { generalErrors } from "./general";
+import { mediaErrors } from "./media";
+import { communityErrors } from "./community";
+import { boardErrors } from "./boards";
+import { dmErrors } from "./dms";
 
 export const ERRORS = {
   ...generalErrors,
   ...accountErrors,
   ...chatErrors,
+  ...mediaErrors,
+  ...communityErrors,
+  ...boardErrors,
+  ...dmErrors,
 };
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -1,0 +1,3 @@
+export const boardRoutes = {};
+export const boardCommands = [] as const;
+export const boardEvents = [] as const;

@@ -1,0 +1,3 @@
+export const mediaRoutes = {};
+export const mediaCommands = [] as const;
+export const mediaEvents = [] as const;
