@@ -51,19 +51,6 @@ function levelsOf({ page, surface, dark }: Palette): Record<Level, string> {
 
 export function deriveColors(palette: Palette): Colors {
   const { id, dark, text } = palette;
-  const levels = levelsOf(palette);
-  // Text that is readable on the level nearest to it is readable on them all.
-  const ground = dark ? levels.floating : levels.page;
-  const selected = blend(ground, text, SELECTED_ALPHA);
-
-  const known = new Map<string, string>();
-  const readable = (color: string): string => {
-    const shade =
-      known.get(color) ??
-      standOut(color, [selected, blend(ground, color, TINT_ALPHA)], dark);
-    known.set(color, shade);
-    return shade;
-  };
   const eachIntent = <T>(from: (fill: string) => T): Record<Intent, T> => ({
     brand: from(palette.brand),
     neutral: from(palette.neutral),
@@ -72,6 +59,23 @@ export function deriveColors(palette: Palette): Colors {
     success: from(palette.success),
     info: from(palette.info),
   });
+
+  const levels = levelsOf(palette);
+  // Text that is readable on the level nearest to it is readable on them all.
+  const ground = dark ? levels.floating : levels.page;
+  const washed = [
+    blend(ground, text, SELECTED_ALPHA),
+    ...Object.values(eachIntent((fill) => blend(ground, fill, TINT_ALPHA))),
+  ];
+
+  const known = new Map<string, string>();
+  const readable = (color: string): string => {
+    const shade =
+      known.get(color) ??
+      standOut(color, [...washed, blend(ground, color, TINT_ALPHA)], dark);
+    known.set(color, shade);
+    return shade;
+  };
   const outline = standOut(
     blend(ground, text, 0.25),
     [ground],

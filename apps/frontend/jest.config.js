@@ -1,0 +1,41 @@
+// Packages that ship only as ES modules or TypeScript, by the start of their names.
+const UNCOMPILED = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "@expensify",
+  "@formatjs",
+  "@legendapp",
+  "@rn-primitives",
+  "@shopify",
+  "@shikijs",
+  "shiki",
+  "color",
+  "mobx",
+  "phosphor-react-native",
+  "uuid",
+];
+
+function project(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/*.phone.test.{ts,tsx}"],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/phone/setup.js"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED.join("|")})`,
+      "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",
+    ],
+  };
+}
+
+module.exports = {
+  projects: [project("ios"), project("android")],
+  // The first test in a file also pays for compiling what it draws.
+  testTimeout: 120_000,
+};
