@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { orElse } from "./errors";
-import { base64, base64Of, bytes32, deviceKeyId, signature } from "./keys";
+import { base64, base64Of, bytes32, deviceKeyId, signature } from "./dms/keys";
 import { KIB, LIMITS } from "./limits";
 import { id } from "./values";
 

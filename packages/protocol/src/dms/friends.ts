@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { noAnswer, noInput, route } from "./route";
-import { username, userSchema } from "./users";
-import { id } from "./values";
+import { noAnswer, noInput, route } from "../route";
+import { username, userSchema } from "../users";
+import { id } from "../values";
 
 export const MAX_FRIENDS = 1000;
 

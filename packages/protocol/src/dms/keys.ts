@@ -1,7 +1,8 @@
 import { z } from "zod";
-import { LIMITS } from "./limits";
-import { noAnswer, noInput, route } from "./route";
-import { id, instant } from "./values";
+import { orElse } from "../errors";
+import { LIMITS } from "../limits";
+import { noAnswer, noInput, route } from "../route";
+import { id, instant } from "../values";
 
 /** Bytes travel as URL-safe base64 without padding. */
 export const base64 = z.string().regex(/^[\w-]*$/);
@@ -34,7 +35,9 @@ export const keyListSchema = z.object({
   madeAt: instant,
   identityKey: bytes32,
   historyKey: bytes32,
-  devices: z.array(deviceKeysSchema).max(LIMITS.devicesPerUser),
+  devices: z
+    .array(deviceKeysSchema)
+    .max(LIMITS.devicesPerUser, orElse("device_limit")),
   recovery: z
     .object({
       boxKey: bytes32,

@@ -4,13 +4,14 @@ import {
   envelopeSchema,
   MAX_GROUP_SIZE,
   smallEnvelopeSchema,
-} from "./envelopes";
+} from "../envelopes";
 import { bytes32, deviceKeyId, signature } from "./keys";
-import { LIMITS } from "./limits";
-import { noAnswer, noInput, route } from "./route";
-import { line, paragraph } from "./text";
-import { userSchema } from "./users";
-import { id, instant } from "./values";
+import { orElse } from "../errors";
+import { LIMITS } from "../limits";
+import { noAnswer, noInput, route } from "../route";
+import { line, paragraph } from "../text";
+import { userSchema } from "../users";
+import { id, instant } from "../values";
 
 export const MAX_ROSTER_CHANGES = 1000;
 export const MAX_REPORTED_MESSAGES = 20;
@@ -20,7 +21,10 @@ export const groupName = line(
   { min: 0, max: LIMITS.titleLength.max },
   "title_length",
 );
-export const reportReason = paragraph({ min: 0, max: 1000 }, "invalid_request");
+export const reportReason = paragraph(
+  { min: 0, max: 1000 },
+  "report_reason_length",
+);
 
 /** One signed step in the history of who is in a conversation. */
 const rosterChangeSchema = z.object({
@@ -29,7 +33,7 @@ const rosterChangeSchema = z.object({
   previous: bytes32.nullable(),
   /** A conversation starts with `pair` or `group`. Leaving is removing oneself. */
   action: z.enum(["pair", "group", "add", "remove", "rename"]),
-  userIds: z.array(id).max(MAX_GROUP_SIZE),
+  userIds: z.array(id).max(MAX_GROUP_SIZE, orElse("group_full")),
   /** It governs the messages whose `seq` is higher. */
   afterSeq: z.int().nonnegative(),
   authorId: id,
@@ -62,7 +66,7 @@ const changeInput = z.object({
   name: smallEnvelopeSchema.optional(),
 });
 
-export const dmRoutes = {
+export const conversationRoutes = {
   listDms: route({
     method: "GET",
     path: "/dms",
@@ -123,7 +127,7 @@ export const dmCommands = [
   }),
 ] as const;
 
-export const dmEvents = [
+export const conversationEvents = [
   z.object({ type: z.literal("dm.update"), ...withPeople }),
   /** The receiver left, or was removed. */
   z.object({ type: z.literal("dm.remove"), conversationId: id }),
