@@ -1,1 +1,4 @@
+export * from "./ManualClock";
+export * from "./memory-backend";
+export * from "./memory-file-store";
 export * from "./ScriptedUser";

@@ -1,0 +1,88 @@
+import { pino } from "pino";
+import { authenticate, type Authenticate } from "./access/sessions";
+import type { App } from "./app";
+import { Background } from "./Background";
+import { migrate } from "./db/migrate";
+import { Writer } from "./db/Writer";
+import { explainFailures } from "./failures";
+import { FEATURES } from "./features";
+import { Hooks } from "./hooks";
+import { Router } from "./http/Router";
+import { closeHttp, createHttp } from "./http/server";
+import { JobQueue } from "./jobs/JobQueue";
+import { MIGRATIONS } from "./migrations";
+import { Commands } from "./realtime/Commands";
+import { Gateway } from "./realtime/Gateway";
+import { Secrets } from "./Secrets";
+import type { Services } from "./services";
+import { eventNotice } from "./services/bus";
+import { rateLimiter } from "./services/shared-state";
+import type { Settings } from "./settings";
+
+export interface Backend {
+  app: App;
+  /** Starts serving and running jobs, and gives the address. */
+  listen: () => Promise<string>;
+  /** Finishes the work in hand. The services stay open. */
+  close: () => Promise<void>;
+}
+
+export async function createBackend(
+  services: Services,
+  settings: Settings,
+): Promise<Backend> {
+  const { database, bus, clock } = services;
+  await migrate(database.writer, MIGRATIONS);
+
+  const log = pino({ level: settings.LOG_LEVEL }, services.logStream);
+  const explain = explainFailures(database, log);
+  const signIn: Authenticate = (token) => authenticate(app, token);
+  const background = new Background(log);
+  const hooks = new Hooks();
+  const writer = new Writer(services, hooks, background.add);
+  const jobs = new JobQueue(services, hooks, writer.write, log);
+  const http = await createHttp(settings, log, explain);
+  const router = new Router(http, signIn);
+  const commands = new Commands();
+
+  const app: App = {
+    db: database.reader,
+    hooks,
+    settings,
+    services,
+    clock,
+    log,
+    secrets: new Secrets(services.secret),
+    jobs,
+    http,
+    route: router.add,
+    command: commands.add,
+    write: writer.write,
+    writeTogether: writer.writeTogether,
+    announce: (to, event) => bus.publish([eventNotice(to, event)]),
+    limit: rateLimiter(services.state, settings.RATE_LIMIT_FACTOR),
+    background: background.add,
+  };
+  const gateway = new Gateway(app, commands, signIn, explain);
+  app.route("health", () => ({ status: "ok" as const }));
+  for (const feature of FEATURES) await feature.register(app);
+
+  return {
+    app,
+    async listen() {
+      await jobs.start();
+      gateway.start();
+      const url = await http.listen({
+        host: settings.HOST,
+        port: settings.PORT,
+      });
+      log.info({ url }, `Bandstand is listening at ${url}`);
+      return url;
+    },
+    async close() {
+      await Promise.all([gateway.close(), closeHttp(http), jobs.stop()]);
+      for (const shutDown of hooks.get("shutdown")) await shutDown();
+      await background.finished();
+    },
+  };
+}

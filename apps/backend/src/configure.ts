@@ -1,0 +1,77 @@
+import { mkdir } from "node:fs/promises";
+import { join, resolve } from "node:path";
+import { destination } from "pino";
+import { z } from "zod";
+import type { Feature } from "./app";
+import { openSqlite } from "./db/sqlite";
+import { FEATURES } from "./features";
+import { loadSecret } from "./Secrets";
+import type { Services } from "./services";
+import { LocalBus } from "./services/bus";
+import { systemClock } from "./services/clock";
+import { DiskFileStore } from "./services/DiskFileStore";
+import { LocalState } from "./services/LocalState";
+import { coreSettings, type Settings } from "./settings";
+
+/** Checks the settings of every feature. An empty variable counts as unset. */
+export function readSettings(
+  environment: Record<string, string | undefined>,
+): Settings {
+  const given = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value),
+  );
+  const results = [
+    coreSettings,
+    ...FEATURES.flatMap((feature) => feature.settings ?? []),
+  ].map((schema) => schema.safeParse(given));
+
+  const issues = results.flatMap((result) => result.error?.issues ?? []);
+  if (issues.length > 0) {
+    throw new Error(`Check these settings:\n${z.prettifyError({ issues })}`);
+  }
+  const settings = {} as Settings;
+  for (const { data } of results) Object.assign(settings, data);
+
+  // npm runs a script in its workspace, and says in INIT_CWD where it was typed.
+  const from = given.INIT_CWD ?? ".";
+  settings.DATA_DIR = resolve(from, settings.DATA_DIR);
+  settings.WEB_DIR &&= resolve(from, settings.WEB_DIR);
+  return settings;
+}
+
+/** Opens the real adapter for each service that is not handed in. */
+export async function openServices(
+  settings: Settings,
+  given: Partial<Services> = {},
+): Promise<Services> {
+  const clock = given.clock ?? systemClock;
+  const inDataDir = async (name: string): Promise<string> => {
+    await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+    return join(settings.DATA_DIR, name);
+  };
+  const openers: NonNullable<Feature["services"]> = {
+    clock: () => clock,
+    logStream: () => destination({ sync: false }),
+    secret: async () => loadSecret(await inDataDir("secret")),
+    database: async () => openSqlite(await inDataDir("bandstand.db")),
+    files: async () => DiskFileStore.open(await inDataDir("files")),
+    bus: () => new LocalBus(),
+    state: () => new LocalState(clock),
+  };
+  for (const feature of FEATURES) Object.assign(openers, feature.services);
+
+  const services = { ...given };
+  for (const name of Object.keys(openers) as (keyof Services)[]) {
+    const service = given[name] ?? (await openers[name]?.(settings));
+    Object.assign(services, { [name]: service });
+  }
+  return services as Services;
+}
+
+/** Closes each service that has a `close`, last opened first. */
+export async function closeServices(services: Services): Promise<void> {
+  const opened = Object.values(services) as (
+    { close?: () => unknown } | undefined
+  )[];
+  for (const service of opened.reverse()) await service?.close?.();
+}

@@ -1,0 +1,25 @@
+import type { Kysely } from "kysely";
+import type { JobRow } from "../jobs/tables";
+
+/** Row types by table. Each feature merges its own in, from its `tables.ts`. */
+export interface Tables {
+  jobs: JobRow;
+}
+
+export type Db = Kysely<Tables>;
+
+/** SQLite binds no booleans. */
+export type Flag = 0 | 1;
+
+export function toFlag(value: boolean): Flag {
+  return value ? 1 : 0;
+}
+
+export interface Database {
+  reader: Db;
+  /** Only for migrations and the queued writer. */
+  writer: Db;
+  /** Recognises the engine's errors that are no bug of ours. */
+  faultOf: (error: unknown) => "disk_full" | "busy" | undefined;
+  close: () => void | Promise<void>;
+}

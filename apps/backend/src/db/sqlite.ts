@@ -1,0 +1,64 @@
+import Sqlite from "better-sqlite3";
+import { Kysely, type QueryResult } from "kysely";
+import { LRUCache } from "lru-cache";
+import { codeOf } from "../failures";
+import type { Database, Db } from "./database";
+import { sqliteDialect } from "./sqlite-dialect";
+
+const CACHED_STATEMENTS = 1000;
+const PAGE_CACHE_KIB = 64 * 1024;
+const CHECKPOINT_EVERY_PAGES = 10_000;
+/** Waiting for a lock stops the thread, so it is kept short. */
+const LOCK_WAIT_MS = 250;
+
+function connect(path: string, readonly: boolean): Sqlite.Database {
+  const connection = new Sqlite(path, { readonly, timeout: LOCK_WAIT_MS });
+  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  connection.pragma("temp_store = MEMORY");
+  return connection;
+}
+
+function queriesOn(connection: Sqlite.Database, mayWrite: boolean): Db {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: CACHED_STATEMENTS,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  const run = (
+    sql: string,
+    values: readonly unknown[],
+  ): QueryResult<unknown> => {
+    const statement = statements.memo(sql);
+    if (!mayWrite && !statement.readonly) {
+      throw new Error("The reader cannot write: use the transaction");
+    }
+    if (statement.reader) return { rows: statement.all(values) };
+    return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
+  };
+  return new Kysely({ dialect: sqliteDialect(run) });
+}
+
+/** Opens a database file, or with ":memory:" one that lasts until it is closed. */
+export function openSqlite(path: string): Database {
+  const writing = connect(path, false);
+  writing.pragma("journal_mode = WAL");
+  writing.pragma("synchronous = FULL");
+  writing.pragma("foreign_keys = ON");
+  writing.pragma("secure_delete = ON");
+  writing.pragma(`wal_autocheckpoint = ${CHECKPOINT_EVERY_PAGES}`);
+  // A database in memory belongs to one connection.
+  const reading = writing.memory ? writing : connect(path, true);
+
+  return {
+    reader: queriesOn(reading, false),
+    writer: queriesOn(writing, true),
+    faultOf(error) {
+      const code = codeOf(error);
+      if (code === "SQLITE_FULL") return "disk_full";
+      return /^SQLITE_(?:BUSY|LOCKED)/.test(code) ? "busy" : undefined;
+    },
+    close() {
+      reading.close();
+      writing.close();
+    },
+  };
+}

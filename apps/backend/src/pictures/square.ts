@@ -1,0 +1,45 @@
+import { LIMITS, MIB } from "@bandstand/protocol";
+import type { FastifyRequest } from "fastify";
+import { fileTypeFromBuffer } from "file-type";
+import sharp from "sharp";
+import { codeOf, refuse } from "../failures";
+
+const MAX_PICTURE_BYTES = 25 * MIB;
+const SIDE_PIXELS = 512;
+/** Leaves out SVG, which is a program rather than a picture. */
+const READABLE = ["jpg", "png", "apng", "webp", "gif", "avif", "tif"];
+
+export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const declaredBytes = Number(request.headers["content-length"]);
+  if (declaredBytes > MAX_PICTURE_BYTES + LIMITS.requestBytes) {
+    refuse("picture_too_large", "file");
+  }
+  const bytes = await request
+    .file({ limits: { fileSize: MAX_PICTURE_BYTES } })
+    .then((part) => part?.toBuffer())
+    .catch((error: unknown) => {
+      const isTooLarge = codeOf(error) === "FST_REQ_FILE_TOO_LARGE";
+      refuse(isTooLarge ? "picture_too_large" : "invalid_request", "file");
+    });
+  return bytes ?? refuse("invalid_request", "file");
+}
+
+/** Turns a picture upright and crops it square. None of its metadata is kept. */
+export async function toSquareWebp(bytes: Buffer): Promise<Buffer> {
+  const unreadable = (): never => refuse("picture_unreadable", "file");
+  const type = await fileTypeFromBuffer(bytes).catch(unreadable);
+  if (!READABLE.includes(type?.ext ?? "")) unreadable();
+
+  // Reading the size decodes nothing, so a huge picture is refused at once.
+  const image = sharp(bytes, { limitInputPixels: false, failOn: "error" });
+  const { width, height } = await image.metadata().catch(unreadable);
+  if (width * height > LIMITS.imagePixels) refuse("picture_too_large", "file");
+
+  const side = Math.min(SIDE_PIXELS, width, height);
+  return image
+    .autoOrient()
+    .resize(side, side)
+    .webp()
+    .toBuffer()
+    .catch(unreadable);
+}

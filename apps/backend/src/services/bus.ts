@@ -1,0 +1,37 @@
+import type { ServerEvent } from "@bandstand/protocol";
+import { topicsOf, type Audience } from "../realtime/topics";
+
+/** Something to do to every socket that is on any of the topics in `to`. */
+export type Notice = { to: readonly string[] } & (
+  | { kind: "event"; json: string }
+  /** Leaves each topic that starts with one of `leave`, then joins those in `join`. */
+  | { kind: "move"; leave: readonly string[]; join: readonly string[] }
+  | { kind: "disconnect" }
+);
+
+/** Carries notices, in order, to every node of a host. */
+export interface Bus {
+  /** Resolves once this node's own listener has had them. */
+  publish: (notices: readonly Notice[]) => Promise<void>;
+  /** Gives a function that stops the listening. */
+  listen: (listener: (notices: readonly Notice[]) => void) => () => void;
+}
+
+export function eventNotice(to: Audience, event: ServerEvent): Notice {
+  return { kind: "event", to: topicsOf(to), json: JSON.stringify(event) };
+}
+
+/** The bus of a host that is one process. */
+export class LocalBus implements Bus {
+  private readonly listeners = new Set<(notices: readonly Notice[]) => void>();
+
+  publish(notices: readonly Notice[]): Promise<void> {
+    for (const listener of this.listeners) listener(notices);
+    return Promise.resolve();
+  }
+
+  listen(listener: (notices: readonly Notice[]) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+}
