@@ -1,0 +1,31 @@
+import type { Command, Message } from "@bandstand/protocol";
+import type { Unsent } from "../outbox/Unsent";
+
+/** A message as the reader is shown it. */
+export type ShownMessage = Message;
+
+/** How a conversation's content crosses the wire: as it is in channels, sealed in DMs. */
+export interface Courier {
+  /** Runs inside a computed, so it runs again when anything that it read changes. */
+  open: (stored: Message) => ShownMessage;
+  send: (unsent: Unsent) => Promise<void>;
+  edit: (stored: Message, body: string) => Promise<void>;
+  react: (stored: Message, emoji: string, added: boolean) => Promise<void>;
+}
+
+export function plainCourier(
+  request: (command: Command) => Promise<void>,
+): Courier {
+  return {
+    open: (stored) => stored,
+    send: ({ id, conversationId, body, replyToId }) =>
+      request({ type: "message.send", id, conversationId, body, replyToId }),
+    edit: ({ id }, body) => request({ type: "message.edit", id, body }),
+    react: ({ id }, emoji, added) =>
+      request({
+        type: added ? "reaction.add" : "reaction.remove",
+        messageId: id,
+        emoji,
+      }),
+  };
+}

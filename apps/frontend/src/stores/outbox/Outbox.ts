@@ -1,0 +1,124 @@
+import { newId } from "@bandstand/client";
+import { messageBody, parseOrRefuse, Refusal } from "@bandstand/protocol";
+import { action, makeObservable, observableRef, runInAction } from "mobx";
+import type { ConversationRef } from "../conversations/Conversation";
+import type { Profile } from "../Profile";
+import type { Shelf } from "../storage/Shelf";
+import { Delivery } from "./Delivery";
+import { unsentSchema, type Composition, type Unsent } from "./Unsent";
+
+/** The stored queue of messages that the host has not confirmed. All tabs share it. */
+export class Outbox {
+  /** In the order that they were written. */
+  items: Unsent[] = [];
+  private readonly shelf: Shelf<Unsent>;
+  private readonly deliveries = new Map<string, Delivery>();
+
+  constructor(private readonly profile: Profile) {
+    this.shelf = profile.shelf("outbox", unsentSchema);
+    makeObservable<this, "show">(this, { items: observableRef, show: action });
+
+    const { events, lifetime } = profile;
+    events.on("message.new", ({ message }) => {
+      if (message.authorId !== profile.userId) return;
+      if (this.has(message.id)) lifetime.inBackground(this.remove(message.id));
+    });
+    // Another tab may have left messages behind when it closed.
+    events.on("ready", () => lifetime.inBackground(this.restore()));
+  }
+
+  in(conversationId: string): Unsent[] {
+    return this.items.filter((item) => item.conversationId === conversationId);
+  }
+
+  restore(): Promise<void> {
+    return this.exclusively(async () => {
+      const stored = await this.shelf.all();
+      runInAction(() => {
+        this.items = [];
+        this.show(stored);
+      });
+    });
+  }
+
+  /** Resolves once it is safely stored. Bad input is refused before anything changes. */
+  async add(conversation: ConversationRef, draft: Composition): Promise<void> {
+    const body = parseOrRefuse(messageBody, draft.body);
+    if (!body) throw new Refusal("message_empty");
+
+    const { randomBytes, clock } = this.profile.services;
+    await this.exclusively(() =>
+      this.put({
+        ...draft,
+        body,
+        id: newId(randomBytes),
+        conversationId: conversation.id,
+        serverId: conversation.serverId,
+        createdAt: new Date(clock.now()).toISOString(),
+        order: Math.max(clock.now(), (this.items.at(-1)?.order ?? 0) + 1),
+      }),
+    );
+  }
+
+  /** Also retries what failed before it for want of an answer, to keep the order. */
+  async retry(item: Unsent): Promise<void> {
+    const unanswered = this.in(item.conversationId).filter(
+      ({ order, failure }) => order < item.order && failure?.code === "offline",
+    );
+    for (const { id } of [...unanswered, item]) {
+      await this.change(id, { failure: undefined });
+    }
+    this.profile.link.retry();
+  }
+
+  /** Does nothing to a message that has left the queue, here or in another tab. */
+  change(id: string, changes: Partial<Unsent>): Promise<Unsent | undefined> {
+    return this.exclusively(async () => {
+      const stored = await this.shelf.get(id);
+      if (stored) return this.put({ ...stored, ...changes });
+      this.hide(id);
+      return undefined;
+    });
+  }
+
+  remove(id: string): Promise<void> {
+    this.hide(id);
+    return this.exclusively(async () => {
+      await this.shelf.remove(id);
+      this.hide(id);
+    });
+  }
+
+  has(id: string): boolean {
+    return this.items.some((item) => item.id === id);
+  }
+
+  private async put(item: Unsent): Promise<Unsent> {
+    await this.shelf.put(item.id, item);
+    this.show([item]);
+    return item;
+  }
+
+  private show(items: Unsent[]): void {
+    const byId = new Map([...this.items, ...items].map((i) => [i.id, i]));
+    this.items = [...byId.values()].sort((a, b) => a.order - b.order);
+    for (const { conversationId } of items) this.deliver(conversationId);
+  }
+
+  private hide(id: string): void {
+    if (!this.has(id)) return;
+    runInAction(() => (this.items = this.items.filter((i) => i.id !== id)));
+  }
+
+  private deliver(conversationId: string): void {
+    const delivery =
+      this.deliveries.get(conversationId) ??
+      new Delivery(this.profile, conversationId);
+    this.deliveries.set(conversationId, delivery);
+    this.profile.lifetime.inBackground(delivery.run());
+  }
+
+  private exclusively<T>(work: () => Promise<T>): Promise<T> {
+    return this.profile.services.withLock(`outbox.${this.profile.id}`, work);
+  }
+}

@@ -1,0 +1,24 @@
+import { id, instant, refusalSchema } from "@bandstand/protocol";
+import { z } from "zod";
+
+/** A message that the host has not confirmed. */
+export const unsentSchema = z.object({
+  /** The id that it keeps once sent, which makes sending it twice harmless. */
+  id,
+  conversationId: id,
+  serverId: id.optional(),
+  body: z.string(),
+  replyToId: id.optional(),
+  createdAt: instant,
+  /** Its place in the queue. The device's clock can go backwards; this cannot. */
+  order: z.int(),
+  /** Why it failed. While this is absent, it is pending. */
+  failure: refusalSchema.optional(),
+});
+export type Unsent = z.infer<typeof unsentSchema>;
+
+/** What the user composes. */
+export type Composition = Omit<
+  Unsent,
+  "id" | "conversationId" | "serverId" | "createdAt" | "order" | "failure"
+>;
