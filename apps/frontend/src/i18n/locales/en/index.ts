@@ -1,6 +1,22 @@
+import account from "./account.json";
+import auth from "./auth.json";
+import boards from "./boards.json";
+import chat from "./chat.json";
 import common from "./common.json";
+import community from "./community.json";
+import dms from "./dms.json";
+import media from "./media.json";
+import shell from "./shell.json";
 
 /** One namespace for each feature. */
 export const en = {
+  account,
+  auth,
+  boards,
+  chat,
   common,
+  community,
+  dms,
+  media,
+  shell,
 };

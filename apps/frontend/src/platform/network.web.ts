@@ -1,0 +1,10 @@
+import type { Watch } from "../stores/services";
+
+export const watchNetwork: Watch = (listener) => {
+  const report = () => listener(navigator.onLine);
+  const watching = new AbortController();
+  addEventListener("online", report, { signal: watching.signal });
+  addEventListener("offline", report, { signal: watching.signal });
+  report();
+  return () => watching.abort();
+};

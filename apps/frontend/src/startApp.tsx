@@ -1,0 +1,23 @@
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ComponentProps } from "react";
+import { DeviceContext } from "./contexts/device";
+import { Device } from "./stores/Device";
+import type { Services } from "./stores/services";
+
+/** Runs the app on the routes and services that an entry point hands in. */
+export function startApp(
+  routes: ComponentProps<typeof ExpoRoot>["context"],
+  services: Services,
+): void {
+  preventAutoHideAsync().catch(services.reportError);
+  const device = new Device(services);
+  device.start().catch(services.reportError);
+
+  registerRootComponent(() => (
+    <DeviceContext value={device}>
+      <ExpoRoot context={routes} />
+    </DeviceContext>
+  ));
+}
