@@ -1,0 +1,23 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Keeps the browser itself from contacting anything. */
+export const QUIET_FLAGS = [
+  "--disable-quic",
+  "--disable-background-networking",
+];
+
+export function findProgram(...names: string[]): string {
+  const found = (process.env.PATH ?? "")
+    .split(delimiter)
+    .flatMap((folder) => names.map((name) => join(folder, name)))
+    .find(existsSync);
+  if (!found) throw new Error(`These tests need ${names[0]} on PATH.`);
+  return found;
+}
+
+export function findChromium(): string {
+  return process.env.CHROMIUM ?? findProgram(...NAMES);
+}
