@@ -36,7 +36,7 @@ export const artName = line({ min: 1, max: 60 }, "art_name_length");
 export const artTags = line({ min: 0, max: 200 }, "art_tags_length");
 
 /** A picture that many messages share: a custom emoji, a sticker or a library GIF. */
-const artSchema = z.object({
+export const artSchema = z.object({
   id,
   kind: z.enum(["emoji", "sticker", "gif"]),
   /** Absent from starter art and from a user's own GIFs. */

@@ -44,13 +44,17 @@ export class Outbox {
   /** Resolves once it is safely stored. Bad input is refused before anything changes. */
   async add(conversation: ConversationRef, draft: Composition): Promise<void> {
     const body = parseOrRefuse(messageBody, draft.body);
-    if (!body) throw new Refusal("message_empty");
+    const { fileIds = [], art } = draft;
+    if (!body && !art && fileIds.length === 0)
+      throw new Refusal("message_empty");
 
     const { randomBytes, clock } = this.profile.services;
     await this.exclusively(() =>
       this.put({
         ...draft,
         body,
+        fileIds,
+        attachments: [],
         id: newId(randomBytes),
         conversationId: conversation.id,
         serverId: conversation.serverId,

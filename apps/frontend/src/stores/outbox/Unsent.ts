@@ -1,4 +1,10 @@
-import { id, instant, refusalSchema } from "@bandstand/protocol";
+import {
+  artSchema,
+  attachmentSchema,
+  id,
+  instant,
+  refusalSchema,
+} from "@bandstand/protocol";
 import { z } from "zod";
 
 /** A message that the host has not confirmed. */
@@ -9,6 +15,12 @@ export const unsentSchema = z.object({
   serverId: id.optional(),
   body: z.string(),
   replyToId: id.optional(),
+  /** The staged files that it carries. */
+  fileIds: z.array(id).default([]),
+  /** A sticker or a library GIF. */
+  art: artSchema.optional(),
+  /** Those of its files that the host has. A courier is given it only once it has all. */
+  attachments: z.array(attachmentSchema).default([]),
   createdAt: instant,
   /** Its place in the queue. The device's clock can go backwards; this cannot. */
   order: z.int(),
@@ -20,5 +32,12 @@ export type Unsent = z.infer<typeof unsentSchema>;
 /** What the user composes. */
 export type Composition = Omit<
   Unsent,
-  "id" | "conversationId" | "serverId" | "createdAt" | "order" | "failure"
->;
+  | "id"
+  | "conversationId"
+  | "serverId"
+  | "createdAt"
+  | "order"
+  | "failure"
+  | "fileIds"
+  | "attachments"
+> & { fileIds?: string[] };
