@@ -1,0 +1,23 @@
+import { rgbaToThumbHash } from "thumbhash";
+import type { Codecs } from "../stores/files/device";
+import { blobOf } from "./blobFile.web";
+import { decodeImage } from "./decodeImage.web";
+import { drawWithin, redraw } from "./redraw.web";
+
+const HASHED_SIDE = 64;
+
+export const imageCodec: Pick<Codecs, "redrawImage" | "hashImage"> = {
+  async redrawImage(file, mime, how) {
+    const image = await decodeImage(blobOf(file), mime);
+    return redraw(image, how).finally(() => image.close());
+  },
+
+  async hashImage(file) {
+    const image = await createImageBitmap(blobOf(file));
+    const context = drawWithin(image, HASHED_SIDE);
+    image.close();
+    const { width, height } = context.canvas;
+    const { data } = context.getImageData(0, 0, width, height);
+    return btoa(String.fromCharCode(...rgbaToThumbHash(width, height, data)));
+  },
+};
