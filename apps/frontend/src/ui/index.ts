@@ -25,6 +25,7 @@ export { QrCode } from "./display/QrCode";
 export { Skeleton, SkeletonPulse, SkeletonRows } from "./display/Skeleton";
 export { EmptyState, ErrorState, OfflineState } from "./display/States";
 export { SubmitButton, UnsavedBar } from "./forms/FormActions";
+export { LeaveGuard } from "./forms/LeaveGuard";
 export { useForm, type Form, type FormStatus } from "./forms/useForm";
 export { Divider } from "./layout/Divider";
 export { Header } from "./layout/Header";

@@ -23,3 +23,7 @@ jest.mock("expo-font", () => ({
 }));
 
 require("react-native-reanimated").setUpTests();
+// The router's test library asks for this older stand-in, which has no CSS animations.
+jest.mock("react-native-reanimated/mock", () =>
+  jest.requireActual("react-native-reanimated"),
+);

@@ -17,7 +17,7 @@ import { RADII } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import type { PressHandler } from "./anchor";
 import { BOX_OPTIONS, boxStyle, type BoxProps } from "./boxStyle";
-import { anchorOf, keyProps, rightClickProps } from "./pointer";
+import { anchorOf, keyProps, rightClickProps, signalHold } from "./pointer";
 import { Tooltip } from "./Tooltip";
 
 const LONG_PRESS_MS = 350;
@@ -38,6 +38,8 @@ export interface TappableProps
   /** Spoken name, where the text inside is not enough. */
   label?: string;
   tooltip?: string;
+  /** Puts the tooltip at the side, for controls that stand in a column. */
+  tooltipBeside?: boolean;
   selected?: boolean;
   disabled?: boolean;
   /** Colours the hover and press, on a fill where the text colour would not show. */
@@ -61,6 +63,7 @@ export function Tappable({
   onMenu,
   label,
   tooltip,
+  tooltipBeside,
   selected,
   disabled,
   ink,
@@ -96,7 +99,15 @@ export function Tappable({
       disabled={disabled}
       fill={selected && !rest.tint ? colors.selected : undefined}
       onPress={onPress && run(onPress)}
-      onLongPress={onMenu && run(onMenu)}
+      // A held mouse button is a slow click, or the start of a selection.
+      onLongPress={
+        onMenu && !hovered
+          ? (event) => {
+              signalHold();
+              run(onMenu)(event);
+            }
+          : undefined
+      }
       delayLongPress={LONG_PRESS_MS}
       onHoverIn={(event) => {
         setHovered(true);
@@ -126,7 +137,7 @@ export function Tappable({
           {children}
           {(pressed || hovered) && !disabled && <View style={wash(pressed)} />}
           {tooltip !== undefined && hovered && !disabled && (
-            <Tooltip text={tooltip} />
+            <Tooltip text={tooltip} beside={tooltipBeside} />
           )}
         </>
       )}

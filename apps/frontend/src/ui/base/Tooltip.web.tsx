@@ -5,10 +5,11 @@ import { Column } from "./Box";
 import { Text } from "./Text";
 
 const DELAY_MS = 450;
+const SIDE_GAP_PT = 10;
 
 /** Names its parent from the browser's top layer, where nothing can clip it. */
-export function Tooltip({ text }: { text: string }) {
-  const { colors } = useTheme();
+export function Tooltip({ text, beside }: { text: string; beside?: boolean }) {
+  const { colors, rtl } = useTheme();
   const ref = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
@@ -25,10 +26,15 @@ export function Tooltip({ text }: { text: string }) {
         width: size.width,
         height,
       };
-      const { left, top } = placeBeside(centred, size, {
-        width: innerWidth,
-        height: innerHeight,
-      });
+      const { left, top } = beside
+        ? {
+            left: rtl ? x - size.width - SIDE_GAP_PT : x + width + SIDE_GAP_PT,
+            top: y + (height - size.height) / 2,
+          }
+        : placeBeside(centred, size, {
+            width: innerWidth,
+            height: innerHeight,
+          });
       tip.style.inset = `${top}px auto auto ${left}px`;
     }, DELAY_MS);
     const hide = () => {
@@ -40,7 +46,7 @@ export function Tooltip({ text }: { text: string }) {
       clearTimeout(timer);
       control.removeEventListener("pointerdown", hide);
     };
-  }, []);
+  }, [beside, rtl]);
 
   return (
     <div

@@ -1,3 +1,4 @@
+import { selectionAsync } from "expo-haptics";
 import type { GestureResponderEvent } from "react-native";
 import type { Anchor } from "./anchor";
 
@@ -14,4 +15,9 @@ export function rightClickProps(_open: (anchor: Anchor) => void): object {
 /** Phones drive controls through accessibility actions instead of keys. */
 export function keyProps(_actions: Record<string, () => void>): object {
   return {};
+}
+
+/** Lets the finger feel that its long press has taken. */
+export function signalHold(): void {
+  void selectionAsync();
 }

@@ -76,7 +76,7 @@ export function IconButton({
         <Icon glyph={icon} size={glyph} color={ink} weight={weight} />
       )}
       {badge !== undefined && (
-        <Column style={{ position: "absolute", top: 4, end: 4 }}>
+        <Column style={{ position: "absolute", top: 6, end: 6 }}>
           {badge}
         </Column>
       )}

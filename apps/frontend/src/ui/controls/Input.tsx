@@ -23,6 +23,7 @@ export function Input({ variant = "body", style, ...rest }: InputProps) {
       style={[
         type,
         { color: theme.colors.text, minWidth: 0 },
+        theme.rtl && { textAlign: "right" },
         // A line height pushes a single line off centre on iOS.
         rest.multiline && { lineHeight, verticalAlign: "top" },
         style,

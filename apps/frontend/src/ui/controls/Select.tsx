@@ -13,6 +13,7 @@ import { Field, type FieldProps } from "./Field";
 import { RadioRow } from "./Toggles";
 
 const MIN_LIST_WIDTH_PT = 280;
+const MAX_LIST_WIDTH_PT = 448;
 
 export interface Choice<T> {
   value: T;
@@ -41,7 +42,12 @@ export function openChoices<T>({
     title: label,
     dense: true,
     anchor,
-    width: anchor && Math.max(anchor.width ?? 0, MIN_LIST_WIDTH_PT),
+    width:
+      anchor &&
+      Math.min(
+        Math.max(anchor.width ?? 0, MIN_LIST_WIDTH_PT),
+        MAX_LIST_WIDTH_PT,
+      ),
     content: (sheet) => (
       <ListGroup role="radiogroup" label={label}>
         {options.map(({ value: option, label: title, ...row }) => (
@@ -85,7 +91,7 @@ export function Select<T>({
         minHeight={TARGET_PT + 2}
         radius="md"
         bordered
-        fill={colors.hover}
+        fill={colors.input}
         style={{ borderColor: error ? colors.danger : colors.outline }}
         label={t("labelled", { label, value: shown })}
         aria-haspopup="dialog"

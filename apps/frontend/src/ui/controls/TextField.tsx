@@ -45,7 +45,7 @@ function FramedInput({
     <Row
       ps={icon ? 3 : 0}
       radius={quiet ? "full" : "md"}
-      fill={quiet ? colors.field : colors.hover}
+      fill={quiet ? colors.field : colors.input}
       bordered
       style={[
         { borderColor: edge },

@@ -8,10 +8,12 @@ import { Column, Row } from "../base/Box";
 import { Icon, type Glyph } from "../base/Icon";
 import { Text } from "../base/Text";
 import { Button } from "../controls/Button";
+import { withAlpha } from "../theme/contrast";
 import type { Intent } from "../theme/theme";
 import { useTheme } from "../theme/useTheme";
 
-const ARCH_PT = 84;
+const LAMP_PT = 76;
+const HALO_ALPHA = 0.06;
 
 interface EmptyStateProps {
   icon: Glyph;
@@ -24,31 +26,25 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** The icon stands in one of the pavilion's arches. */
-function Arch({ icon, intent }: { icon: Glyph; intent: Intent }) {
+/** The icon glows like a lamp. */
+function Lamp({ icon, intent }: { icon: Glyph; intent: Intent }) {
   const { intents } = useTheme();
   return (
-    <Column align="center" gap={1} pb={2}>
+    <Column
+      p={3}
+      radius="full"
+      fill={withAlpha(intents[intent].fill, HALO_ALPHA)}
+      style={{ marginBottom: 8 }}
+    >
       <Column
         center
-        pt={2}
-        width={ARCH_PT}
-        height={ARCH_PT + 4}
+        width={LAMP_PT}
+        height={LAMP_PT}
         tint={intent}
-        radius="sm"
-        style={{
-          borderTopLeftRadius: ARCH_PT / 2,
-          borderTopRightRadius: ARCH_PT / 2,
-        }}
-      >
-        <Icon glyph={icon} size={38} tone={intent} />
-      </Column>
-      <Column
-        width={ARCH_PT + 20}
-        height={4}
         radius="full"
-        fill={intents[intent].fill}
-      />
+      >
+        <Icon glyph={icon} size={36} tone={intent} />
+      </Column>
     </Column>
   );
 }
@@ -67,7 +63,7 @@ export function EmptyState({
         {compact ? (
           <Icon glyph={icon} size={28} tone="muted" />
         ) : (
-          <Arch icon={icon} intent={intent} />
+          <Lamp icon={icon} intent={intent} />
         )}
         <Text
           role="heading"

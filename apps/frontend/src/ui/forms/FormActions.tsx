@@ -1,8 +1,11 @@
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, Row } from "../base/Box";
 import { Text } from "../base/Text";
 import { Button, type ButtonProps } from "../controls/Button";
 import { Notice } from "../display/Notice";
+import { EnclosingPage } from "../overlays/sheets";
+import { LeaveGuard } from "./LeaveGuard";
 import type { FormStatus } from "./useForm";
 
 /** Ends a form: any failure that belongs to no field, then the button. */
@@ -18,12 +21,14 @@ export function SubmitButton({
   );
 }
 
-/** A Screen's footer that appears once its form has been edited. */
+/** A Screen's footer that appears once its form has been edited, and guards the route. */
 export function UnsavedBar({ form }: { form: FormStatus }) {
   const { t } = useTranslation();
+  const inSheet = use(EnclosingPage) !== null;
   if (!form.dirty) return null;
   return (
     <Column px={3} pb={3} pt={1}>
+      {!inSheet && !form.submitting && <LeaveGuard />}
       <Column level="floating" radius="lg" bordered shadow p={1.5} gap={1}>
         {!!form.error && <Notice intent="danger" text={form.error} />}
         <Row wrap justify="end">

@@ -1,6 +1,7 @@
 import { observer } from "mobx-react";
-import { use, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { ScrollView } from "react-native";
+import { GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import Animated, { css } from "react-native-reanimated";
 import { Column } from "../base/Box";
 import { Dense } from "../layout/density";
@@ -24,21 +25,23 @@ export const Part = observer(function Part({
   return <>{draw(sheet)}</>;
 });
 
-export function PageBody({
-  sheet,
-  page,
-  hidden,
-}: {
+interface PageBodyProps {
   sheet: OpenSheet;
   page: Page;
   hidden: boolean;
-}) {
+  pull: (enabled: boolean) => PanGesture;
+}
+
+export function PageBody({ sheet, page, hidden, pull }: PageBodyProps) {
+  const [room, setRoom] = useState(0);
+  const [needed, setNeeded] = useState(0);
   const { reducedMotion, rtl } = useTheme();
   const { scroll = true, padded = scroll, size = "fit" } = page;
   const roomy = use(Dense) ? 1.5 : 4;
   const space = padded ? roomy : 0;
   const content = (
     <Column
+      collapsable={false}
       grow
       shrink={!scroll}
       flex={!scroll && size !== "fit"}
@@ -69,8 +72,19 @@ export function PageBody({
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={{ flexGrow: 1 }}
+            onLayout={({ nativeEvent }) =>
+              setRoom(Math.ceil(nativeEvent.layout.height))
+            }
+            onContentSizeChange={(_, height) => setNeeded(Math.floor(height))}
           >
-            {content}
+            {/* A menu with nothing to scroll can be pulled down by its rows. */}
+            {page.dense ? (
+              <GestureDetector gesture={pull(needed <= room)}>
+                {content}
+              </GestureDetector>
+            ) : (
+              content
+            )}
           </ScrollView>
         ) : (
           content

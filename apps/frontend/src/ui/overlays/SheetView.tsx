@@ -19,6 +19,7 @@ import { useSheetMotion } from "./useSheetMotion";
 
 const MARGIN_PT = 16;
 const GRIP_PT = 24;
+const GRIP_OVERLAP_PT = 10;
 
 // A browser's modal goes at once, so that the focus is handed straight back.
 const EXITS = Platform.select({
@@ -94,7 +95,7 @@ export const SheetView = observer(function SheetView({
             onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             style={[panel, motion.panel]}
           >
-            <GestureDetector gesture={motion.drag}>
+            <GestureDetector gesture={motion.pull(drawer)}>
               <Column
                 collapsable={false}
                 style={
@@ -106,7 +107,9 @@ export const SheetView = observer(function SheetView({
                   <Column
                     center
                     height={GRIP_PT}
-                    style={{ marginBottom: front.title ? -12 : 0 }}
+                    style={{
+                      marginBottom: front.banner ? 0 : -GRIP_OVERLAP_PT,
+                    }}
                   >
                     <Column
                       width={36}
@@ -145,6 +148,7 @@ export const SheetView = observer(function SheetView({
                   sheet={sheet}
                   page={page}
                   hidden={page !== front}
+                  pull={(fits) => motion.pull(drawer && fits)}
                 />
               ))}
             </Dense>

@@ -17,7 +17,8 @@ const DISMISS_PT_PER_SECOND = 800;
 const DIALOG_RISE_PT = 8;
 
 interface SheetMotion {
-  drag: PanGesture;
+  /** Makes the gesture for one part that pulls the drawer down. */
+  pull: (enabled: boolean) => PanGesture;
   scrim: AnimatedStyle<ViewStyle>;
   panel: AnimatedStyle<ViewStyle>;
 }
@@ -43,19 +44,20 @@ export function useSheetMotion(
     );
   }, [measured, drawer, shown]);
 
-  const drag = Gesture.Pan()
-    .enabled(drawer)
-    .activeOffsetY(DRAG_START_PT)
-    .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      // It settles back in any case, since unsaved work may keep it open.
-      pulled.set(withTiming(0, { duration: ENTER_MS }));
-      if (
-        translationY > DISMISS_DISTANCE_PT ||
-        velocityY > DISMISS_PT_PER_SECOND
-      )
-        scheduleOnRN(dismiss);
-    });
+  const pull = (enabled: boolean): PanGesture =>
+    Gesture.Pan()
+      .enabled(enabled)
+      .activeOffsetY(DRAG_START_PT)
+      .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
+      .onEnd(({ translationY, velocityY }) => {
+        // It settles back in any case, since unsaved work may keep it open.
+        pulled.set(withTiming(0, { duration: ENTER_MS }));
+        if (
+          translationY > DISMISS_DISTANCE_PT ||
+          velocityY > DISMISS_PT_PER_SECOND
+        )
+          scheduleOnRN(dismiss);
+      });
 
   const scrim = useAnimatedStyle(() => ({ opacity: shown.get() }));
   const panel = useAnimatedStyle(() => ({
@@ -67,5 +69,5 @@ export function useSheetMotion(
       },
     ],
   }));
-  return { drag, scrim, panel };
+  return { pull, scrim, panel };
 }

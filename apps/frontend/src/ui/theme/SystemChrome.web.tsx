@@ -17,6 +17,10 @@ export function SystemChrome() {
         * { scrollbar-width: thin; }
         ::selection { background: ${withAlpha(intents.brand.fill, 0.35)}; }
         :focus-visible { outline: 2px solid ${colors.text}; outline-offset: -2px; }
+        button:focus-visible::after {
+          content: ""; position: absolute; inset: 0; border-radius: inherit; pointer-events: none;
+          box-shadow: inset 0 0 0 2px ${colors.text}, inset 0 0 0 4px ${colors.surface};
+        }
         :is(input, textarea, [contenteditable], [tabindex="-1"]:not([role])):focus-visible { outline: none; }
         input:autofill { background-clip: text; -webkit-text-fill-color: ${colors.text}; }
       `}</style>

@@ -36,9 +36,13 @@ describe.each(PALETTES)("$name meets WCAG AA", (palette) => {
   const under = (wash) => levels.map((level) => laidOn(level, wash));
   const grounds = [
     ...levels,
-    ...[colors.hover, colors.pressed, colors.selected, colors.field].flatMap(
-      under,
-    ),
+    ...[
+      colors.hover,
+      colors.pressed,
+      colors.selected,
+      colors.field,
+      colors.input,
+    ].flatMap(under),
   ];
   const words = [colors.text, colors.secondary, colors.muted, colors.accent];
   const kinds = Object.values(intents);

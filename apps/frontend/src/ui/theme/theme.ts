@@ -23,7 +23,8 @@ interface IntentColors {
   text: string;
 }
 
-type Wash = "hover" | "pressed" | "selected" | "field" | "skeleton" | "scrim";
+type Wash =
+  "hover" | "pressed" | "selected" | "field" | "input" | "skeleton" | "scrim";
 
 export interface Colors {
   id: string;
@@ -101,6 +102,7 @@ export function deriveColors(palette: Palette): Colors {
       pressed: withAlpha(text, SELECTED_ALPHA),
       selected: withAlpha(text, SELECTED_ALPHA),
       field: withAlpha(text, dark ? 0.07 : 0.06),
+      input: dark ? withAlpha(levels.page, 0.6) : levels.card,
       skeleton: withAlpha(text, 0.12),
       scrim: withAlpha(dark ? "#000000" : text, dark ? 0.62 : 0.45),
       media: "#000000",
