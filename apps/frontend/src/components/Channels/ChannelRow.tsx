@@ -1,0 +1,63 @@
+import type { Channel } from "@bandstand/protocol";
+import { observer } from "mobx-react";
+import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import type { ComponentType } from "react";
+import { useProfile } from "../../contexts/profile";
+import { useTranslation } from "../../i18n";
+import { paths } from "../../paths";
+import type { JoinedServer } from "../../stores/servers/JoinedServer";
+import { Icon } from "../../ui";
+import { goTo } from "../Shell/goTo";
+import { channelIcon } from "./channelIcons";
+import { isPrivate } from "./isPrivate";
+import { openChannelMenu } from "./menus";
+import { SidebarRow } from "./SidebarRow";
+
+interface Props {
+  server: JoinedServer;
+  channel: Channel;
+}
+
+/** What hangs under a type of channel, such as the people in a voice room. */
+const BENEATH: Partial<Record<Channel["type"], ComponentType<Props>>> = {};
+
+export const ChannelRow = observer(function ChannelRow({
+  server,
+  channel,
+  selected,
+}: Props & { selected: boolean }) {
+  const { t } = useTranslation("community");
+  const profile = useProfile();
+  const { unreads } = profile;
+  const muted = unreads.attentionFor(server.id, channel.id) === "nothing";
+  // A text channel's unread threads have rows of their own.
+  const unread =
+    channel.type === "text"
+      ? unreads.badgeWhere(({ conversationId: id }) => id === channel.id)
+      : unreads.badgeFor(channel.id);
+  const Beneath = BENEATH[channel.type];
+  const mark = { size: 14, tone: "muted" } as const;
+
+  return (
+    <>
+      <SidebarRow
+        name={channel.name}
+        icon={channelIcon(channel)}
+        unread={unread}
+        muted={muted}
+        selected={selected}
+        onPress={() => goTo(paths.channel(server.id, channel.id))}
+        onMenu={(anchor) => openChannelMenu(profile, server, channel, anchor)}
+      >
+        {isPrivate(server.hierarchy, channel.overrides) && (
+          <Icon glyph={LockSimpleIcon} label={t("list.private")} {...mark} />
+        )}
+        {muted && (
+          <Icon glyph={BellSlashIcon} label={t("list.muted")} {...mark} />
+        )}
+      </SidebarRow>
+      {Beneath && <Beneath server={server} channel={channel} />}
+    </>
+  );
+});

@@ -1,0 +1,119 @@
+import { newChannelForm, type Category } from "@bandstand/protocol";
+import { observer } from "mobx-react";
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { useProfile } from "../../contexts/profile";
+import { t } from "../../i18n";
+import type { JoinedServer } from "../../stores/servers/JoinedServer";
+import {
+  CheckboxRow,
+  ListGroup,
+  openSheet,
+  RadioRow,
+  SubmitButton,
+  SwitchRow,
+  TextField,
+  toast,
+  useForm,
+  type Sheet,
+} from "../../ui";
+import { RoleDot } from "../Roles/RoleDot";
+import { channelIcon } from "./channelIcons";
+
+interface Props {
+  server: JoinedServer;
+  categoryId?: string;
+  sheet: Sheet;
+}
+
+const NewChannelPage = observer(function NewChannelPage({
+  server,
+  categoryId,
+  sheet,
+}: Props) {
+  const { api } = useProfile();
+  const roles = server.roles.filter(({ kind }) => kind === "custom");
+  // The owner sees everything. Anyone else needs a role that lets them in.
+  const ownRole = server.isMine
+    ? undefined
+    : roles.find(({ id }) => server.me.roleIds.includes(id));
+  const form = useForm({
+    schema: newChannelForm,
+    initial: {
+      type: "text",
+      name: "",
+      isPrivate: false,
+      roleIds: ownRole ? [ownRole.id] : [],
+    },
+    onSubmit: async (values) => {
+      await api.createChannel({ ...values, serverId: server.id, categoryId });
+      sheet.close();
+      toast.success(t("community:channel.created", { name: values.name }));
+    },
+  });
+  const { type, isPrivate, roleIds = [] } = form.values;
+  const admit = (roleId: string, admitted: boolean) =>
+    form
+      .field("roleIds")
+      .onChange(
+        admitted ? [...roleIds, roleId] : roleIds.filter((id) => id !== roleId),
+      );
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        autoCapitalize="none"
+        icon={channelIcon({ type })}
+        label={t("community:channel.name")}
+        {...form.field("name")}
+      />
+      <ListGroup role="radiogroup" label={t("community:channel.type")}>
+        {newChannelForm.shape.type.options.map((option) => (
+          <RadioRow
+            key={option}
+            icon={channelIcon({ type: option })}
+            title={t(`community:types.${option}.name`)}
+            description={t(`community:types.${option}.hint`)}
+            checked={option === type}
+            onPress={() => form.field("type").onChange(option)}
+          />
+        ))}
+      </ListGroup>
+      <ListGroup
+        footer={
+          isPrivate && roleIds.length === 0
+            ? t("community:channel.ownerOnly")
+            : undefined
+        }
+      >
+        <SwitchRow
+          icon={LockSimpleIcon}
+          title={t("community:channel.private")}
+          description={t("community:channel.privateHint")}
+          {...form.field("isPrivate")}
+        />
+        {isPrivate &&
+          roles.map((role) => (
+            <CheckboxRow
+              key={role.id}
+              leading={<RoleDot color={role.color} />}
+              title={role.name}
+              value={roleIds.includes(role.id)}
+              onChange={(admitted) => admit(role.id, admitted)}
+            />
+          ))}
+      </ListGroup>
+      <SubmitButton form={form} label={t("create")} />
+    </>
+  );
+});
+
+export function openNewChannel(server: JoinedServer, category?: Category) {
+  openSheet({
+    title: t("community:channel.create"),
+    subtitle: category && t("community:channel.in", { name: category.name }),
+    content: (sheet) => (
+      <NewChannelPage server={server} categoryId={category?.id} sheet={sheet} />
+    ),
+  });
+}

@@ -1,0 +1,20 @@
+import {
+  mayReadAuditLog,
+  permissionsOf,
+  type Role,
+  type RoleHolder,
+} from "@bandstand/protocol";
+import type { JoinedServer } from "../../stores/servers/JoinedServer";
+
+/** Whether the user has any business in the server's settings. */
+export function isStaff({ hierarchy, me }: JoinedServer): boolean {
+  return mayReadAuditLog(permissionsOf(hierarchy, me));
+}
+
+export function outranks(server: JoinedServer, member: RoleHolder): boolean {
+  return server.rankOf(server.me) > server.rankOf(member);
+}
+
+export function ranksAbove(server: JoinedServer, role: Role): boolean {
+  return server.rankOf(server.me) > role.position;
+}

@@ -1,0 +1,21 @@
+import type { Rate } from "../limits";
+
+const HOUR_SEC = 60 * 60;
+const DAY_SEC = 24 * HOUR_SEC;
+
+export const COMMUNITY_LIMITS = {
+  channelNameLength: { min: 1, max: 100 },
+  topicLength: { min: 0, max: 500 },
+  categoriesPerServer: 100,
+  roleNameLength: { min: 1, max: 64 },
+  nicknameLength: { min: 0, max: 64 },
+  descriptionLength: { min: 0, max: 300 },
+  reasonLength: { min: 0, max: 500 },
+  blockedWordLength: { min: 1, max: 64 },
+  blockedWords: 500,
+  slowModeSec: 6 * HOUR_SEC,
+  timeoutSec: 28 * DAY_SEC,
+  banRemovalSec: 7 * DAY_SEC,
+} as const;
+
+export const REPORT_RATE: Rate = { count: 10, periodMs: 600_000, burst: 10 };
