@@ -1,3 +1,6 @@
+export * from "./echo-socket";
+export * from "./free-port";
+export * from "./logins";
 export * from "./ManualClock";
 export * from "./memory-backend";
 export * from "./memory-file-store";

@@ -1,0 +1,76 @@
+import { fileURLToPath } from "node:url";
+import {
+  closeServices,
+  createBackend,
+  openServices,
+  readSettings,
+} from "@bandstand/backend";
+import { createApi } from "@bandstand/client";
+import { startBundler, warmUp } from "./bundler";
+import { stageDemo } from "./demo";
+import { DemoClock } from "./demo/DemoClock";
+import { freePort } from "./free-port";
+import { openFrontDoor } from "./front-door";
+import { DEMO_LOGINS } from "./logins";
+import { nodeTransport } from "./ScriptedUser";
+
+const LOOPBACK = "127.0.0.1";
+/** Where a phone's development build looks for its bundle. */
+const LAN_BUNDLER_PORT = 8081;
+
+const {
+  HOST = LOOPBACK,
+  PORT = "4000",
+  DATA_DIR = fileURLToPath(new URL("../data", import.meta.url)),
+} = process.env;
+const port = Number(PORT);
+const address = `http://localhost:${port}`;
+const onLan = HOST !== LOOPBACK;
+
+const bundlerPort = onLan ? LAN_BUNDLER_PORT : await freePort();
+const bundlerUrl = `http://localhost:${bundlerPort}`;
+const bundler = startBundler({ port: bundlerPort, backendPort: port, onLan });
+process.on("exit", () => bundler.kill());
+bundler.on("exit", (code) => code && process.exit(code));
+
+const clock = new DemoClock();
+const settings = readSettings({
+  PUBLIC_URL: address,
+  LOG_LEVEL: "warn",
+  ...process.env,
+  HOST: LOOPBACK,
+  PORT: "0",
+  DATA_DIR,
+});
+const services = await openServices(settings, { clock });
+const backend = await createBackend(services, settings);
+const backendUrl = await backend.listen();
+
+async function stop(): Promise<never> {
+  await backend.close();
+  await closeServices(services);
+  process.exit();
+}
+process.once("SIGINT", () => void stop()).once("SIGTERM", () => void stop());
+
+const { ada, ben } = DEMO_LOGINS;
+const api = createApi(backendUrl, nodeTransport);
+const { available: isEmpty } = await api.checkUsername({
+  username: ada.username,
+});
+console.log("Bundling the app. The first time takes a few minutes.");
+await Promise.all([
+  warmUp(bundlerUrl),
+  isEmpty ? stageDemo(backendUrl, backend.app, clock) : Promise.resolve(),
+]);
+await openFrontDoor({ host: HOST, port, backendUrl, bundlerUrl });
+
+console.log(`
+Bandstand is running at ${address}
+
+Sign up, or use a test login:
+  ${ada.email}  ${ada.password}
+  ${ben.email}  ${ben.password}
+
+To start afresh, delete ${settings.DATA_DIR}
+`);
