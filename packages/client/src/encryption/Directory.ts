@@ -1,4 +1,4 @@
-import { keyListSchema, type KeyList } from "@bandstand/protocol";
+import { keyListSchema, LIMITS, type KeyList } from "@bandstand/protocol";
 import { z } from "zod";
 import { takeTurns, type Context, type Records } from "./context";
 import { insist } from "./formats/insist";
@@ -49,16 +49,17 @@ export class Directory {
 
   async refresh(userIds: string[]): Promise<void> {
     await this.restore(userIds);
-    const known = [...new Set(userIds)].map((userId) => ({
+    const held = [...new Set(userIds)].map((userId) => ({
       userId,
       version: this.listsOf(userId).length,
     }));
-    const { lists } = await this.context.api.lookUpKeys({ known });
-    for (const { userId } of known) {
-      await this.extend(
-        userId,
-        lists.filter((list) => list.userId === userId),
-      );
+    while (held.length > 0) {
+      const known = held.splice(0, LIMITS.peoplePerLookup);
+      const { lists } = await this.context.api.lookUpKeys({ known });
+      for (const { userId } of known) {
+        const theirs = lists.filter((list) => list.userId === userId);
+        await this.extend(userId, theirs);
+      }
     }
   }
 

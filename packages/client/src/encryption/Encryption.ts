@@ -1,12 +1,16 @@
-import type { Context } from "./context";
+import type { FileCipher } from "@bandstand/protocol";
+import type { Surroundings } from "./context";
 import { Directory } from "./Directory";
+import { fileCipher } from "./formats/fileCipher";
 import { isSignedByDevice } from "./formats/keyList";
 import { Groups } from "./Groups";
 import { Linking } from "./linking";
+import { noticesIn, type Notice, type Run } from "./notices";
 import { OwnKeys } from "./OwnKeys";
-import type { Primitives } from "./Primitives";
+import { Primitives } from "./Primitives";
 import { Reader } from "./Reader";
 import { Rosters } from "./Rosters";
+import type { Sodium } from "./sodium";
 import { Writer } from "./Writer";
 
 export interface DeviceSignature {
@@ -17,6 +21,7 @@ export interface DeviceSignature {
 /** End-to-end encryption for one user on one device. `docs/encryption.md` explains it. */
 export class Encryption {
   readonly crypto: Primitives;
+  readonly files: FileCipher;
   readonly directory: Directory;
   readonly own: OwnKeys;
   readonly linking: Linking;
@@ -25,8 +30,10 @@ export class Encryption {
   readonly writer: Writer;
   readonly groups: Groups;
 
-  constructor(context: Context) {
-    this.crypto = context.crypto;
+  constructor(sodium: Sodium, device: Surroundings) {
+    this.crypto = new Primitives(sodium);
+    this.files = fileCipher(this.crypto);
+    const context = { ...device, crypto: this.crypto };
     const directory = (this.directory = new Directory(context));
     const own = (this.own = new OwnKeys(context, directory));
     const rosters = (this.rosters = new Rosters(context, directory));
@@ -41,6 +48,11 @@ export class Encryption {
       this.writer,
     );
     this.linking = new Linking(context, own);
+  }
+
+  noticesIn(conversationId: string, run: Run): Notice[] {
+    const checked = this.rosters.peek(conversationId);
+    return checked ? noticesIn(this.directory, checked, run) : [];
   }
 
   /** Signs a statement, such as a call's DTLS fingerprint, with this device's key. */

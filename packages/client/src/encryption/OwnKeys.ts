@@ -9,7 +9,11 @@ import type { Directory } from "./Directory";
 import type { OwnDevice } from "./formats/device";
 import { insist } from "./formats/insist";
 import { signKeyList, type Seeds } from "./formats/keyList";
-import { describeRecoveryKey, recoverSeeds } from "./formats/recoveryKey";
+import {
+  describeRecoveryKey,
+  makeRecoveryKey,
+  recoverSeeds,
+} from "./formats/recoveryKey";
 import { deviceSecretSchema, Keyring, type DeviceSecret } from "./Keyring";
 
 const FORMER_SEEDS_KEPT = 10;
@@ -131,6 +135,11 @@ export class OwnKeys {
       devices: devices.filter(({ id }) => id !== deviceId),
       seeds: { identity: lost ? random() : identity, history: random() },
     }));
+  }
+
+  /** It takes effect only with `setRecoveryKey`, once the user has saved it. */
+  proposeRecoveryKey(): string {
+    return makeRecoveryKey(this.context.crypto);
   }
 
   /** Any earlier recovery key opens nothing that is sent from now on. */

@@ -80,9 +80,7 @@ export class Writer {
         type: "dm.send",
         id,
         envelope: this.seal(audience, address, content),
-        attachmentIds: content.attachments.flatMap((file) =>
-          "key" in file ? file.id : [],
-        ),
+        attachmentIds: content.attachments.map((file) => file.id),
       });
     });
   }

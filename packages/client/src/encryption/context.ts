@@ -22,8 +22,7 @@ export function takeTurns(): InTurn {
 }
 
 /** What one user's encryption needs of the device that it runs on. */
-export interface Context {
-  crypto: Primitives;
+export interface Surroundings {
   userId: string;
   clock: Clock;
   api: Api;
@@ -43,4 +42,8 @@ export interface Context {
   onChange?: () => void;
   /** A conversation was fetched, made or changed. */
   onDm?: (answer: RouteAnswer<"getDm">) => void;
+}
+
+export interface Context extends Surroundings {
+  crypto: Primitives;
 }

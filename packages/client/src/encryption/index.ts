@@ -1,5 +1,5 @@
 export { CONTENT, type MessageContent } from "./content";
-export { takeTurns, type Context } from "./context";
+export type { Surroundings } from "./context";
 export type { Trust } from "./Directory";
 export { Encryption, type DeviceSignature } from "./Encryption";
 export {
@@ -8,11 +8,10 @@ export {
   readEnvelope,
 } from "./formats/envelope";
 export { follows, isSignedByDevice } from "./formats/keyList";
-export { makeRecoveryKey } from "./formats/recoveryKey";
 export { applyChange, isSignedChange, type Roster } from "./formats/roster";
 export type { SafetyCode } from "./formats/safetyCode";
 export type { LinkOffer } from "./linking";
-export { noticesIn, type Notice } from "./notices";
+export type { Notice } from "./notices";
 export { Primitives } from "./Primitives";
 export type { Opened, Unreadable } from "./Reader";
 export type { Sodium } from "./sodium";

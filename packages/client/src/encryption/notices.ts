@@ -9,7 +9,7 @@ export type Notice = { id: string; afterSeq: number } & (
 );
 
 /** An unbroken run of a conversation, oldest first. */
-interface Run {
+export interface Run {
   messages: readonly Message[];
   hasOlder: boolean;
   hasNewer: boolean;

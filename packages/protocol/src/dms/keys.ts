@@ -62,6 +62,8 @@ export const keyListSchema = z.object({
 });
 export type KeyList = z.infer<typeof keyListSchema>;
 
+export const LINK_LIFE_MS = 10 * 60 * 1000;
+
 /** A signed-in device that asks another to link it. */
 const linkRequestSchema = z.object({
   /** Binds the device's keys and its `reveal`, and names the request. */

@@ -54,8 +54,8 @@ export class ConversationStore {
     return this.cache.restore();
   }
 
-  courierFor(_conversation: Pick<ConversationRef, "serverId">): Courier {
-    return this.plain;
+  courierFor({ serverId }: Pick<ConversationRef, "serverId">): Courier {
+    return serverId ? this.plain : this.profile.dms.courier;
   }
 
   /** Safe to call while rendering. It stays empty until someone calls `show`. */

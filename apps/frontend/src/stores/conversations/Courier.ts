@@ -1,8 +1,12 @@
+import type { Unreadable } from "@bandstand/client/encryption";
 import type { Command, Message } from "@bandstand/protocol";
 import type { Unsent } from "../outbox/Unsent";
 
 /** A message as the reader is shown it. */
-export type ShownMessage = Message;
+export interface ShownMessage extends Message {
+  /** Why a direct message did not open. It then has no content. */
+  unreadable?: Unreadable;
+}
 
 /** How a conversation's content crosses the wire: as it is in channels, sealed in DMs. */
 export interface Courier {

@@ -21,7 +21,7 @@ export class DraftStore {
   private readonly shelf: Shelf<Draft>;
 
   constructor(private readonly profile: Profile) {
-    this.shelf = profile.shelf("drafts", draftSchema);
+    this.shelf = profile.keys.vault.mixedShelf("drafts", draftSchema);
   }
 
   async restore(): Promise<void> {
