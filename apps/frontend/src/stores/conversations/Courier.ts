@@ -1,5 +1,5 @@
 import type { Unreadable } from "@bandstand/client/encryption";
-import type { Command, Message } from "@bandstand/protocol";
+import type { Command, FileCipher, Message } from "@bandstand/protocol";
 import type { Unsent } from "../outbox/Unsent";
 
 /** A message as the reader is shown it. */
@@ -12,6 +12,8 @@ export interface ShownMessage extends Message {
 export interface Courier {
   /** Runs inside a computed, so it runs again when anything that it read changes. */
   open: (stored: Message) => ShownMessage;
+  /** What encrypts the conversation's files. Absent where they go as they are. */
+  loadFileCipher?: () => Promise<FileCipher>;
   send: (unsent: Unsent) => Promise<void>;
   edit: (stored: Message, body: string) => Promise<void>;
   react: (stored: Message, emoji: string, added: boolean) => Promise<void>;
@@ -22,8 +24,8 @@ export function plainCourier(
 ): Courier {
   return {
     open: (stored) => stored,
-    send: ({ id, conversationId, body, replyToId }) =>
-      request({ type: "message.send", id, conversationId, body, replyToId }),
+    send: ({ id, conversationId, body, replyToId, attachments }) =>
+      request({ type: "message.send", id, conversationId, body, replyToId, attachmentIds: attachments.map((file) => file.id) }),
     edit: ({ id }, body) => request({ type: "message.edit", id, body }),
     react: ({ id }, emoji, added) =>
       request({

@@ -1,4 +1,4 @@
-import { isRefusal, type Message } from "@bandstand/protocol";
+import { isRefusal, type FileCipher, type Message } from "@bandstand/protocol";
 import { createAtom, untracked } from "mobx";
 import type { Courier, ShownMessage } from "../conversations/Courier";
 import type { Unsent } from "../outbox/Unsent";
@@ -59,9 +59,13 @@ export class SealedCourier implements Courier {
     return messages.map((message) => this.read(message));
   }
 
-  async send({ id, conversationId, body, replyToId }: Unsent): Promise<void> {
+  readonly loadFileCipher = async (): Promise<FileCipher> =>
+    (await this.profile.keys.load()).files;
+
+  async send(unsent: Unsent): Promise<void> {
+    const { id, conversationId, body, replyToId, attachments } = unsent;
     const { writer } = await this.profile.keys.ready();
-    await writer.send(conversationId, id, { body, replyToId, attachments: [] });
+    await writer.send(conversationId, id, { body, replyToId, attachments });
   }
 
   async edit(stored: Message, body: string): Promise<void> {
