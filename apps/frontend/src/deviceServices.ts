@@ -8,6 +8,7 @@ import { host } from "./platform/host";
 import { withLock } from "./platform/locks";
 import { watchNetwork } from "./platform/network";
 import { secrets } from "./platform/secrets";
+import { loadSodium } from "./platform/sodium";
 import { storage } from "./platform/storage";
 import type { Services } from "./stores/services";
 import { toast } from "./ui";
@@ -24,6 +25,7 @@ export const deviceServices: Services = {
   watchForeground,
   withLock,
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+  loadSodium,
   reportError: (error) => toast.failure(error),
   deviceName,
   host,

@@ -106,7 +106,7 @@ export class Device {
       signedIn: without(signedIn, profile.id),
     }));
     try {
-      await profile.api.logout();
+      await profile.keys.unlink().finally(() => profile.api.logout());
     } catch (error) {
       if (!isRefusal(error, "offline", "unauthorized")) throw error;
     } finally {

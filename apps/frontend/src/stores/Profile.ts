@@ -12,6 +12,9 @@ import { z } from "zod";
 import { ConversationStore } from "./conversations/ConversationStore";
 import { DraftStore } from "./conversations/DraftStore";
 import { TypingStore } from "./conversations/TypingStore";
+import { DmStore } from "./dms/DmStore";
+import { FriendStore } from "./dms/FriendStore";
+import { KeyStore } from "./dms/KeyStore";
 import { Lifetime } from "./Lifetime";
 import { Link, tokensKey } from "./Link";
 import { Outbox } from "./outbox/Outbox";
@@ -45,6 +48,9 @@ export class Profile {
   readonly people: PeopleStore;
   readonly presence: PresenceStore;
   readonly servers: ServerStore;
+  readonly friends: FriendStore;
+  readonly keys: KeyStore;
+  readonly dms: DmStore;
   readonly conversations: ConversationStore;
   readonly unreads: UnreadStore;
   readonly typing: TypingStore;
@@ -86,6 +92,9 @@ export class Profile {
     this.people = new PeopleStore(this);
     this.presence = new PresenceStore(this);
     this.servers = new ServerStore(this);
+    this.friends = new FriendStore(this);
+    this.keys = new KeyStore(this);
+    this.dms = new DmStore(this);
     this.conversations = new ConversationStore(this);
     this.unreads = new UnreadStore(this);
     this.typing = new TypingStore(this);
@@ -121,6 +130,8 @@ export class Profile {
       await Promise.all([
         keepSnapshot(this),
         this.presence.restore(),
+        this.friends.list.restore(),
+        this.dms.list.restore(),
         this.conversations.restore(),
         this.drafts.restore(),
         this.outbox.restore(),
@@ -136,6 +147,7 @@ export class Profile {
     const { storage, secrets } = this.services;
     this.lifetime.end();
     await secrets.remove([tokensKey(this.id)]);
+    await this.keys.erase();
     await storage.remove(await storage.keys(`${this.id}/`));
   }
 }

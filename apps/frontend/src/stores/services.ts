@@ -4,6 +4,7 @@ import type {
   RandomBytes,
   SocketTransport,
 } from "@bandstand/client";
+import type { Sodium } from "@bandstand/client/encryption";
 
 export interface SecretStore {
   get: (key: string) => Promise<string | undefined>;
@@ -33,6 +34,7 @@ export interface Services extends HttpTransport, SocketTransport {
   watchForeground: Watch;
   withLock: WithLock;
   randomBytes: RandomBytes;
+  loadSodium: () => Promise<Sodium>;
   /** Tells the user of a failure in work that no screen is waiting for. */
   reportError: (error: unknown) => void;
   deviceName: string;
