@@ -48,6 +48,9 @@ export async function createBackend(
   const app: App = {
     db: database.reader,
     hooks,
+    get now() {
+      return clock.now();
+    },
     settings,
     services,
     clock,

@@ -1,5 +1,24 @@
 import { accounts } from "./accounts";
 import type { Feature } from "./app";
+import { invites } from "./invites";
+import { members } from "./members";
+import { messages } from "./messages";
 import { pictures } from "./pictures";
+import { presence } from "./presence";
+import { reactions } from "./reactions";
+import { servers } from "./servers";
+import { threads } from "./threads";
+import { unreads } from "./unreads";
 
-export const FEATURES: Feature[] = [accounts, pictures];
+export const FEATURES: Feature[] = [
+  accounts,
+  pictures,
+  servers,
+  members,
+  invites,
+  presence,
+  messages,
+  reactions,
+  threads,
+  unreads,
+];

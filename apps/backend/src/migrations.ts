@@ -1,11 +1,25 @@
 import { createAccountTables } from "./accounts/tables";
 import type { Migration } from "./db/migrate";
+import { createInviteTables } from "./invites/tables";
 import { createJobTables } from "./jobs/tables";
+import { createMemberTables } from "./members/tables";
+import { createMessageTables } from "./messages/tables";
 import { createPictureTables } from "./pictures/tables";
+import { createReactionTables } from "./reactions/tables";
+import { createServerTables } from "./servers/tables";
+import { createThreadTables } from "./threads/tables";
+import { createUnreadTables } from "./unreads/tables";
 
 /** Run in the order of their numbers. A released one is never changed. */
 export const MIGRATIONS: Record<string, Migration> = {
-  "001-jobs": createJobTables,
-  "002-accounts": createAccountTables,
-  "003-pictures": createPictureTables,
+  "000-jobs": createJobTables,
+  "001-accounts": createAccountTables,
+  "002-pictures": createPictureTables,
+  "003-servers": createServerTables,
+  "004-members": createMemberTables,
+  "005-invites": createInviteTables,
+  "006-messages": createMessageTables,
+  "007-reactions": createReactionTables,
+  "008-threads": createThreadTables,
+  "009-unreads": createUnreadTables,
 };

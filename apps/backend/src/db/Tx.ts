@@ -8,6 +8,7 @@ import type { Db } from "./database";
 export interface Scope {
   readonly db: Db;
   readonly hooks: Hooks;
+  readonly now: number;
 }
 
 /** One action's part of a transaction. What it asks for happens, in order, only after the commit. */

@@ -1,0 +1,122 @@
+import { mayDeleteOthersMessages, type Message } from "@bandstand/protocol";
+import {
+  accessMessageOrTombstone,
+  loadPlace,
+  type MessageAccess,
+} from "../access";
+import { groupBy } from "../collections";
+import type { Tx } from "../db/Tx";
+import { refuse } from "../failures";
+import { loadMessageRows, toMessage } from "./describe";
+import { removeMentions } from "./mentions";
+import { partsOf } from "./parts";
+import type { MessageRow } from "./tables";
+
+declare module "../hooks" {
+  interface HookTypes {
+    /** Gets the tombstones. It does not run when a whole conversation goes. */
+    messagesDeleted: (tx: Tx, messages: Message[]) => void | Promise<void>;
+    /** A moderator, whose access this is, is about to delete someone else's message. */
+    messageModerated: (tx: Tx, access: MessageAccess) => void | Promise<void>;
+  }
+}
+
+const NO_CONTENT = {
+  body: "",
+  replyToId: null,
+  extra: null,
+  parts: null,
+  pinnedAt: null,
+  editedAt: null,
+};
+
+async function removeParts(
+  tx: Tx,
+  rows: Pick<MessageRow, "id" | "parts">[],
+): Promise<void> {
+  for (const part of tx.hooks.get("messagePart")) {
+    const ids = rows
+      .filter((row) => partsOf(row).includes(part.name))
+      .map(({ id }) => id);
+    if (ids.length > 0) await part.remove?.(tx, ids);
+  }
+}
+
+/** Leaves tombstones and announces them. It checks nobody's access. Give it a few hundred at a time. */
+export async function deleteMessages(
+  tx: Tx,
+  messageIds: readonly string[],
+): Promise<void> {
+  const rows = await loadMessageRows(tx, messageIds);
+  const live = rows.filter((row) => row.deletedAt === null);
+  await removeParts(tx, live);
+  await removeMentions(tx, messageIds);
+
+  const tombstones: Message[] = [];
+  for (const [conversationId, own] of groupBy(
+    live,
+    (row) => row.conversationId,
+  )) {
+    const { conversation, audience } = await loadPlace(tx, conversationId);
+    const moved = await tx.db
+      .updateTable("conversations")
+      .set((eb) => ({
+        rev: eb("rev", "+", own.length),
+        messageCount: eb("messageCount", "-", own.length),
+      }))
+      .where("id", "=", conversationId)
+      .returning("rev")
+      .executeTakeFirstOrThrow();
+
+    let rev = moved.rev - own.length;
+    for (const row of own) {
+      const emptied = { ...NO_CONTENT, rev: ++rev, deletedAt: tx.now };
+      await tx.db
+        .updateTable("messages")
+        .set(emptied)
+        .where("id", "=", row.id)
+        .execute();
+      const message = toMessage({ ...row, ...emptied }, conversation);
+      tx.announce(audience, {
+        type: "message.update",
+        message,
+        prevRev: rev - 1,
+      });
+      tombstones.push(message);
+    }
+  }
+  for (const hook of tx.hooks.get("messagesDeleted"))
+    await hook(tx, tombstones);
+}
+
+export async function deleteMessageAs(
+  tx: Tx,
+  userId: string,
+  messageId: string,
+): Promise<void> {
+  const access = await accessMessageOrTombstone(tx, userId, messageId);
+  const isOwn = access.row.authorId === userId;
+  // A direct conversation has no moderators.
+  if (!isOwn && !(access.server && mayDeleteOthersMessages(access.permissions)))
+    refuse("forbidden");
+  if (access.row.deletedAt !== null) return;
+
+  if (!isOwn)
+    for (const hook of tx.hooks.get("messageModerated")) await hook(tx, access);
+  await deleteMessages(tx, [messageId]);
+}
+
+/** Removes conversations and their messages outright. The caller announces it. */
+export async function deleteConversations(
+  tx: Tx,
+  ids: readonly string[],
+): Promise<void> {
+  const carriers = await tx.db
+    .selectFrom("messages")
+    .select(["id", "parts"])
+    .where("conversationId", "in", ids)
+    .where("parts", "is not", null)
+    .execute();
+  await removeParts(tx, carriers);
+  await tx.db.deleteFrom("conversations").where("id", "in", ids).execute();
+}

@@ -1,0 +1,51 @@
+import { RATES } from "@bandstand/protocol";
+import { accessMessageOrTombstone } from "../access";
+import type { Feature } from "../app";
+import { deleteMessageAs } from "./delete";
+import { describeMessage } from "./describe";
+import { editMessage } from "./edit";
+import { listChanges, listMessages } from "./history";
+import { listPins, setPinned } from "./pins";
+import { sendMessages } from "./send";
+
+export const messages: Feature = {
+  register(app) {
+    app.command(
+      "message.send",
+      async (call) => {
+        await app.limit(`messages:${call.userId}`, RATES.messages);
+        await app.writeTogether(sendMessages, call);
+      },
+      { overlaps: true },
+    );
+    app.command("message.edit", async ({ userId, input }) => {
+      await app.limit(`edits:${userId}`, RATES.messages);
+      await app.write((tx) => editMessage(tx, userId, input));
+    });
+    app.route("deleteMessage", ({ userId, input }) =>
+      app.write((tx) => deleteMessageAs(tx, userId, input.messageId)),
+    );
+
+    app.route("listMessages", ({ userId, input }) =>
+      listMessages(app, userId, input),
+    );
+    app.route("listChanges", ({ userId, input }) =>
+      listChanges(app, userId, input),
+    );
+    app.route("getMessage", async ({ userId, input }) => {
+      const { row, conversation } = await accessMessageOrTombstone(
+        app,
+        userId,
+        input.messageId,
+      );
+      return describeMessage(app, row, conversation, userId);
+    });
+
+    app.route("setPinned", ({ userId, input }) =>
+      app.write((tx) => setPinned(tx, userId, input)),
+    );
+    app.route("listPins", ({ userId, input }) =>
+      listPins(app, userId, input.conversationId),
+    );
+  },
+};

@@ -1,0 +1,48 @@
+import { accessAllServers, topicsOfMember } from "../access";
+import type { Feature } from "../app";
+import { JOINS } from "../members/membership";
+import { loadServerDetail } from "./detail";
+import { createServer, joinPublicServer, leaveServer } from "./lifecycle";
+import { loadServers } from "./summary";
+
+export const servers: Feature = {
+  register(app) {
+    app.route("createServer", ({ userId, input }) =>
+      app.write((tx) => createServer(tx, userId, input)),
+    );
+    app.route("getServer", ({ userId, input }) =>
+      loadServerDetail(app, userId, input.serverId),
+    );
+    app.route("joinServer", async ({ userId, input }) => {
+      await app.limit(`joins:${userId}`, JOINS);
+      return app.write((tx) => joinPublicServer(tx, userId, input.serverId));
+    });
+    app.route("leaveServer", ({ userId, input }) =>
+      app.write((tx) => leaveServer(tx, userId, input.serverId)),
+    );
+
+    app.hooks.add("topics", async ({ userId }) => {
+      const joined = await accessAllServers(app, userId);
+      return joined.flatMap(({ server, member }) =>
+        topicsOfMember(server, member),
+      );
+    });
+    app.hooks.add("ready", async ({ userId }) => {
+      const joined = await accessAllServers(app, userId);
+      return {
+        servers: await loadServers(
+          app,
+          joined.map(({ server }) => server.id),
+        ),
+        memberships: joined.map(({ member }) => member),
+      };
+    });
+    app.hooks.add("picturesInUse", ({ db }, urls) =>
+      db
+        .selectFrom("servers")
+        .select("iconUrl as url")
+        .where("iconUrl", "in", urls)
+        .execute(),
+    );
+  },
+};

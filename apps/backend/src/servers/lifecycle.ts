@@ -1,0 +1,115 @@
+import {
+  ALL_PERMISSIONS,
+  DEFAULT_PERMISSIONS,
+  LIMITS,
+  type CheckedInput,
+  type ServerDetail,
+} from "@bandstand/protocol";
+import { v7 as newId } from "uuid";
+import {
+  accessServer,
+  findServerAccess,
+  loadStructure,
+  toServer,
+  type Structure,
+} from "../access";
+import { toFlag } from "../db/database";
+import type { Tx } from "../db/Tx";
+import { refuse } from "../failures";
+import { addMember, removeMember } from "../members/membership";
+import { requirePicture } from "../pictures/pictures";
+import { deleteChannels, insertChannel } from "./channels";
+import { loadServerDetail } from "./detail";
+import { loadServer } from "./summary";
+
+declare module "../hooks" {
+  interface HookTypes {
+    /** Runs while the server's rows still exist. */
+    serverDeleting: (tx: Tx, server: Structure) => void | Promise<void>;
+  }
+}
+
+const EVERYONE_ROLE = {
+  kind: "everyone",
+  name: "@everyone",
+  color: "",
+  position: 0,
+  permissions: DEFAULT_PERMISSIONS,
+} as const;
+
+/** It sits above the place of every role that can be added. */
+const OWNER_ROLE = {
+  kind: "owner",
+  name: "Owner",
+  color: "",
+  position: LIMITS.rolesPerServer,
+  permissions: ALL_PERMISSIONS,
+} as const;
+
+export async function createServer(
+  tx: Tx,
+  ownerId: string,
+  { name, isPublic, iconUrl }: CheckedInput<"createServer">,
+): Promise<ServerDetail> {
+  await requirePicture(tx, iconUrl, "iconUrl");
+  const serverId = newId();
+  const ownerRoleId = newId();
+  await tx.db
+    .insertInto("servers")
+    .values({
+      id: serverId,
+      name,
+      iconUrl,
+      ownerId,
+      isPublic: toFlag(isPublic),
+      createdAt: tx.now,
+    })
+    .execute();
+  await tx.db
+    .insertInto("roles")
+    .values([
+      { id: newId(), serverId, ...EVERYONE_ROLE },
+      { id: ownerRoleId, serverId, ...OWNER_ROLE },
+    ])
+    .execute();
+  await insertChannel(tx, {
+    serverId,
+    type: "text",
+    name: "general",
+    position: 0,
+  });
+  await addMember(tx, serverId, ownerId, [ownerRoleId]);
+  return loadServerDetail(tx, ownerId, serverId);
+}
+
+export async function joinPublicServer(
+  tx: Tx,
+  userId: string,
+  serverId: string,
+): Promise<ServerDetail> {
+  if (!(await findServerAccess(tx, userId, serverId))) {
+    if (!(await loadServer(tx, serverId)).isPublic) refuse("not_found");
+    await addMember(tx, serverId, userId);
+  }
+  return loadServerDetail(tx, userId, serverId);
+}
+
+export async function leaveServer(
+  tx: Tx,
+  userId: string,
+  serverId: string,
+): Promise<void> {
+  const { server } = await accessServer(tx, userId, serverId);
+  if (server.ownerId === userId) refuse("owner_cannot_leave");
+  await removeMember(tx, serverId, userId);
+}
+
+/** Removes a server and all that is in it. The caller has authorised this. */
+export async function eraseServer(tx: Tx, serverId: string): Promise<void> {
+  const server = await loadStructure(tx, serverId);
+  for (const hook of tx.hooks.get("serverDeleting")) await hook(tx, server);
+  await deleteChannels(tx, [...server.channels.keys()]);
+  await tx.db.deleteFrom("servers").where("id", "=", serverId).execute();
+  tx.announce(toServer(serverId), { type: "server.remove", serverId });
+  tx.unsubscribe(toServer(serverId), toServer(serverId));
+}
