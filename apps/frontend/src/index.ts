@@ -1,3 +1,4 @@
 export { deviceServices } from "./deviceServices";
 export { startApp } from "./startApp";
+export type { Device } from "./stores/Device";
 export type { Services } from "./stores/services";

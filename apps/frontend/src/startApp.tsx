@@ -10,7 +10,7 @@ import type { Services } from "./stores/services";
 export function startApp(
   routes: ComponentProps<typeof ExpoRoot>["context"],
   services: Services,
-): void {
+): Device {
   preventAutoHideAsync().catch(services.reportError);
   const device = new Device(services);
   device.start().catch(services.reportError);
@@ -20,4 +20,5 @@ export function startApp(
       <ExpoRoot context={routes} />
     </DeviceContext>
   ));
+  return device;
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { nodeTransport, type ScriptedUser } from "@bandstand/dev-host";
 import { Mutex } from "async-mutex";
+import sodium from "libsodium-wrappers";
 import { when } from "mobx";
 import { expect, onTestFinished } from "vitest";
 import type { ConversationRef } from "../src/stores/conversations/Conversation";
@@ -79,6 +80,7 @@ export class TestDevice {
         return locks.get(name).runExclusive(work);
       },
       randomBytes,
+      loadSodium: () => sodium.ready.then(() => sodium),
       reportError: (error) => this.errors.push(error),
       deviceName: "Test device",
       host: { initial: undefined, isFixed: false, allowsPlainHttp: false },
