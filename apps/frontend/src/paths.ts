@@ -10,7 +10,8 @@ export const paths = {
   discover: "/discover",
   friends: "/friends",
   settings: (page = ""): string => `/settings/${page}`,
-  invite: (code: string): string => `/invite/${code}`,
+  invite: (code: string, host?: string): string =>
+    `/invite/${code}${host ? `?host=${encodeURIComponent(host)}` : ""}`,
   dm: (conversationId: string): string => `/dms/${conversationId}`,
   server: (serverId: string): string => `/servers/${serverId}`,
   serverSettings: (serverId: string, page = ""): string =>

@@ -1,0 +1,24 @@
+import { observer } from "mobx-react";
+import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
+import { useProfile } from "../../contexts/profile";
+import { useTranslation } from "../../i18n";
+import { Notice } from "../../ui";
+
+export const OfflineBanner = observer(function OfflineBanner() {
+  const { t } = useTranslation("shell");
+  const { link } = useProfile();
+  if (!link.isOffline) return null;
+  return (
+    <Notice
+      banner
+      intent="warning"
+      icon={WifiSlashIcon}
+      text={t("offline.banner")}
+      action={
+        link.hasNetwork
+          ? { label: t("offline.reconnect"), onPress: link.retry }
+          : undefined
+      }
+    />
+  );
+});

@@ -1,0 +1,103 @@
+import { observer } from "mobx-react";
+import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
+import { HashIcon } from "phosphor-react-native/src/icons/Hash";
+import { Suspense, type ReactNode } from "react";
+import { useProfile } from "../../contexts/profile";
+import { useTranslation } from "../../i18n";
+import { paths } from "../../paths";
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Header,
+  OfflineState,
+  Screen,
+  SkeletonRows,
+  useIsWide,
+} from "../../ui";
+import { ChannelList } from "../Channels/ChannelList";
+import { MemberList } from "../Members/MemberList";
+import { CHANNEL_VIEWS } from "./channelViews";
+import { goTo } from "./goTo";
+import type { Scene } from "./useScene";
+import { useShell } from "./useShell";
+
+/** Why there is no channel to show. */
+const Absence = observer(function Absence({ server, place }: Scene) {
+  const { t } = useTranslation("shell");
+  const { link, servers } = useProfile();
+  if (server?.isLoaded) {
+    const reason = place.channelId ? "noChannel" : "noChannels";
+    return (
+      <EmptyState
+        icon={HashIcon}
+        intent="neutral"
+        title={t(`${reason}.title`)}
+        description={t(`${reason}.hint`)}
+      />
+    );
+  }
+  if (link.isOffline) return <OfflineState />;
+  if (server?.loadError) {
+    return (
+      <ErrorState
+        error={server.loadError}
+        onRetry={() => servers.load(server)}
+      />
+    );
+  }
+  if (server || link.state === "starting") return <SkeletonRows />;
+  return (
+    <EmptyState
+      icon={EyeSlashIcon}
+      intent="neutral"
+      title={t("noServer.title")}
+      description={t("noServer.hint")}
+    >
+      <Button label={t("goHome")} onPress={() => goTo(paths.home)} />
+    </EmptyState>
+  );
+});
+
+export const ServerList = observer(function ServerList(scene: Scene) {
+  const wide = useIsWide();
+  const { server, channel, place } = scene;
+  if (!server) return wide ? null : <Absence {...scene} />;
+  return (
+    <ChannelList server={server} selectedId={place.threadId ?? channel?.id} />
+  );
+});
+
+export const ServerCentre = observer(function ServerCentre(scene: Scene) {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const { showList } = useShell();
+  const { server, channel } = scene;
+  const View = channel && CHANNEL_VIEWS[channel.type];
+  const framed = (content: ReactNode) => (
+    <Screen
+      scroll
+      edges={["bottom"]}
+      header={
+        <Header
+          title={channel?.name ?? server?.info.name ?? t("appName")}
+          onBack={wide ? undefined : showList}
+        />
+      }
+    >
+      {content}
+    </Screen>
+  );
+  if (!server || !channel) return framed(<Absence {...scene} />);
+  if (!View) return framed(null);
+  return (
+    <Suspense key={channel.id} fallback={framed(<SkeletonRows />)}>
+      <View server={server} channel={channel} />
+    </Suspense>
+  );
+});
+
+export function ServerSide({ server, channel }: Scene) {
+  if (!server || !channel) return null;
+  return <MemberList key={server.id} server={server} />;
+}

@@ -1,0 +1,92 @@
+import { Redirect, router, Stack, useUnstableGlobalHref } from "expo-router";
+import { observer } from "mobx-react";
+import { use, useEffect, useState } from "react";
+import { Platform } from "react-native";
+import { ProfileContext, useProfile } from "../../contexts/profile";
+import { useLatest } from "../../hooks/useLatest";
+import { paths } from "../../paths";
+import { Whereabouts } from "../../stores/Whereabouts";
+import { useTheme } from "../../ui";
+import { authLink } from "../Auth/errand";
+import { isColdStart } from "./coldStart";
+import { useWhereabouts, WhereaboutsContext } from "./useWhereabouts";
+
+/** The profile whose screens are mounted. A change of profile mounts them anew, at the same address. */
+let onStage: string | undefined;
+
+interface Arrival {
+  address: string;
+  /** The address was another profile's, which signed out or was switched away from. */
+  isInherited: boolean;
+}
+
+function Screens({ arrival }: { arrival: Arrival }) {
+  const { colors } = useTheme();
+  const whereabouts = useWhereabouts();
+  const [lastPath] = useState(whereabouts.last.path ?? paths.home);
+  const current = useLatest(useUnstableGlobalHref());
+
+  useEffect(() => {
+    const { address, isInherited } = arrival;
+    const resumes = isInherited || (address === paths.home && isColdStart());
+    const hasMovedOn = current.current !== address;
+    if (resumes && !hasMovedOn && address !== lastPath)
+      router.replace(lastPath);
+  }, [arrival, current, lastPath]);
+
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation: route.name.endsWith("/index")
+          ? "slide_from_bottom"
+          : "default",
+        ...Platform.select({
+          // The shell stays laid out underneath, and so keeps its scroll positions.
+          web: { presentation: "transparentModal" as const },
+          default: { contentStyle: { backgroundColor: colors.page } },
+        }),
+      })}
+    >
+      <Stack.Screen name="(shell)" dangerouslySingular />
+    </Stack>
+  );
+}
+
+const Restored = observer(function Restored({ arrival }: { arrival: Arrival }) {
+  const profile = useProfile();
+  const [whereabouts, setWhereabouts] = useState<Whereabouts>();
+  useEffect(() => {
+    const store = new Whereabouts(profile);
+    profile.lifetime.inBackground(
+      store.restore().finally(() => setWhereabouts(store)),
+    );
+  }, [profile]);
+
+  if (!whereabouts || !profile.isRestored) return null;
+  return (
+    <WhereaboutsContext value={whereabouts}>
+      <Screens arrival={arrival} />
+    </WhereaboutsContext>
+  );
+});
+
+/** Lets in those who have signed up, and sends the rest to do so and come back. */
+export function SignedInLayout() {
+  const profile = use(ProfileContext);
+  const address = useUnstableGlobalHref();
+  const [arrival] = useState({
+    address,
+    isInherited: onStage !== undefined && onStage !== profile?.id,
+  });
+  useEffect(() => {
+    onStage = profile?.id;
+    return () => {
+      onStage = undefined;
+    };
+  }, [profile]);
+
+  if (profile?.hasFinishedSignUp) return <Restored arrival={arrival} />;
+  const next = arrival.isInherited ? undefined : arrival.address;
+  return <Redirect href={authLink(profile ? "signUp" : "signIn", { next })} />;
+}
