@@ -1,6 +1,8 @@
-import MarkdownIt, { type StateInline } from "markdown-it";
+import MarkdownIt, { type StateBlock, type StateInline } from "markdown-it";
 import { LIMITS } from "./limits";
 import { CUSTOM_EMOJI } from "./reactions";
+
+export type { Token } from "markdown-it";
 
 // A handle keeps to Latin letters or to other scripts, because Chinese and
 // Japanese put no space between "@ada" and the words after it.
@@ -98,6 +100,23 @@ function plainText(state: StateInline, silent: boolean): boolean {
   return true;
 }
 
+/** Past the depth limit a line is a paragraph. The parser's own limit would drop it. */
+function tooDeep(state: StateBlock, line: number): boolean {
+  if (state.level < LIMITS.markdownDepth) return false;
+  state.push("paragraph_open", "p", 1);
+  const inline = state.push("inline", "", 0);
+  inline.content = state
+    .getLines(line, line + 1, state.blkIndent, false)
+    .trim();
+  inline.children = [];
+  state.push("paragraph_close", "p", -1);
+  state.line = line + 1;
+  return true;
+}
+
+/** A list opens itself and its first item before any rule can step in. */
+const LEVELS_PER_LIST = 2;
+
 export function isSafeLink(url: string): boolean {
   return /^(?:https?:\/\/|mailto:)/i.test(url);
 }
@@ -110,10 +129,11 @@ export const markdown = new MarkdownIt({
   html: false,
   linkify: true,
   breaks: true,
-  maxNesting: LIMITS.markdownDepth,
+  maxNesting: LIMITS.markdownDepth + LEVELS_PER_LIST,
 }).disable(["image", "code", "lheading", "reference", "table", "entity"]);
 
 markdown.validateLink = isSafeLink;
+markdown.block.ruler.before("blockquote", "too_deep", tooDeep);
 markdown.inline.ruler.at("text", plainText);
 markdown.inline.ruler.before("emphasis", "spoiler", spoiler);
 markdown.inline.ruler.before("emphasis", "mention", mention);

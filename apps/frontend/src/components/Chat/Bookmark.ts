@@ -1,0 +1,126 @@
+import type { Message, Unread } from "@bandstand/protocol";
+import { action, computed, makeObservable, observable, reaction } from "mobx";
+import type { Conversation } from "../../stores/conversations/Conversation";
+import type { Profile } from "../../stores/Profile";
+import { firstAfter } from "./rows";
+import type { Viewport } from "./Viewport";
+
+/**
+ * Marks a conversation read, and remembers where its reader had got to: the
+ * line stays on screen after the badge has gone.
+ */
+export class Bookmark {
+  /** The line comes after the message with this seq. */
+  afterSeq: number | undefined = undefined;
+  count = 0;
+  isOnScreen = false;
+  private hasSeenLine = false;
+  private topRowId: string | undefined = undefined;
+  /** The reader chose "Mark unread", which holds until they leave or write. */
+  private isHeld = false;
+
+  constructor(
+    private readonly profile: Profile,
+    private readonly conversation: Conversation,
+    private readonly viewport: Viewport,
+  ) {
+    makeObservable<this, "isHeld" | "hasSeenLine" | "topRowId">(this, {
+      afterSeq: observable,
+      count: observable,
+      hasSeenLine: observable,
+      isOnScreen: observable,
+      isHeld: observable,
+      firstUnreadId: computed,
+      setOnScreen: action,
+      topRowId: observable,
+      isLineAbove: computed,
+      setTopRow: action,
+      noteScroll: action,
+      markUnread: action,
+      clear: action,
+    });
+  }
+
+  get firstUnreadId(): string | undefined {
+    if (this.afterSeq === undefined) return undefined;
+    return firstAfter(this.conversation.history, this.afterSeq)?.id;
+  }
+
+  /** The line has yet to be seen, and is somewhere over the top of the screen. */
+  get isLineAbove(): boolean {
+    const { afterSeq, topRowId = "", firstUnreadId } = this;
+    if (afterSeq === undefined || this.hasSeenLine) return false;
+    const { history } = this.conversation;
+    const top = history.get(topRowId) ?? history.messages[0];
+    return !!top && top.seq > afterSeq && top.id !== firstUnreadId;
+  }
+
+  /** Follows the badge until the returned function is called. */
+  follow(): () => void {
+    const { profile, conversation, viewport } = this;
+    return reaction(
+      () => ({
+        unread: profile.unreads.in(conversation.id),
+        rev: conversation.rev ?? -1,
+        isReading:
+          this.isOnScreen &&
+          !this.isHeld &&
+          profile.link.inForeground &&
+          viewport.isAtPresent,
+      }),
+      ({ unread, rev, isReading }) => {
+        if (!unread) return;
+        // The end of a cached history is not the end of the conversation.
+        if (isReading && rev >= unread.rev) this.readAll();
+        else this.placeLine(unread);
+      },
+      { fireImmediately: true },
+    );
+  }
+
+  setOnScreen(isOnScreen: boolean): void {
+    this.isOnScreen = isOnScreen;
+    if (isOnScreen) return;
+    this.isHeld = false;
+    if (!this.profile.unreads.in(this.conversation.id))
+      this.afterSeq = undefined;
+  }
+
+  setTopRow(rowId: string): void {
+    this.topRowId = rowId;
+  }
+
+  /** Someone who scrolls on from the line needs no way back to it. */
+  noteScroll(): void {
+    if (!this.isLineAbove) this.hasSeenLine = true;
+  }
+
+  markUnread(message: Message): Promise<void> {
+    this.isHeld = true;
+    return this.profile.unreads.markUnread(message).catch(
+      action((error: unknown) => {
+        this.isHeld = false;
+        throw error;
+      }),
+    );
+  }
+
+  /** The reader is done with what was new, wherever they have scrolled to. */
+  clear(): void {
+    this.isHeld = false;
+    this.afterSeq = undefined;
+    this.readAll();
+  }
+
+  private readAll(): void {
+    const { unreads } = this.profile;
+    const unread = unreads.in(this.conversation.id);
+    if (unread) unreads.readThrough(unread.conversationId, unread.rev);
+  }
+
+  private placeLine({ readSeq, count }: Unread): void {
+    if (readSeq !== this.afterSeq) this.hasSeenLine = false;
+    this.afterSeq = readSeq;
+    this.count = count;
+  }
+}

@@ -1,0 +1,108 @@
+import { LIMITS } from "@bandstand/protocol";
+import { observer } from "mobx-react";
+import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
+import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
+import { ChecksIcon } from "phosphor-react-native/src/icons/Checks";
+import { useDebounced } from "../../hooks/useDebounced";
+import { useTranslation } from "../../i18n";
+import {
+  Badge,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  Tappable,
+  TARGET_PT,
+  Text,
+  useTheme,
+} from "../../ui";
+import type { Chat } from "./Chat.types";
+
+export const UnreadBar = observer(function UnreadBar({
+  chat: { bookmark, viewport },
+}: {
+  chat: Chat;
+}) {
+  const { t } = useTranslation("chat");
+  const { fill, on } = useTheme().intents.brand;
+  const { afterSeq, count, isLineAbove } = bookmark;
+  if (!isLineAbove || afterSeq === undefined) return null;
+  return (
+    <Row
+      align="stretch"
+      radius="lg"
+      shadow
+      fill={fill}
+      style={{ position: "absolute", top: 8, start: 12, end: 12 }}
+    >
+      <Tappable
+        row
+        flex
+        gap={2}
+        px={3}
+        py={1}
+        minHeight={TARGET_PT}
+        radius="lg"
+        ink={on}
+        onPress={() => viewport.showFirstAfter(afterSeq)}
+      >
+        <Icon glyph={ArrowUpIcon} size={16} color={on} />
+        <Text variant="label" color={on} selectable={false}>
+          {t(
+            count < LIMITS.unreadCount
+              ? "timeline.newMessages"
+              : "timeline.manyNewMessages",
+            { count },
+          )}
+        </Text>
+      </Tappable>
+      <Tappable
+        center
+        width={TARGET_PT}
+        radius="lg"
+        ink={on}
+        label={t("timeline.markRead")}
+        tooltip={t("timeline.markRead")}
+        onPress={() => bookmark.clear()}
+      >
+        <Icon glyph={ChecksIcon} color={on} />
+      </Tappable>
+    </Row>
+  );
+});
+
+export const JumpToPresent = observer(function JumpToPresent({
+  chat: { profile, conversation, viewport },
+}: {
+  chat: Chat;
+}) {
+  const { t } = useTranslation("chat");
+  // The list leaves its end for a moment whenever a tall row arrives.
+  const wasAtPresent = useDebounced(viewport.isAtPresent);
+  if (viewport.isAtPresent || wasAtPresent) return null;
+  return (
+    <Column
+      level="floating"
+      radius="full"
+      bordered
+      shadow
+      style={{ position: "absolute", bottom: 8, end: 16 }}
+    >
+      <IconButton
+        icon={ArrowDownIcon}
+        label={t("timeline.jumpToPresent")}
+        onPress={() => viewport.showPresent()}
+      />
+      <Column
+        style={{
+          position: "absolute",
+          top: -4,
+          end: -4,
+          pointerEvents: "none",
+        }}
+      >
+        <Badge count={profile.unreads.in(conversation.id)?.count ?? 0} />
+      </Column>
+    </Column>
+  );
+});

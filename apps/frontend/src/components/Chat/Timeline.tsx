@@ -1,0 +1,107 @@
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import { compareShallow } from "mobx";
+import { observer } from "mobx-react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useTheme } from "../../ui";
+import { MessageRow } from "../Message/MessageRow";
+import type { Chat } from "./Chat.types";
+import { JumpToPresent, UnreadBar } from "./JumpControls";
+import { LIST_PROPS } from "./listProps";
+import { PagingEdge } from "./PagingEdge";
+import { layOut, type Entry, type TimelineNotice } from "./rows";
+import { LANDING_SHARE } from "./Viewport";
+
+const TYPICAL_ROW_PT = 52;
+const PAGE_WITHIN_SCREENS = 1;
+const FOLLOW_WITHIN_SCREENS = 0.07;
+
+const ANCHORING = {
+  data: true,
+  size: true,
+  shouldRestorePosition: (entry: Entry) => entry.kind === "message",
+};
+
+const keyOf = (entry: Entry) => entry.id;
+const typeOf = (entry: Entry) =>
+  entry.kind === "message" && entry.startsGroup ? "first" : entry.kind;
+
+/** Mount it afresh for each `viewport.start`. */
+export const Timeline = observer(function Timeline({
+  chat,
+  intro,
+  notices,
+}: {
+  chat: Chat;
+  intro: ReactNode;
+  notices?: readonly TimelineNotice[];
+}) {
+  const { profile, conversation, viewport, bookmark } = chat;
+  const { textScale } = useTheme();
+  const entries = layOut(conversation.history, {
+    intro,
+    notices,
+    unsent: profile.outbox.in(conversation.id),
+    readerId: profile.userId,
+    firstUnreadId: bookmark.firstUnreadId,
+  });
+
+  const list = useRef<LegendListRef>(null);
+  const [isPlaced, setPlaced] = useState(false);
+  const [landing] = useState(() => {
+    const index = entries.findIndex(
+      ({ id }) => id === viewport.start.messageId,
+    );
+    return index < 0 ? undefined : { index, viewPosition: LANDING_SHARE };
+  });
+
+  useEffect(() => {
+    const state = list.current?.getState();
+    if (!isPlaced || !state) return;
+    viewport.attach(list.current);
+    viewport.setAtListEnd(state.isWithinMaintainScrollAtEndThreshold);
+    const stop = state.listen(
+      "isWithinMaintainScrollAtEndThreshold",
+      viewport.setAtListEnd,
+    );
+    return () => {
+      stop();
+      viewport.attach(null);
+    };
+  }, [isPlaced, viewport]);
+
+  return (
+    <>
+      <LegendList
+        ref={list}
+        data={entries}
+        itemsAreEqual={compareShallow}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        estimatedItemSize={TYPICAL_ROW_PT * textScale}
+        recycleItems={false}
+        renderItem={({ item }) => {
+          if (item.kind === "message")
+            return <MessageRow chat={chat} {...item} />;
+          if (item.kind === "notice") return <>{item.content}</>;
+          return <PagingEdge chat={chat} edge={item.kind} />;
+        }}
+        alignItemsAtEnd
+        initialScrollAtEnd={!landing}
+        initialScrollIndex={landing}
+        maintainScrollAtEnd={!conversation.history.hasNewer}
+        maintainScrollAtEndThreshold={FOLLOW_WITHIN_SCREENS}
+        maintainVisibleContentPosition={ANCHORING}
+        onStartReached={() => void viewport.page("older")}
+        onStartReachedThreshold={PAGE_WITHIN_SCREENS}
+        onEndReached={() => void viewport.page("newer")}
+        onEndReachedThreshold={PAGE_WITHIN_SCREENS}
+        onFirstVisibleItemChanged={({ key }) => bookmark.setTopRow(key)}
+        onUserScroll={() => bookmark.noteScroll()}
+        onReady={() => setPlaced(true)}
+        {...LIST_PROPS}
+      />
+      {isPlaced && <UnreadBar chat={chat} />}
+      {isPlaced && <JumpToPresent chat={chat} />}
+    </>
+  );
+});

@@ -1,0 +1,102 @@
+import type { ReactNode } from "react";
+import type { HeldMessage } from "../../stores/conversations/HeldMessage";
+import type { History } from "../../stores/conversations/History";
+import type { Unsent } from "../../stores/outbox/Unsent";
+
+/** Messages from one author, no further apart than this, share a header. */
+const GROUP_WITHIN_MS = 10 * 60_000;
+
+type Run = Pick<History, "messages" | "hasOlder" | "hasNewer">;
+
+export interface MessageEntry {
+  kind: "message";
+  id: string;
+  source: HeldMessage | Unsent;
+  startsDay: boolean;
+  startsGroup: boolean;
+  startsUnread: boolean;
+}
+
+// The ends are rows and not a header and footer, so that the list anchors past them as they change.
+export type Entry =
+  | MessageEntry
+  | { kind: "notice"; id: string; content: ReactNode }
+  | { kind: "older" | "newer"; id: string };
+
+/** A row that is no message, such as a changed key. It follows the message with this seq. */
+export interface TimelineNotice {
+  id: string;
+  afterSeq: number;
+  content: ReactNode;
+}
+
+interface Additions {
+  intro: ReactNode;
+  /** In order. */
+  notices?: readonly TimelineNotice[];
+  unsent: Unsent[];
+  readerId: string;
+  firstUnreadId?: string;
+}
+
+/** The message that follows a seq, unless that may be on an older page. */
+export function firstAfter(run: Run, seq: number): HeldMessage | undefined {
+  const index = run.messages.findIndex((message) => message.seq > seq);
+  return index === 0 && run.hasOlder ? undefined : run.messages[index];
+}
+
+/** Lays out the timeline from what never changes in a message, so an edit or reaction costs nothing here. */
+export function layOut(
+  run: Run,
+  { intro, notices = [], unsent, readerId, firstUnreadId }: Additions,
+): Entry[] {
+  const waiting = run.hasNewer
+    ? []
+    : unsent.filter(({ id }) => !run.messages.some((held) => held.id === id));
+  const entries: Entry[] = [
+    run.hasOlder
+      ? { kind: "older", id: "older" }
+      : { kind: "notice", id: "intro", content: intro },
+  ];
+
+  let placed = 0;
+  const placeNoticesBefore = (seq: number) => {
+    for (const { id, afterSeq, content } of notices.slice(placed)) {
+      if (afterSeq >= seq) return;
+      entries.push({ kind: "notice", id, content });
+      placed++;
+    }
+  };
+
+  let previous = { authorId: "", day: "", at: 0 };
+  for (const source of [...run.messages, ...waiting]) {
+    placeNoticesBefore("seq" in source ? source.seq : Infinity);
+    const date = new Date(source.createdAt);
+    const current = {
+      authorId: "authorId" in source ? source.authorId : readerId,
+      day: date.toDateString(),
+      at: date.getTime(),
+    };
+    const startsDay = current.day !== previous.day;
+    const startsUnread = source.id === firstUnreadId;
+    entries.push({
+      kind: "message",
+      id: source.id,
+      source,
+      // Whether the oldest one held opens its day is unknown until the page before it is in.
+      startsDay: startsDay && (previous.day !== "" || !run.hasOlder),
+      startsUnread,
+      startsGroup:
+        startsDay ||
+        startsUnread ||
+        entries.at(-1)?.kind !== "message" ||
+        current.authorId !== previous.authorId ||
+        current.at - previous.at > GROUP_WITHIN_MS,
+    });
+    previous = current;
+  }
+
+  placeNoticesBefore(Infinity);
+  if (run.hasNewer) entries.push({ kind: "newer", id: "newer" });
+  return entries;
+}

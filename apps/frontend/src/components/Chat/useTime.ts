@@ -1,0 +1,28 @@
+import { useCallback, useSyncExternalStore } from "react";
+
+const TICK_MS = 500;
+
+/** Draws again only when `read` gives something new, and rests once the moment has passed. */
+function useUntil<T>(moment: number, read: (leftMs: number) => T): T {
+  const subscribe = useCallback(
+    (check: () => void) => {
+      const timer = setInterval(() => {
+        if (Date.now() >= moment) clearInterval(timer);
+        check();
+      }, TICK_MS);
+      return () => clearInterval(timer);
+    },
+    [moment],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    read(Math.max(0, moment - Date.now())),
+  );
+}
+
+export function useIsBefore(moment: number): boolean {
+  return useUntil(moment, (leftMs) => leftMs > 0);
+}
+
+export function useSecondsUntil(moment: number): number {
+  return useUntil(moment, (leftMs) => Math.ceil(leftMs / 1000));
+}

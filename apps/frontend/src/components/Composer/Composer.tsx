@@ -1,0 +1,168 @@
+import { observer } from "mobx-react";
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
+import { useTranslation } from "../../i18n";
+import {
+  attempt,
+  Column,
+  IconButton,
+  Input,
+  Notice,
+  openMenu,
+  Row,
+  TARGET_PT,
+  typeStyle,
+  useTheme,
+} from "../../ui";
+import type { Chat } from "../Chat/Chat.types";
+import { openPicker } from "../Emoji/openPicker";
+import { ABOVE_FIELD } from "./aboveField";
+import { DraftField } from "./DraftField";
+import { plusEntries } from "./plusEntries";
+import { StatusLine } from "./StatusLine";
+import { SuggestionList } from "./SuggestionList";
+import { useAutocomplete } from "./useAutocomplete";
+
+const TALLEST_PT = 160;
+
+interface Props {
+  chat: Chat;
+  placeholder: string;
+}
+
+/** Answers whether the key was used. */
+function pressKey(
+  { editor, conversation, bookmark }: Chat,
+  key: string,
+): boolean {
+  if (key === "Enter") {
+    void attempt(() => editor.submit());
+  } else if (key === "Escape") {
+    if (editor.editingId ?? editor.replyToId) editor.cancel();
+    else bookmark.clear();
+  } else if (key === "ArrowUp" && !editor.text && !editor.editingId) {
+    const latest = conversation.history.messages.findLast(
+      (held) => held.isMine && held.shown.body,
+    );
+    if (latest) editor.edit(latest);
+  } else {
+    return false;
+  }
+  return true;
+}
+
+const Capsule = observer(function Capsule({ chat, placeholder }: Props) {
+  const { t } = useTranslation("chat");
+  const theme = useTheme();
+  const autocomplete = useAutocomplete(chat);
+  const { lineHeight = 0 } = typeStyle(theme, "body");
+  return (
+    <>
+      <SuggestionList autocomplete={autocomplete} />
+      <Row flex align="end" ps={4} radius="sheet" fill={theme.colors.field}>
+        <DraftField
+          editor={chat.editor}
+          placeholder={placeholder}
+          maxHeight={TALLEST_PT}
+          paddingVertical={(TARGET_PT - lineHeight) / 2}
+          activeSuggestionId={autocomplete.activeId}
+          onKey={(key) => autocomplete.pressKey(key) || pressKey(chat, key)}
+        />
+        <IconButton
+          icon={SmileyIcon}
+          label={t("picker.open")}
+          onPress={(anchor) => openPicker(chat, anchor)}
+        />
+      </Row>
+    </>
+  );
+});
+
+const SendButton = observer(function SendButton({ chat }: { chat: Chat }) {
+  const { t } = useTranslation("chat");
+  const { editor } = chat;
+  return (
+    <IconButton
+      look={editor.canSubmit ? "filled" : "tinted"}
+      intent={editor.canSubmit ? "brand" : "neutral"}
+      disabled={!editor.canSubmit}
+      icon={editor.editingId ? CheckIcon : PaperPlaneRightIcon}
+      label={t(editor.editingId ? "composer.saveEdit" : "composer.send")}
+      onPress={() => {
+        void attempt(() => editor.submit());
+        editor.focus();
+      }}
+    />
+  );
+});
+
+/** The field stays, so that a draft is seen to be kept. */
+const Locked = observer(function Locked({
+  chat,
+  placeholder,
+  reason,
+}: Props & { reason: string }) {
+  const { colors } = useTheme();
+  return (
+    <Column gap={2} p={3}>
+      <Notice intent="neutral" icon={LockSimpleIcon} text={reason} />
+      <Column
+        justify="center"
+        px={4}
+        minHeight={TARGET_PT}
+        radius="sheet"
+        fill={colors.field}
+        style={{ opacity: 0.5 }}
+      >
+        <Input
+          readOnly
+          aria-disabled
+          aria-label={placeholder}
+          placeholder={placeholder}
+          value={chat.editor.text}
+        />
+      </Column>
+    </Column>
+  );
+});
+
+export const Composer = observer(function Composer({
+  chat,
+  placeholder,
+}: Props) {
+  const { t } = useTranslation("chat");
+  const { lockedReason } = chat.rules;
+  if (lockedReason)
+    return (
+      <Locked chat={chat} placeholder={placeholder} reason={lockedReason} />
+    );
+  return (
+    <Column px={3} pb={3}>
+      <StatusLine chat={chat} />
+      <Column gap={2}>
+        {ABOVE_FIELD.map((Part, index) => (
+          <Part key={index} chat={chat} />
+        ))}
+        <Row align="end" gap={2}>
+          <IconButton
+            look="tinted"
+            icon={PlusIcon}
+            label={t("composer.add")}
+            onPress={(anchor) =>
+              openMenu({
+                anchor,
+                label: t("composer.add"),
+                groups: plusEntries(chat),
+              })
+            }
+          />
+          <Capsule chat={chat} placeholder={placeholder} />
+          <SendButton chat={chat} />
+        </Row>
+      </Column>
+    </Column>
+  );
+});

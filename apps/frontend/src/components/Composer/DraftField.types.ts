@@ -1,0 +1,13 @@
+import type { Editor } from "./Editor";
+
+export interface DraftFieldProps {
+  editor: Editor;
+  /** Also its spoken name. */
+  placeholder: string;
+  maxHeight: number;
+  paddingVertical: number;
+  /** A key on a PC's keyboard, pressed alone. Answers whether it was used. */
+  onKey: (key: string) => boolean;
+  /** The id of the suggestion that Enter would take. */
+  activeSuggestionId?: string;
+}

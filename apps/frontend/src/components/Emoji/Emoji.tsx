@@ -1,0 +1,45 @@
+import { CUSTOM_EMOJI } from "@bandstand/protocol";
+import { Image } from "expo-image";
+import { useState } from "react";
+import { useProfile } from "../../contexts/profile";
+import { Text, useTheme } from "../../ui";
+
+/** An emoji font draws a little larger than its size, and a picture should match it. */
+const GLYPH_SHARE = 1.1;
+
+/** How an emoji is said: as itself, or by name if it is a server's own. */
+export function spokenEmoji(emoji: string): string {
+  return emoji.replace(CUSTOM_EMOJI, ":$1:");
+}
+
+/** One emoji, from Unicode or a server's own. It can stand alone or inside a Text. */
+export function Emoji({ emoji, size }: { emoji: string; size: number }) {
+  const profile = useProfile();
+  const side = size * useTheme().textScale * GLYPH_SHARE;
+  const style = { width: side, height: side, verticalAlign: "bottom" };
+  const [missingId, setMissingId] = useState<string>();
+  const id = CUSTOM_EMOJI.exec(emoji)?.[2];
+  if (!id) {
+    return (
+      <Text variant="label" size={size} selectable={false}>
+        {emoji}
+      </Text>
+    );
+  }
+  if (id === missingId) {
+    return (
+      <Text variant="small" tone="muted">
+        {spokenEmoji(emoji)}
+      </Text>
+    );
+  }
+  return (
+    <Image
+      source={{ uri: profile.addressOf(`/api/art/${id}`) }}
+      accessibilityLabel={spokenEmoji(emoji)}
+      contentFit="contain"
+      style={style}
+      onError={() => setMissingId(id)}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { foldForSearch } from "@bandstand/protocol";
+import type { Glyph } from "../../ui";
+
+export interface EmojiChoice {
+  /** As it goes into a message or a reaction. */
+  text: string;
+  label: string;
+  /** What is typed between colons. */
+  shortcode: string;
+  /** Other words that find it, in lower case. */
+  keywords?: string;
+}
+
+export interface EmojiSection {
+  id: string;
+  title: string;
+  icon: Glyph;
+  emoji: EmojiChoice[];
+}
+
+function wordsOf(text: string): string {
+  return ` ${foldForSearch(text).replace(/[_:]/g, " ").trim()}`;
+}
+
+/** Best first: the very name, then names that start that way, then any word that does. */
+export function searchEmoji(
+  sections: Pick<EmojiSection, "emoji">[],
+  query: string,
+): EmojiChoice[] {
+  const wanted = wordsOf(query);
+  const ranks: [EmojiChoice[], EmojiChoice[], EmojiChoice[]] = [[], [], []];
+  for (const choice of sections.flatMap(({ emoji }) => emoji)) {
+    const names = [choice.shortcode, choice.label].map(wordsOf);
+    if (names.includes(wanted)) ranks[0].push(choice);
+    else if (names.some((name) => name.startsWith(wanted)))
+      ranks[1].push(choice);
+    else if (`${names.join("")} ${choice.keywords ?? ""}`.includes(wanted))
+      ranks[2].push(choice);
+  }
+  return ranks.flat();
+}

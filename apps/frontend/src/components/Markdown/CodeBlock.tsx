@@ -1,0 +1,60 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { ScrollView } from "react-native-gesture-handler";
+import { useTranslation } from "../../i18n";
+import { Column, IconButton, Row, Text } from "../../ui";
+import { copyText } from "./copyText";
+import { grammarFor } from "./grammars";
+
+const WIDEST_PT = 720;
+
+/** Plain until its colours have loaded, which changes nothing of its size. */
+export function CodeBlock({
+  language,
+  code,
+}: {
+  language: string;
+  code: string;
+}) {
+  const { t } = useTranslation("chat");
+  const grammar = grammarFor(language);
+  const { data: pieces } = useQuery({
+    queryKey: ["highlight", language, code],
+    queryFn: grammar
+      ? async () => (await import("./highlight")).highlight(code, grammar)
+      : skipToken,
+    staleTime: "static",
+  });
+
+  return (
+    <Column level="page" radius="md" bordered clip maxWidth={WIDEST_PT}>
+      <Row ps={3} style={{ marginTop: -4, marginBottom: -6 }}>
+        <Text flex variant="caption" weight="medium" tone="muted">
+          {language || t("markdown.code")}
+        </Text>
+        <IconButton
+          size="sm"
+          icon={CopyIcon}
+          label={t("markdown.copyCode")}
+          onPress={() => copyText(code)}
+        />
+      </Row>
+      {/* The gesture library's scroll view keeps a sideways drag from the panels. */}
+      <ScrollView horizontal dir="ltr">
+        <Column px={3} pb={3}>
+          <Text variant="code">
+            {pieces?.map(({ text, tone }, index) =>
+              tone ? (
+                <Text key={index} tone={tone}>
+                  {text}
+                </Text>
+              ) : (
+                text
+              ),
+            ) ?? code}
+          </Text>
+        </Column>
+      </ScrollView>
+    </Column>
+  );
+}

@@ -1,0 +1,42 @@
+import { shorten } from "@bandstand/protocol";
+import { observer } from "mobx-react";
+import { useProfile } from "../../contexts/profile";
+import { t } from "../../i18n";
+import type { Profile } from "../../stores/Profile";
+import { Text, type TextProps } from "../../ui";
+import { findMentioned, type Audience } from "./mentions";
+import { parseBody } from "./parse";
+import { plainTextOf } from "./reading";
+
+const MOST_CHARACTERS = 240;
+
+type Excerpted = Audience & { body: string; deleted?: boolean };
+
+/** A message in a few plain words, with its spoilers still hidden. */
+export function excerptOf(profile: Profile, message: Excerpted): string {
+  if (message.deleted) return t("chat:message.deleted");
+  if (!message.body) return t("chat:message.attachment");
+  const text = plainTextOf(parseBody(message.body), {
+    spoiler: t("chat:markdown.hiddenSpoiler"),
+    nameOf: (handle) => findMentioned(profile, message, handle)?.name,
+  });
+  return shorten(text, MOST_CHARACTERS);
+}
+
+export const Excerpt = observer(function Excerpt({
+  message,
+  ...rest
+}: TextProps & { message: Excerpted }) {
+  const profile = useProfile();
+  return (
+    <Text
+      variant="small"
+      tone="muted"
+      lines={1}
+      italic={!message.body}
+      {...rest}
+    >
+      {excerptOf(profile, message)}
+    </Text>
+  );
+});

@@ -1,0 +1,123 @@
+import { mentionsReader } from "@bandstand/protocol";
+import { observer } from "mobx-react";
+import { formatDay, useTranslation } from "../../i18n";
+import type { ShownMessage } from "../../stores/conversations/Courier";
+import { HeldMessage } from "../../stores/conversations/HeldMessage";
+import type { Unsent } from "../../stores/outbox/Unsent";
+import type { Profile } from "../../stores/Profile";
+import { Column, Divider, Row, type Anchor } from "../../ui";
+import type { Chat } from "../Chat/Chat.types";
+import type { MessageEntry } from "../Chat/rows";
+import { AuthorAvatar } from "./Author";
+import { Body } from "./bodyParts";
+import { Byline } from "./Byline";
+import { openMessageMenu, openUnsentMenu } from "./menus";
+import { AVATAR_PT, GUTTER_PT } from "./metrics";
+import { Reactions } from "./Reactions";
+import { ReplyLine } from "./ReplyLine";
+import { RowFrame } from "./RowFrame";
+import { RowWash } from "./RowWash";
+import { ThreadCard } from "./ThreadCard";
+import { Toolbar } from "./Toolbar";
+import { UnsentStatus } from "./UnsentStatus";
+
+/** An unsent message as it will look once the host has it. */
+function foresee(unsent: Unsent, authorId: string): ShownMessage {
+  const { id, conversationId, serverId, body, replyToId, createdAt } = unsent;
+  return {
+    id,
+    conversationId,
+    serverId,
+    authorId,
+    body,
+    replyToId,
+    createdAt,
+    seq: 0,
+    rev: 0,
+    pinned: false,
+    mentions: [],
+    attachments: [],
+    reactions: [],
+  };
+}
+
+function mentionsMe(
+  { servers, userId }: Profile,
+  message: ShownMessage,
+): boolean {
+  if (message.mentions.length === 0 || message.authorId === userId)
+    return false;
+  return mentionsReader(
+    message,
+    servers.get(message.serverId)?.me ?? { userId, roleIds: [] },
+  );
+}
+
+/** One message, sent or not, with the dividers above it. */
+export const MessageRow = observer(function MessageRow({
+  chat,
+  source,
+  startsDay,
+  startsGroup,
+  startsUnread,
+}: MessageEntry & { chat: Chat }) {
+  const { t } = useTranslation("chat");
+  const isHeld = source instanceof HeldMessage;
+  const message = isHeld ? source.shown : foresee(source, chat.profile.userId);
+  const { id, authorId, serverId, replyToId, createdAt } = message;
+  const hasByline = startsGroup || !!replyToId || message.pinned;
+  const openMenu = (anchor: Anchor) =>
+    isHeld
+      ? openMessageMenu({ chat, held: source }, anchor)
+      : openUnsentMenu(chat, source, anchor);
+
+  return (
+    <Column pt={hasByline ? 2.5 : 0}>
+      {(startsDay || startsUnread) && (
+        <Column gap={2} px={4} pt={1} pb={2.5}>
+          {startsDay && <Divider label={formatDay(createdAt)} tone="accent" />}
+          {startsUnread && (
+            <Divider label={t("timeline.firstUnread")} intent="danger" />
+          )}
+        </Column>
+      )}
+      <RowFrame
+        onMenu={openMenu}
+        toolbar={isHeld && <Toolbar chat={chat} held={source} />}
+      >
+        <RowWash
+          chat={chat}
+          messageId={id}
+          mentionsMe={mentionsMe(chat.profile, message)}
+        />
+        <Column px={4} py={0.75}>
+          {!!replyToId && <ReplyLine chat={chat} parentId={replyToId} />}
+          <Row align="start">
+            <Column width={GUTTER_PT} align="start" pt={0.5}>
+              {hasByline && (
+                <AuthorAvatar
+                  userId={authorId}
+                  serverId={serverId}
+                  size={AVATAR_PT}
+                />
+              )}
+            </Column>
+            <Column flex>
+              {hasByline && <Byline message={message} />}
+              <Column gap={1}>
+                <Body message={message} unsent={isHeld ? undefined : source} />
+                {!isHeld && <UnsentStatus chat={chat} unsent={source} />}
+                {isHeld && message.reactions.length > 0 && (
+                  <Reactions chat={chat} held={source} />
+                )}
+                {isHeld && !!message.threadId && (
+                  <ThreadCard chat={chat} held={source} />
+                )}
+              </Column>
+            </Column>
+          </Row>
+        </Column>
+      </RowFrame>
+    </Column>
+  );
+});

@@ -1,0 +1,111 @@
+import { observer } from "mobx-react";
+import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
+import { formatNumber, useTranslation } from "../../i18n";
+import type { HeldMessage } from "../../stores/conversations/HeldMessage";
+import {
+  Icon,
+  openSheet,
+  Row,
+  Tappable,
+  TARGET_PT,
+  Text,
+  useTheme,
+  type TappableProps,
+} from "../../ui";
+import type { Chat } from "../Chat/Chat.types";
+import { Emoji, spokenEmoji } from "../Emoji/Emoji";
+import { nameOf } from "./Author";
+import { reactionPickerPage } from "./reactionPickerPage";
+import { reactorsPage } from "./ReactorsPage";
+
+const CHIP_PT = 32;
+/** The part of the target that lies above and below the chip. */
+const MARGIN_PT = (TARGET_PT - CHIP_PT) / 2;
+const NAMES_IN_TOOLTIP = 3;
+
+function ReactionChip({
+  isMine,
+  children,
+  ...rest
+}: TappableProps & { isMine?: boolean }) {
+  const { colors, intents } = useTheme();
+  return (
+    <Tappable
+      row
+      center
+      gap={1.5}
+      px={2}
+      minWidth={TARGET_PT}
+      minHeight={CHIP_PT}
+      hitSlop={{ top: MARGIN_PT, bottom: MARGIN_PT }}
+      radius="md"
+      fill={isMine ? intents.brand.tint : colors.field}
+      style={{
+        borderWidth: 1,
+        borderColor: isMine ? colors.brand : "transparent",
+      }}
+      aria-pressed={isMine}
+      accessibilityState={{ selected: isMine }}
+      {...rest}
+    >
+      {children}
+    </Tappable>
+  );
+}
+
+export const Reactions = observer(function Reactions({
+  chat,
+  held,
+}: {
+  chat: Chat;
+  held: HeldMessage;
+}) {
+  const { t } = useTranslation("chat");
+  const { reactions, serverId } = held.shown;
+
+  const namesOf = (userIds: string[], count: number) => {
+    const named = userIds.slice(0, NAMES_IN_TOOLTIP);
+    const names = named
+      .map((userId) => nameOf(chat.profile, userId, serverId))
+      .join(", ");
+    return count > named.length
+      ? t("reactions.andOthers", { names, count: count - named.length })
+      : names;
+  };
+
+  return (
+    <Row wrap gap={1.5} py={0.5} align="stretch">
+      {reactions.map(({ emoji, count, userIds }) => {
+        const isMine = held.hasMyReaction(emoji);
+        return (
+          <ReactionChip
+            key={emoji}
+            isMine={isMine}
+            label={t("reactions.chip", { emoji: spokenEmoji(emoji), count })}
+            tooltip={namesOf(userIds, count)}
+            onPress={() => held.toggleReaction(emoji)}
+            onMenu={(anchor) =>
+              openSheet({ ...reactorsPage(held, emoji), anchor })
+            }
+          >
+            <Emoji emoji={emoji} size={16} />
+            <Text
+              variant="label"
+              size={13}
+              tone={isMine ? "brand" : "secondary"}
+              selectable={false}
+            >
+              {formatNumber(count)}
+            </Text>
+          </ReactionChip>
+        );
+      })}
+      <ReactionChip
+        label={t("reactions.addAnother")}
+        onPress={(anchor) => openSheet({ ...reactionPickerPage(held), anchor })}
+      >
+        <Icon glyph={SmileyIcon} size={18} tone="muted" />
+      </ReactionChip>
+    </Row>
+  );
+});

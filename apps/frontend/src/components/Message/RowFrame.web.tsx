@@ -1,0 +1,67 @@
+import { useState, type MouseEvent } from "react";
+import { Pressable } from "react-native";
+import { useTheme } from "../../ui";
+import type { RowFrameProps } from "./RowFrame.types";
+
+const LONG_PRESS_MS = 350;
+
+/** Over a link or a selection, the browser's own menu is the useful one. */
+function wantsBrowserMenu({ target }: MouseEvent): boolean {
+  if (!(target instanceof Element)) return false;
+  const selection = getSelection();
+  const isSelected =
+    !!selection?.toString() && selection.containsNode(target, true);
+  return isSelected || target.closest("a") !== null;
+}
+
+/** A finger holds for the menu. A mouse gets a toolbar and a right click, and can select text. */
+export function RowFrame({ onMenu, toolbar, children }: RowFrameProps) {
+  const { colors } = useTheme();
+  const [isTouched, setTouched] = useState(false);
+  const [isHovered, setHovered] = useState(false);
+  const [isFocused, setFocused] = useState(false);
+  const isActive = isHovered || isFocused;
+
+  return (
+    <div
+      role="article"
+      style={{
+        position: "relative",
+        background: isActive ? colors.hover : undefined,
+        userSelect: isTouched ? "none" : "text",
+        WebkitUserSelect: isTouched ? "none" : "text",
+      }}
+      onPointerEnter={({ pointerType }) => {
+        setTouched(pointerType !== "mouse");
+        setHovered(pointerType === "mouse");
+      }}
+      onPointerLeave={() => setHovered(false)}
+      onFocus={({ target }) => setFocused(target.matches(":focus-visible"))}
+      onBlur={({ currentTarget, relatedTarget }) => {
+        if (!currentTarget.contains(relatedTarget)) setFocused(false);
+      }}
+      onContextMenu={(event) => {
+        if (event.defaultPrevented || wantsBrowserMenu(event)) return;
+        event.preventDefault();
+        if (!isTouched) onMenu({ x: event.clientX, y: event.clientY });
+      }}
+    >
+      <Pressable
+        delayLongPress={LONG_PRESS_MS}
+        onLongPress={
+          isHovered
+            ? undefined
+            : ({ nativeEvent }) =>
+                onMenu({ x: nativeEvent.pageX, y: nativeEvent.pageY })
+        }
+        style={({ pressed }) => ({
+          cursor: "auto",
+          backgroundColor: pressed && isTouched ? colors.pressed : undefined,
+        })}
+      >
+        {children}
+      </Pressable>
+      {isActive && toolbar}
+    </div>
+  );
+}

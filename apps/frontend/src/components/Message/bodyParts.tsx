@@ -1,0 +1,10 @@
+import type { ComponentType } from "react";
+import type { BodyProps } from "./Body.types";
+import { BodyText } from "./BodyText";
+
+/** What a message can hold, from the top. Each draws nothing when the message has none of its kind. */
+const BODY_PARTS: ComponentType<BodyProps>[] = [BodyText];
+
+export function Body(props: BodyProps) {
+  return BODY_PARTS.map((Part, index) => <Part key={index} {...props} />);
+}
