@@ -10,7 +10,7 @@ export const PC = { viewport: { width: 1280, height: 800 } };
 
 export default defineConfig({
   testMatch: "**/*.spec.ts",
-  testIgnore: "interop/**",
+  testIgnore: ["interop/**", "release/**"],
   fullyParallel: true,
   forbidOnly: true,
   workers: "50%",

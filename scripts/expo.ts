@@ -9,13 +9,15 @@ export const FRONTEND = fileURLToPath(
 
 const CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 
-/** Runs an Expo command on the production app, with no call to Expo's services. */
-export async function expo(...args: string[]): Promise<void> {
+/** Runs an Expo command, with no call to Expo's services. */
+export async function expoIn(cwd: string, ...args: string[]): Promise<void> {
   const child = spawn(process.execPath, [CLI, ...args], {
-    cwd: FRONTEND,
+    cwd,
     stdio: "inherit",
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
   await once(child, "exit");
   if (child.exitCode !== 0) throw new Error(`expo ${args.join(" ")} failed`);
 }
+
+export const expo = expoIn.bind(null, FRONTEND);
