@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { allows } from "../permissions";
 import { route } from "../route";
 import { permissionSet } from "../servers";
 import { id, instant } from "../values";
@@ -7,6 +6,8 @@ import { pageOfServer, pageWithPeople } from "./moderation";
 
 const auditAction = z.enum([
   "serverUpdated",
+  "serverListed",
+  "serverUnlisted",
   "serverTransferred",
   "joinsPaused",
   "joinsResumed",
@@ -42,7 +43,7 @@ const auditAction = z.enum([
 /** Names are as they were at the time. No message's text is ever kept. */
 const auditDetails = z
   .object({
-    /** Of the channel, category or member. */
+    /** Of the channel or category. */
     name: z.string(),
     formerName: z.string(),
     role: z.string(),
@@ -66,12 +67,6 @@ const auditEntrySchema = z.object({
   createdAt: instant,
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
-
-export function mayReadAuditLog(bits: number): boolean {
-  return (["kick", "manageChannels", "manageRoles"] as const).some((name) =>
-    allows(bits, name),
-  );
-}
 
 export const auditRoutes = {
   listAuditLog: route({

@@ -4,7 +4,7 @@ import { moderationEvents, moderationRoutes } from "./moderation";
 import { roleRoutes } from "./roles";
 import { serverSettingsRoutes } from "./settings";
 
-export { mayReadAuditLog, type AuditEntry } from "./audit";
+export type { AuditEntry } from "./audit";
 export { categoryForm, channelForm, newChannelForm } from "./channels";
 export * from "./limits";
 export {
@@ -18,6 +18,7 @@ export {
   type MessageReport,
 } from "./moderation";
 export { nicknameForm, roleColor, roleForm } from "./roles";
+export * from "./rules";
 export { serverForm } from "./settings";
 
 export const communityRoutes = {

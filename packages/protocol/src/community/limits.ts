@@ -18,4 +18,9 @@ export const COMMUNITY_LIMITS = {
   banRemovalSec: 7 * DAY_SEC,
 } as const;
 
-export const REPORT_RATE: Rate = { count: 10, periodMs: 600_000, burst: 10 };
+/** Per user. Every member hears of a change or a nickname. */
+export const COMMUNITY_RATES = {
+  changes: { count: 2, periodMs: 1000, burst: 1000 },
+  nicknames: { count: 10, periodMs: 60_000, burst: 30 },
+  reports: { count: 1, periodMs: 60_000, burst: 10 },
+} as const satisfies Record<string, Rate>;

@@ -152,6 +152,6 @@ export const moderationRoutes = {
 };
 
 export const moderationEvents = [
-  /** To the moderators who can view the message: fetch the queue again. */
+  /** To the server's moderators: fetch the queue again. */
   z.object({ type: z.literal("reports.update"), serverId: id }),
 ] as const;

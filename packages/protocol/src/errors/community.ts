@@ -17,6 +17,10 @@ export const communityErrors = {
   channel_limit: error(409, "A server can have up to 500 channels."),
   category_name_length: error(400, "A category name has 1 to 100 characters."),
   category_limit: error(409, "A server can have up to 100 categories."),
+  category_in_use: error(
+    403,
+    "That category has channels that you can't manage.",
+  ),
   override_conflict: error(400, "A permission can't be allowed and denied."),
 
   role_name_length: error(400, "A role name has 1 to 64 characters."),
