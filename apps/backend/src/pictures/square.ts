@@ -2,7 +2,7 @@ import { LIMITS, MIB } from "@bandstand/protocol";
 import type { FastifyRequest } from "fastify";
 import { fileTypeFromBuffer } from "file-type";
 import sharp from "sharp";
-import { codeOf, refuse } from "../failures";
+import { refuse } from "../failures";
 
 const MAX_PICTURE_BYTES = 25 * MIB;
 const SIDE_PIXELS = 512;
@@ -14,14 +14,14 @@ export async function readUpload(request: FastifyRequest): Promise<Buffer> {
   if (declaredBytes > MAX_PICTURE_BYTES + LIMITS.requestBytes) {
     refuse("picture_too_large", "file");
   }
-  const bytes = await request
-    .file({ limits: { fileSize: MAX_PICTURE_BYTES } })
-    .then((part) => part?.toBuffer())
-    .catch((error: unknown) => {
-      const isTooLarge = codeOf(error) === "FST_REQ_FILE_TOO_LARGE";
-      refuse(isTooLarge ? "picture_too_large" : "invalid_request", "file");
-    });
-  return bytes ?? refuse("invalid_request", "file");
+  const malformed = (): never => refuse("invalid_request", "file");
+  const options = {
+    limits: { fileSize: MAX_PICTURE_BYTES },
+    throwFileSizeLimit: false,
+  };
+  const part = (await request.file(options).catch(malformed)) ?? malformed();
+  const bytes = await part.toBuffer().catch(malformed);
+  return part.file.truncated ? refuse("picture_too_large", "file") : bytes;
 }
 
 /** Turns a picture upright and crops it square. None of its metadata is kept. */

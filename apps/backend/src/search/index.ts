@@ -1,0 +1,26 @@
+import { join } from "node:path";
+import type { Rate } from "@bandstand/protocol";
+import type { Feature } from "../app";
+import { Fts5Index } from "./Fts5Index";
+import { Indexer } from "./Indexer";
+import { searchMessages } from "./search";
+
+const SEARCHES: Rate = { count: 5, periodMs: 1000, burst: 50 };
+
+export const search: Feature = {
+  services: {
+    searchIndex: ({ DATA_DIR }) => new Fts5Index(join(DATA_DIR, "search.db")),
+  },
+  register(app) {
+    const indexer = new Indexer(app);
+    app.route("searchMessages", async ({ userId, input }) => {
+      await app.limit(`searches:${userId}`, SEARCHES);
+      // Finds what was just sent. If the index cannot be written, it can still be read.
+      const caughtUp = indexer.catchUp();
+      app.background(caughtUp);
+      await Promise.allSettled([caughtUp]);
+      return searchMessages(app, userId, input);
+    });
+    app.hooks.add("shutdown", () => indexer.stop());
+  },
+};

@@ -1,0 +1,90 @@
+import { sql } from "kysely";
+import type { Db } from "../db/database";
+
+const ROWS_PER_BATCH = 2000;
+
+/** A message to index, under its `rowid`. One that is deleted or direct has no `serverId`. */
+export interface Indexable {
+  position: number;
+  id: string;
+  body: string;
+  authorId: string;
+  serverId: string | null;
+  channelId: string | null;
+}
+
+interface Changes {
+  /** Positions whose indexed words are out of date. */
+  stale: number[];
+  /** Give this to `forgetStale` once the index has the batch on disk. */
+  lastNote: number | undefined;
+  messages: Indexable[];
+  /** The position up to which the index is complete after this batch. */
+  cursor: number;
+  hasMore: boolean;
+}
+
+/**
+ * New messages are found by their `rowid`, which costs sending nothing. Edits
+ * and deletes are noted by triggers, which also see a channel's cascade.
+ */
+export async function trackChanges(db: Db): Promise<void> {
+  const note = sql`begin insert into "searchStale" (position) values (old.rowid); end`;
+  for (const statement of [
+    sql`create table if not exists "searchStale" (note integer primary key, position integer not null)`,
+    sql`create trigger if not exists "searchEdited" after update of body on messages ${note}`,
+    sql`create trigger if not exists "searchDeleted" after delete on messages ${note}`,
+  ]) {
+    await statement.execute(db);
+  }
+}
+
+export async function forgetStale(db: Db, lastNote: number): Promise<void> {
+  await sql`delete from "searchStale" where note <= ${lastNote}`.execute(db);
+}
+
+/** No write can come between these reads, since they wait for nothing. */
+export async function readChanges(db: Db, cursor: number): Promise<Changes> {
+  const position = sql<number>`m.rowid`;
+  const messages = db
+    .selectFrom("messages as m")
+    .leftJoin("conversations as c", (join) =>
+      join.onRef("c.id", "=", "m.conversationId").on("m.deletedAt", "is", null),
+    )
+    .select([
+      position.as("position"),
+      "m.id",
+      "body",
+      "authorId",
+      "serverId",
+      "channelId",
+    ])
+    .orderBy(position)
+    .limit(ROWS_PER_BATCH);
+
+  const { rows: notes } = await sql<{ note: number; position: number }>`
+    select note, position from "searchStale" order by note limit ${ROWS_PER_BATCH}
+  `.execute(db);
+  const stale = notes.map((note) => note.position);
+  const changed = await messages
+    .where(
+      position,
+      "in",
+      stale.filter((at) => at <= cursor),
+    )
+    .execute();
+  const added = await messages.where(position, ">", cursor).execute();
+  // When the newest rows are deleted, SQLite hands their rowids out again.
+  const { end } = await db
+    .selectFrom("messages")
+    .select(sql<number>`coalesce(max(rowid), 0)`.as("end"))
+    .executeTakeFirstOrThrow();
+
+  return {
+    stale,
+    lastNote: notes.at(-1)?.note,
+    messages: [...changed, ...added],
+    cursor: added.at(-1)?.position ?? end,
+    hasMore: Math.max(notes.length, added.length) === ROWS_PER_BATCH,
+  };
+}
