@@ -6,6 +6,7 @@ import { messages } from "./messages";
 import { pictures } from "./pictures";
 import { presence } from "./presence";
 import { reactions } from "./reactions";
+import { search } from "./search";
 import { servers } from "./servers";
 import { threads } from "./threads";
 import { unreads } from "./unreads";
@@ -21,4 +22,5 @@ export const FEATURES: Feature[] = [
   reactions,
   threads,
   unreads,
+  search,
 ];

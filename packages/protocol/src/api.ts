@@ -6,6 +6,7 @@ import { memberEvents, memberRoutes } from "./members";
 import { messageCommands, messageEvents, messageRoutes } from "./messages";
 import { presenceCommands, presenceEvents } from "./presence";
 import { reactionCommands, reactionEvents } from "./reactions";
+import { searchRoutes } from "./search";
 import { serverEvents, serverRoutes } from "./servers";
 import { threadEvents, threadRoutes } from "./threads";
 import { unreadCommands, unreadEvents, unreadRoutes } from "./unreads";
@@ -29,6 +30,7 @@ export const ROUTES = {
   ...messageRoutes,
   ...threadRoutes,
   ...unreadRoutes,
+  ...searchRoutes,
   ...mediaRoutes,
   ...communityRoutes,
   ...boardRoutes,

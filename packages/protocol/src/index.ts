@@ -23,3 +23,4 @@ export * from "./threads";
 export * from "./unreads";
 export * from "./users";
 export * from "./values";
+export * from "./search";
