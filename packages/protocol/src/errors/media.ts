@@ -15,6 +15,7 @@ export const mediaErrors = {
   attachment_limit: error(400, "A message can carry up to 10 attachments."),
   attachment_unknown: error(404, "An attachment is no longer available."),
   file_already_sent: error(409, "That file is already part of a message."),
+  range_invalid: error(416, "That range lies outside the file."),
   file_removed: error(410, "That file was removed."),
 
   art_too_large: error(413, "Choose a picture of up to 10 MB."),
@@ -54,4 +55,9 @@ export const mediaErrors = {
     "Bandstand isn't allowed to use the microphone.",
   ),
   microphone_unavailable: error(503, "No microphone could be opened."),
+  photos_not_allowed: error(
+    403,
+    "Bandstand isn't allowed to add to your photos.",
+  ),
+  download_failed: error(503, "That file couldn't be downloaded. Try again."),
 };

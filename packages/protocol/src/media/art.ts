@@ -1,9 +1,10 @@
 import { z } from "zod";
+import type { Attachment } from "../attachments";
 import { orElse } from "../errors";
 import { MIB } from "../limits";
 import { bytesAnswer, noAnswer, noInput, route } from "../route";
 import { inServer } from "../servers";
-import { line } from "../text";
+import { foldForSearch, line } from "../text";
 import { id } from "../values";
 
 export const ART_LIMITS = {
@@ -75,6 +76,34 @@ export type GifShelf = (typeof GIF_SHELVES)[number];
 /** How text and reactions refer to a custom emoji. */
 export function customEmojiText(emoji: Pick<Art, "id" | "name">): string {
   return `<:${emoji.name}:${emoji.id}>`;
+}
+
+/** A sticker or a GIF as part of a message by `ownerId`. */
+export function artAsAttachment(art: Art, ownerId: string): Attachment {
+  const { serverId, tags, kind, ...picture } = art;
+  return {
+    ...picture,
+    ownerId,
+    kind: kind === "gif" ? kind : "sticker",
+    art: true,
+  };
+}
+
+/** What a search looks through. */
+export function artWords({ name, tags }: Pick<Art, "name" | "tags">): string {
+  return foldForSearch(`${name} ${tags}`);
+}
+
+/** A search finds what has every one of these in its words. */
+export function artSearchTerms(search: string): string[] {
+  return foldForSearch(search)
+    .split(/[\s,#]+/)
+    .filter(Boolean);
+}
+
+export function matchesArt(art: Art, search: string): boolean {
+  const words = artWords(art);
+  return artSearchTerms(search).every((term) => words.includes(term));
 }
 
 const onePicture = z.object({ artId: id });

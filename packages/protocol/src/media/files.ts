@@ -52,8 +52,8 @@ export const fileRoutes = {
       id: id.optional(),
       /** By default, the name in the multipart body. */
       name: fileName.optional(),
-      /** What the bytes cannot tell: that they are a voice note, or encrypted. */
-      as: z.enum(["voice", "sealed", "file"]).optional(),
+      /** What its type cannot tell, such as that it is a voice note, or encrypted. */
+      as: z.enum(["voice", "gif", "file", "sealed"]).optional(),
     }),
     answer: attachmentSchema,
   }),
@@ -105,13 +105,12 @@ export const fileRoutes = {
       kind: z.enum([...attachmentKind.options, "sealed"]).optional(),
       /** Part of a name. */
       q: z.string().max(FILE_LIMITS.nameLength).optional(),
-      /** The `next` of the page before. */
-      after: z.string().max(4000).optional(),
+      cursor: z.string().max(4000).optional(),
       limit: queryInteger.min(1).max(200).default(100),
     }),
     answer: z.object({
       files: z.array(ownFileSchema),
-      next: z.string().optional(),
+      nextCursor: z.string().nullable(),
     }),
   }),
   deleteFile: route({

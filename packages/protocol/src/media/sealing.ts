@@ -14,6 +14,12 @@ export function sealedSize(bytes: number): number {
   return bytes + chunks * SEALED_CHUNK.overheadBytes;
 }
 
+export function unsealedSize(bytes: number): number {
+  const { plainBytes, overheadBytes } = SEALED_CHUNK;
+  const chunks = Math.ceil(bytes / (plainBytes + overheadBytes));
+  return Math.max(0, bytes - chunks * overheadBytes);
+}
+
 /** A file on its way, in pieces of any size, so that it is never whole in memory. */
 export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
