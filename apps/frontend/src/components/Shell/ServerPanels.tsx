@@ -9,18 +9,18 @@ import {
   Button,
   EmptyState,
   ErrorState,
-  Header,
   OfflineState,
   Screen,
   SkeletonRows,
   useIsWide,
 } from "../../ui";
 import { ChannelList } from "../Channels/ChannelList";
+import { ChatHeader } from "../Chat/ChatHeader";
 import { MemberList } from "../Members/MemberList";
+import { ThreadView } from "../Threads/ThreadView";
 import { CHANNEL_VIEWS } from "./channelViews";
 import { goTo } from "./goTo";
 import type { Scene } from "./useScene";
-import { useShell } from "./useShell";
 
 /** Why there is no channel to show. */
 const Absence = observer(function Absence({ server, place }: Scene) {
@@ -70,8 +70,7 @@ export const ServerList = observer(function ServerList(scene: Scene) {
 
 export const ServerCentre = observer(function ServerCentre(scene: Scene) {
   const { t } = useTranslation();
-  const wide = useIsWide();
-  const { showList } = useShell();
+
   const { server, channel } = scene;
   const View = channel && CHANNEL_VIEWS[channel.type];
   const framed = (content: ReactNode) => (
@@ -79,9 +78,8 @@ export const ServerCentre = observer(function ServerCentre(scene: Scene) {
       scroll
       edges={["bottom"]}
       header={
-        <Header
+        <ChatHeader
           title={channel?.name ?? server?.info.name ?? t("appName")}
-          onBack={wide ? undefined : showList}
         />
       }
     >
@@ -97,7 +95,17 @@ export const ServerCentre = observer(function ServerCentre(scene: Scene) {
   );
 });
 
-export function ServerSide({ server, channel }: Scene) {
+export function ServerSide({ server, channel, place: { threadId } }: Scene) {
   if (!server || !channel) return null;
+  if (threadId) {
+    return (
+      <ThreadView
+        key={threadId}
+        server={server}
+        channel={channel}
+        threadId={threadId}
+      />
+    );
+  }
   return <MemberList key={server.id} server={server} />;
 }

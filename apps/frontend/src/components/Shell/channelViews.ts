@@ -1,8 +1,11 @@
 import type { Channel } from "@bandstand/protocol";
 import type { ComponentType } from "react";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
+import { ChannelView } from "../Chat/ChannelView";
 
 type View = ComponentType<{ server: JoinedServer; channel: Channel }>;
 
 /** What fills the centre for each type of channel. */
-export const CHANNEL_VIEWS: Partial<Record<Channel["type"], View>> = {};
+export const CHANNEL_VIEWS: Partial<Record<Channel["type"], View>> = {
+  text: ChannelView,
+};
