@@ -42,12 +42,6 @@ function diskAt(base: () => Directory): Disk {
       return Promise.resolve(file.exists ? storedFile(file) : undefined);
     },
 
-    list(path) {
-      const folder = folderAt(path);
-      const entries = folder.exists ? folder.list() : [];
-      return Promise.resolve(entries.map(({ name }) => name));
-    },
-
     remove(path) {
       const folder = folderAt(path);
       if (folder.exists) folder.delete();
@@ -57,4 +51,4 @@ function diskAt(base: () => Directory): Disk {
 }
 
 export const keptDisk = diskAt(() => Paths.document);
-export const cacheDisk = diskAt(() => Paths.cache);
+export const scratchDisk = diskAt(() => Paths.cache);

@@ -2,6 +2,8 @@ import { harmlessMime, OPAQUE_MIME, Refusal } from "@bandstand/protocol";
 import type { Disk } from "../stores/files/device";
 import { BlobFile } from "./blobFile.web";
 
+type Bytes = Uint8Array<ArrayBuffer>;
+
 const isNamed = (error: unknown, name: string) =>
   error instanceof DOMException && error.name === name;
 
@@ -12,6 +14,11 @@ async function unlessMissing<T>(work: Promise<T>): Promise<T | undefined> {
     if (isNamed(error, "NotFoundError")) return undefined;
     throw error;
   }
+}
+
+/** A blob shares the app's origin, so it never takes a type that can run a script. */
+function typed(blob: Blob, mime = OPAQUE_MIME): BlobFile {
+  return new BlobFile(blob.slice(0, blob.size, harmlessMime(mime)));
 }
 
 /** The folder that holds a path in the origin's private file system, and its last name. */
@@ -28,18 +35,9 @@ export async function locate(
   return [folder, last];
 }
 
-async function open(path: string, mime = OPAQUE_MIME) {
+async function open(path: string, mime?: string) {
   const [folder, name] = await locate(path);
-  const file = await (await folder.getFileHandle(name)).getFile();
-  // A blob shares the app's origin, so it never takes a type that can run a script.
-  return new BlobFile(file.slice(0, file.size, harmlessMime(mime)));
-}
-
-async function list(path: string) {
-  const [folder] = await locate(`${path}/`);
-  const names: string[] = [];
-  for await (const name of folder.keys()) names.push(name);
-  return names;
+  return typed(await (await folder.getFileHandle(name)).getFile(), mime);
 }
 
 async function remove(path: string) {
@@ -47,32 +45,46 @@ async function remove(path: string) {
   await folder.removeEntry(name, { recursive: true });
 }
 
-function diskAt(base: string): Disk {
-  return {
-    async write(path, chunks, mime) {
-      let sink: FileSystemWritableFileStream | undefined;
-      try {
-        const [folder, name] = await locate(`${base}/${path}`, true);
-        const handle = await folder.getFileHandle(name, { create: true });
-        sink = await handle.createWritable();
-        for await (const chunk of chunks) {
-          await sink.write(chunk as Uint8Array<ArrayBuffer>);
-        }
-        await sink.close();
-      } catch (error) {
-        await sink?.abort();
-        await unlessMissing(remove(`${base}/${path}`));
-        throw isNamed(error, "QuotaExceededError")
-          ? new Refusal("device_full")
-          : error;
-      }
-      return open(`${base}/${path}`, mime);
-    },
-    open: (path, mime) => unlessMissing(open(`${base}/${path}`, mime)),
-    list: async (path) => (await unlessMissing(list(`${base}/${path}`))) ?? [],
-    remove: (path) => unlessMissing(remove(`${base}/${path}`)),
-  };
-}
+export const keptDisk: Disk = {
+  async write(path, chunks, mime) {
+    let sink: FileSystemWritableFileStream | undefined;
+    try {
+      const [folder, name] = await locate(path, true);
+      const handle = await folder.getFileHandle(name, { create: true });
+      sink = await handle.createWritable();
+      for await (const chunk of chunks) await sink.write(chunk as Bytes);
+      await sink.close();
+    } catch (error) {
+      await sink?.abort();
+      await unlessMissing(remove(path));
+      throw isNamed(error, "QuotaExceededError")
+        ? new Refusal("device_full")
+        : error;
+    }
+    return open(path, mime);
+  },
+  open: (path, mime) => unlessMissing(open(path, mime)),
+  remove: (path) => unlessMissing(remove(path)),
+};
 
-export const keptDisk = diskAt("kept");
-export const cacheDisk = diskAt("cache");
+const blobs = new Map<string, BlobFile>();
+
+/** Blobs end with their tab, and the browser moves large ones out of memory. */
+export const scratchDisk: Disk = {
+  async write(path, chunks, mime) {
+    const parts: Blob[] = [];
+    for await (const chunk of chunks) parts.push(new Blob([chunk as Bytes]));
+    const file = typed(new Blob(parts), mime);
+    blobs.set(path, file);
+    return file;
+  },
+  open: (path) => Promise.resolve(blobs.get(path)),
+  remove(folder) {
+    for (const [path, file] of blobs) {
+      if (!path.startsWith(`${folder}/`)) continue;
+      file.release();
+      blobs.delete(path);
+    }
+    return Promise.resolve();
+  },
+};

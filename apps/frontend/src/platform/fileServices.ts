@@ -1,12 +1,12 @@
 import type { FileServices } from "../stores/files/device";
-import { cacheDisk, keptDisk } from "./disk";
+import { keptDisk, scratchDisk } from "./disk";
 import { imageCodec } from "./imageCodec";
 import { uploadFile } from "./uploadFile";
 import { videoCodec } from "./videoCodec";
 
 export const fileServices: FileServices = {
   kept: keptDisk,
-  cache: cacheDisk,
+  scratch: scratchDisk,
   codecs: { ...imageCodec, ...videoCodec },
   upload: uploadFile,
 };

@@ -1,5 +1,5 @@
-import { File } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { asUpload } from "./asUpload";
 import { redraw } from "./imageCodec";
 import { AVATAR, unreadable, type PickedPicture } from "./pickPicture.types";
 
@@ -13,6 +13,5 @@ export async function pickPicture(): Promise<PickedPicture | undefined> {
   if (!assets?.[0]) return undefined;
 
   const { file } = await redraw(assets[0].uri, AVATAR).catch(unreadable);
-  // Expo's fetch reads this kind of file from a FormData, as it does a Blob.
-  return { file: new File(file.uri), previewUri: file.uri };
+  return { file: asUpload(file), previewUri: file.uri };
 }

@@ -29,6 +29,7 @@ const SOUND_BITS_PER_SEC = 128_000;
 const VOICE_BITS_PER_SEC = 64_000;
 /** A video that is lean already is given no more than this share of its own rate. */
 const SHARE_OF_SOURCE_RATE = 0.7;
+const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
 
 function inputOf(blob: Blob): Input {
   return new Input({ source: new BlobSource(blob), formats: ALL_FORMATS });
@@ -41,7 +42,7 @@ async function pictureTrackOf(input: Input) {
 }
 
 /** AAC is what every phone plays, and not every browser encodes it. */
-async function provideAac(): Promise<void> {
+export async function provideAac(): Promise<void> {
   if (await canEncodeAudio("aac")) return;
   (await import("@mediabunny/aac-encoder")).registerAacEncoder();
 }
@@ -62,6 +63,18 @@ async function convert(options: ConversionOptions, progress?: Progress) {
   progress?.signal.addEventListener("abort", () => void conversion.cancel());
   conversion.onProgress = (fraction) => progress?.onProgress(fraction);
   await conversion.execute();
+}
+
+/** A video goes to disk as it is made, since it may not fit in memory. */
+async function workFile() {
+  const path = `transcoding/${Date.now()}-${crypto.randomUUID()}`;
+  const [folder, name] = await locate(path, true);
+  for await (const other of folder.keys()) {
+    const age = Date.now() - parseInt(other, 10);
+    if (age > ABANDONED_AFTER_MS) await folder.removeEntry(other);
+  }
+  const handle = await folder.getFileHandle(name, { create: true });
+  return { handle, remove: () => folder.removeEntry(name) };
 }
 
 export async function inspectVideo(
@@ -107,12 +120,7 @@ export async function compressVideo(
   const needsAac = sound !== null && (await sound.getCodec()) !== "aac";
   if (needsAac) await provideAac();
 
-  // The result goes to disk as it is made, since it may not fit in memory.
-  const [folder, name] = await locate(
-    `cache/transcoding/${crypto.randomUUID()}`,
-    true,
-  );
-  const handle = await folder.getFileHandle(name, { create: true });
+  const { handle, remove } = await workFile();
   const sink = await handle.createWritable();
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: false }),
@@ -144,13 +152,10 @@ export async function compressVideo(
     await sink.close();
   } catch (error) {
     await sink.abort();
-    await folder.removeEntry(name);
+    await remove();
     throw error;
   }
-  return new BlobFile(
-    await handle.getFile(),
-    () => void folder.removeEntry(name),
-  );
+  return new BlobFile(await handle.getFile(), () => void remove());
 }
 
 /** Browsers record Opus, which iPhones do not play, and without a duration. */

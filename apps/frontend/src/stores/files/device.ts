@@ -20,8 +20,6 @@ export interface PickedFile {
 export interface Disk {
   write: (path: string, chunks: Chunks, mime?: string) => Promise<LocalFile>;
   open: (path: string, mime?: string) => Promise<LocalFile | undefined>;
-  /** The names in a folder. */
-  list: (folder: string) => Promise<string[]>;
   /** Removes a folder with all that it holds, if it is there. */
   remove: (folder: string) => Promise<void>;
 }
@@ -71,12 +69,21 @@ export interface UploadRequest extends Progress {
   file: LocalFile;
 }
 
+/** One recording, from the moment that the microphone opened. */
+export interface Microphone {
+  /** It stops by itself when the system takes the microphone away. */
+  status: () => { isRecording: boolean; seconds: number; decibels: number };
+  /** Gives what was recorded, as AAC in MP4. */
+  finish: () => Promise<LocalFile>;
+  discard: () => Promise<void>;
+}
+
 /** What the file stores ask of the device. */
 export interface FileServices {
   /** Holds what is not sent yet. The system never clears it. */
   kept: Disk;
-  /** Holds what can be fetched again. */
-  cache: Disk;
+  /** Holds what is needed only while the app runs, such as decrypted files. */
+  scratch: Disk;
   codecs: Codecs;
   /** Posts a file from disk as multipart. Fails only when no answer comes. */
   upload: (request: UploadRequest) => Promise<{ status: number; body: string }>;

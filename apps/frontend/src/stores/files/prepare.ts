@@ -40,7 +40,8 @@ interface Choice extends MediaDetails {
 export interface Prepared extends Omit<Choice, "file"> {
   name: string;
   mime: string;
-  content: Chunks;
+  /** Absent when the picked file goes as it is. */
+  content?: Chunks;
 }
 
 interface Work extends Progress {
@@ -150,6 +151,9 @@ export async function prepare(
     ...choice,
     name: choice.kind === "file" ? picked.name : nameAs(picked.name, type),
     mime: type.mime,
-    content: edited(file, edits),
+    content:
+      file === picked.file && edits.length === 0
+        ? undefined
+        : edited(file, edits),
   };
 }

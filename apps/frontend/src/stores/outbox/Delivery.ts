@@ -3,6 +3,7 @@ import { isRefusal, Refusal } from "@bandstand/protocol";
 import { when } from "mobx";
 import type { Profile } from "../Profile";
 import type { Unsent } from "./Unsent";
+import { uploadAttachments } from "./uploadAttachments";
 
 const RETRY_EVERY_MS = 5000;
 const MOST_RETRIES = 5;
@@ -44,7 +45,7 @@ export class Delivery {
   }
 
   private async tryFirst(): Promise<void> {
-    const { outbox, lifetime, services } = this.profile;
+    const { outbox, lifetime, link, services } = this.profile;
     const [first] = this.pending;
     if (!first || lifetime.hasEnded) return;
     // Read again, since another tab may have sent or discarded it meanwhile.
@@ -52,12 +53,18 @@ export class Delivery {
     if (!item || item.failure) return;
 
     try {
-      if (await this.isConfirmedInTime(item)) await outbox.remove(item.id);
+      const whole = await uploadAttachments(this.profile, item);
+      if (!whole) return;
+      if (await this.isConfirmedInTime(whole)) await outbox.forget(item.id);
       else await this.countMiss();
     } catch (error) {
       if (isRefusal(error, "rate_limited", "slow_mode")) {
         const waitMs = error.retryAfterMs ?? RETRY_EVERY_MS;
         await pause(services.clock, Math.min(waitMs, RETRY_EVERY_MS));
+      } else if (isRefusal(error, "offline", "busy", "upload_interrupted")) {
+        if (!link.hasNetwork) return;
+        await pause(services.clock, RETRY_EVERY_MS);
+        await this.countMiss();
       } else {
         await this.fail(item, error);
       }
@@ -108,6 +115,10 @@ export class Delivery {
     if (!isExpected) this.profile.services.reportError(error);
     const refusal = isExpected ? error : new Refusal("invalid_request");
     this.missedAnswers.delete(item.id);
-    await this.profile.outbox.change(item.id, { failure: refusal.toJSON() });
+    await this.profile.outbox.change(item.id, {
+      failure: refusal.toJSON(),
+      // The host sweeps uploads that wait too long, so a retry starts with the files.
+      ...(refusal.code === "attachment_unknown" && { attachments: [] }),
+    });
   }
 }

@@ -1,5 +1,10 @@
 import { newId } from "@bandstand/client";
-import { messageBody, parseOrRefuse, Refusal } from "@bandstand/protocol";
+import {
+  isRefusal,
+  messageBody,
+  parseOrRefuse,
+  Refusal,
+} from "@bandstand/protocol";
 import { action, makeObservable, observableRef, runInAction } from "mobx";
 import type { ConversationRef } from "../conversations/Conversation";
 import type { Profile } from "../Profile";
@@ -15,13 +20,13 @@ export class Outbox {
   private readonly deliveries = new Map<string, Delivery>();
 
   constructor(private readonly profile: Profile) {
-    this.shelf = profile.shelf("outbox", unsentSchema);
+    this.shelf = profile.keys.vault.mixedShelf("outbox", unsentSchema);
     makeObservable<this, "show">(this, { items: observableRef, show: action });
 
     const { events, lifetime } = profile;
     events.on("message.new", ({ message }) => {
       if (message.authorId !== profile.userId) return;
-      if (this.has(message.id)) lifetime.inBackground(this.remove(message.id));
+      if (this.has(message.id)) lifetime.inBackground(this.forget(message.id));
     });
     // Another tab may have left messages behind when it closed.
     events.on("ready", () => lifetime.inBackground(this.restore()));
@@ -35,7 +40,8 @@ export class Outbox {
     return this.exclusively(async () => {
       const stored = await this.shelf.all();
       runInAction(() => {
-        this.items = [];
+        const kept = new Set(stored.map(({ id }) => id));
+        for (const { id } of this.items) if (!kept.has(id)) void this.hide(id);
         this.show(stored);
       });
     });
@@ -47,6 +53,11 @@ export class Outbox {
     const { fileIds = [], art } = draft;
     if (!body && !art && fileIds.length === 0)
       throw new Refusal("message_empty");
+
+    const { staging, storage } = this.profile.files;
+    const files = fileIds.flatMap((id) => staging.get(id) ?? []);
+    if (!storage.hasRoomFor(files)) throw new Refusal("quota_exceeded");
+    staging.dismissRejections(conversation.id);
 
     const { randomBytes, clock } = this.profile.services;
     await this.exclusively(() =>
@@ -80,16 +91,33 @@ export class Outbox {
     return this.exclusively(async () => {
       const stored = await this.shelf.get(id);
       if (stored) return this.put({ ...stored, ...changes });
-      this.hide(id);
+      await this.hide(id);
       return undefined;
     });
   }
 
+  /** Gives a message up: its upload stops, and what has arrived of it is deleted. */
   remove(id: string): Promise<void> {
-    this.hide(id);
+    const { api, lifetime } = this.profile;
+    const item = this.items.find((each) => each.id === id);
+    for (const file of item?.attachments.filter(({ art }) => !art) ?? []) {
+      lifetime.inBackground(
+        api.deleteFile({ fileId: file.id }).catch((error: unknown) => {
+          if (!isRefusal(error, "not_found")) throw error;
+        }),
+      );
+    }
+    return this.forget(id);
+  }
+
+  /** Takes a message out of the queue, and its files off the device. */
+  forget(id: string): Promise<void> {
+    const filesGone = this.hide(id);
     return this.exclusively(async () => {
+      // Files that outlived their message would come back to the tray.
+      await filesGone;
       await this.shelf.remove(id);
-      this.hide(id);
+      await this.hide(id);
     });
   }
 
@@ -109,9 +137,14 @@ export class Outbox {
     for (const { conversationId } of items) this.deliver(conversationId);
   }
 
-  private hide(id: string): void {
-    if (!this.has(id)) return;
-    runInAction(() => (this.items = this.items.filter((i) => i.id !== id)));
+  private async hide(id: string): Promise<void> {
+    const { files, services } = this.profile;
+    const item = this.items.find((each) => each.id === id);
+    if (!item) return;
+    await runInAction(() => {
+      this.items = this.items.filter((each) => each !== item);
+      return files.staging.discard(item.fileIds).catch(services.reportError);
+    });
   }
 
   private deliver(conversationId: string): void {

@@ -1,0 +1,1 @@
+export { blobOf as asUpload } from "./blobFile.web";

@@ -1,0 +1,40 @@
+import { ENTITLEMENTS, type Entitlements } from "@bandstand/protocol";
+import type { Profile } from "../Profile";
+import { CustomEmojiStore } from "./CustomEmojiStore";
+import { Sources } from "./Sources";
+import { Staging } from "./Staging";
+import { StorageStore } from "./StorageStore";
+
+/** One profile's files: those on their way out, and the way to those on the host. */
+export class FileStore {
+  readonly staging: Staging;
+  readonly sources: Sources;
+  readonly storage: StorageStore;
+  readonly emoji: CustomEmojiStore;
+
+  constructor(private readonly profile: Profile) {
+    this.staging = new Staging(profile);
+    this.sources = new Sources(profile);
+    this.storage = new StorageStore(profile);
+    this.emoji = new CustomEmojiStore(profile);
+  }
+
+  get entitlements(): Entitlements {
+    return ENTITLEMENTS[this.profile.account?.plan ?? "free"];
+  }
+
+  /** Also clears what the last run decrypted. */
+  async restore(): Promise<void> {
+    const { id, services } = this.profile;
+    await Promise.all([
+      this.staging.restore(),
+      services.files.scratch.remove(id),
+    ]);
+  }
+
+  async erase(): Promise<void> {
+    const { id, services } = this.profile;
+    const { kept, scratch } = services.files;
+    await Promise.all([kept.remove(id), scratch.remove(id)]);
+  }
+}

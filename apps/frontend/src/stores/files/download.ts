@@ -1,0 +1,31 @@
+import { readAnswer, type HttpTransport } from "@bandstand/client";
+import { noAnswer, Refusal } from "@bandstand/protocol";
+import { watchForStall } from "./watchForStall";
+
+function offline(): never {
+  throw new Refusal("offline");
+}
+
+/** The bytes at an address, as they arrive. */
+export async function* download(
+  { fetch, clock }: HttpTransport,
+  url: string,
+): AsyncGenerator<Uint8Array> {
+  const watch = watchForStall(clock);
+  try {
+    const response = await fetch(url, { signal: watch.signal }).catch(offline);
+    if (!response.ok) {
+      const refusal = await response.text().catch(offline);
+      readAnswer(noAnswer, response.status, refusal);
+    }
+    const reader = response.body?.getReader();
+    for (;;) {
+      const piece = await reader?.read().catch(offline);
+      if (!piece || piece.done) return;
+      watch.moved();
+      yield piece.value;
+    }
+  } finally {
+    watch.stop();
+  }
+}
