@@ -1,5 +1,7 @@
 import { accounts } from "./accounts";
 import type { Feature } from "./app";
+import { art } from "./art";
+import { files } from "./files";
 import { invites } from "./invites";
 import { members } from "./members";
 import { messages } from "./messages";
@@ -23,4 +25,6 @@ export const FEATURES: Feature[] = [
   threads,
   unreads,
   search,
+  art,
+  files,
 ];

@@ -1,5 +1,7 @@
 import { createAccountTables } from "./accounts/tables";
+import { createArtTables } from "./art/tables";
 import type { Migration } from "./db/migrate";
+import { createFileTables } from "./files/tables";
 import { createInviteTables } from "./invites/tables";
 import { createJobTables } from "./jobs/tables";
 import { createMemberTables } from "./members/tables";
@@ -22,4 +24,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   "007-reactions": createReactionTables,
   "008-threads": createThreadTables,
   "009-unreads": createUnreadTables,
+  "020-art": createArtTables,
+  "021-files": createFileTables,
 };

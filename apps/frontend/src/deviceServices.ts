@@ -3,6 +3,7 @@ import { getRandomValues } from "expo-crypto";
 import { fetch } from "expo/fetch";
 import { asyncStorage } from "./platform/asyncStorage";
 import { deviceName } from "./platform/deviceName";
+import { fileServices } from "./platform/fileServices";
 import { watchForeground } from "./platform/foreground";
 import { host } from "./platform/host";
 import { withLock } from "./platform/locks";
@@ -21,6 +22,7 @@ export const deviceServices: Services = {
   preferences: asyncStorage,
   storage,
   secrets,
+  files: fileServices,
   watchNetwork,
   watchForeground,
   withLock,

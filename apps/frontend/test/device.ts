@@ -8,6 +8,7 @@ import type { ConversationRef } from "../src/stores/conversations/Conversation";
 import { Device } from "../src/stores/Device";
 import type { Profile } from "../src/stores/Profile";
 import type { Services } from "../src/stores/services";
+import { memoryFiles } from "./files";
 
 export function memoryStore() {
   const values = new Map<string, string>();
@@ -44,6 +45,7 @@ export class TestDevice {
   readonly storage = memoryStore();
   readonly secrets = memoryStore();
   readonly preferences = memoryStore();
+  readonly files = memoryFiles();
   readonly network = toggle(true);
   readonly foreground = toggle(true);
   /** What the user would be shown as a failure. A test that expects one takes it out. */
@@ -73,6 +75,7 @@ export class TestDevice {
       storage: this.storage,
       secrets: this.secrets,
       preferences: this.preferences,
+      files: this.files,
       watchNetwork: this.network.watch,
       watchForeground: this.foreground.watch,
       withLock(name, work) {

@@ -15,6 +15,7 @@ import { TypingStore } from "./conversations/TypingStore";
 import { DmStore } from "./dms/DmStore";
 import { FriendStore } from "./dms/FriendStore";
 import { KeyStore } from "./dms/KeyStore";
+import { FileStore } from "./files/FileStore";
 import { Lifetime } from "./Lifetime";
 import { Link, tokensKey } from "./Link";
 import { Outbox } from "./outbox/Outbox";
@@ -55,6 +56,7 @@ export class Profile {
   readonly unreads: UnreadStore;
   readonly typing: TypingStore;
   readonly drafts: DraftStore;
+  readonly files: FileStore;
   readonly outbox: Outbox;
 
   /** Absent until the cache or the host has given it. */
@@ -99,6 +101,7 @@ export class Profile {
     this.unreads = new UnreadStore(this);
     this.typing = new TypingStore(this);
     this.drafts = new DraftStore(this);
+    this.files = new FileStore(this);
     this.outbox = new Outbox(this);
   }
 
@@ -134,6 +137,7 @@ export class Profile {
         this.dms.list.restore(),
         this.conversations.restore(),
         this.drafts.restore(),
+        this.files.restore(),
         this.outbox.restore(),
       ]);
     } finally {
@@ -148,6 +152,7 @@ export class Profile {
     this.lifetime.end();
     await secrets.remove([tokensKey(this.id)]);
     await this.keys.erase();
+    await this.files.erase();
     await storage.remove(await storage.keys(`${this.id}/`));
   }
 }

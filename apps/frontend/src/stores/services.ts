@@ -4,6 +4,7 @@ import type {
   RandomBytes,
   SocketTransport,
 } from "@bandstand/client";
+import type { FileServices } from "./files/device";
 import type { Sodium } from "@bandstand/client/encryption";
 
 export interface SecretStore {
@@ -30,6 +31,7 @@ export interface Services extends HttpTransport, SocketTransport {
   storage: KeyValueStore;
   /** Tokens and keys. Names use letters, digits, dots and dashes. */
   secrets: SecretStore;
+  files: FileServices;
   watchNetwork: Watch;
   watchForeground: Watch;
   withLock: WithLock;
