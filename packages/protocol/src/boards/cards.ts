@@ -22,7 +22,7 @@ const columnSchema = z.object({ id, name: z.string() });
 export type BoardColumn = z.infer<typeof columnSchema>;
 
 /** What a card says, wherever it lies. */
-const cardFaceSchema = z.object({
+export const cardFaceSchema = z.object({
   id,
   title: z.string(),
   description: z.string(),
@@ -61,6 +61,15 @@ export function landingPosition(
 ): number {
   const neighbour = others.findIndex((card) => card.id === afterId);
   return neighbour >= 0 ? neighbour + 1 : Math.min(position, others.length);
+}
+
+/** The column that takes a deleted one's cards: the one before it, or else the one after. */
+export function heirOf<T extends { id: string }>(
+  columns: readonly T[],
+  columnId: string,
+): T | undefined {
+  const index = columns.findIndex((column) => column.id === columnId);
+  return columns[index - 1] ?? columns[index + 1];
 }
 
 const kind = z.literal;

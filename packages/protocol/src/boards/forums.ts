@@ -2,6 +2,7 @@ import { z } from "zod";
 import { orElse } from "../errors";
 import { peopleSchema } from "../members";
 import { messageBody, messageSchema } from "../messages";
+import { mayDeleteOthersMessages } from "../permissions";
 import { noAnswer, route } from "../route";
 import { line } from "../text";
 import { threadSchema, title } from "../threads";
@@ -39,6 +40,17 @@ const postSchema = threadSchema.extend({
 });
 export type Post = z.infer<typeof postSchema>;
 
+/** The `seq` of a post's first message. */
+export const OPENING_SEQ = 1;
+
+export function mayChangePost(
+  post: Pick<Post, "authorId">,
+  userId: string,
+  permissions: number,
+): boolean {
+  return post.authorId === userId || mayDeleteOthersMessages(permissions);
+}
+
 export const POST_ORDERS = ["activity", "newest"] as const;
 export type PostOrder = (typeof POST_ORDERS)[number];
 
@@ -71,10 +83,11 @@ export const forumRoutes = {
   createPost: route({
     method: "POST",
     path: "/channels/:channelId/posts",
-    summary: "Start a post; sending the same id again stores nothing new",
+    summary: "Start a post; the same id again starts no second one",
     input: inForum.extend({
       ...postForm.shape,
       tags: postTags.default([]),
+      /** Becomes the id of its first message. */
       id: id.optional(),
     }),
     answer: threadSchema,

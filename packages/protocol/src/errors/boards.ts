@@ -16,6 +16,7 @@ export const boardErrors = {
     400,
     "A description has up to 2,000 characters.",
   ),
+  card_gone: error(404, "That card was deleted."),
   card_limit: error(409, "A board can hold up to 2,000 cards."),
   assignee_unknown: error(400, "Choose someone who can see this board."),
   board_id_taken: error(409, "Another card or column already has that id."),
