@@ -1,6 +1,7 @@
 import { accounts } from "./accounts";
 import type { Feature } from "./app";
 import { art } from "./art";
+import { community } from "./community";
 import { files } from "./files";
 import { invites } from "./invites";
 import { members } from "./members";
@@ -27,4 +28,5 @@ export const FEATURES: Feature[] = [
   search,
   art,
   files,
+  community,
 ];

@@ -1,5 +1,6 @@
 import { createAccountTables } from "./accounts/tables";
 import { createArtTables } from "./art/tables";
+import { createCommunityTables } from "./community/tables";
 import type { Migration } from "./db/migrate";
 import { createFileTables } from "./files/tables";
 import { createInviteTables } from "./invites/tables";
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "009-unreads": createUnreadTables,
   "020-art": createArtTables,
   "021-files": createFileTables,
+  "030-community": createCommunityTables,
 };
