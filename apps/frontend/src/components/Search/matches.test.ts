@@ -10,7 +10,7 @@ test.each([
   ["Meet at the Café Noir", "cafe", "Meet at the [Café] Noir"],
   ["Cafe\u0301 first", "CAFÉ", "[Cafe\u0301] first"],
   ["the ﬁrst ﬁre", "fire", "the ﬁrst [ﬁre]"],
-  ["an artist starts", "art", "an [art]ist starts"],
+  ["artists start art", "art", "artists start [art]"],
   ["boots, map and boots", '"map" boots', "[boots], [map] and [boots]"],
   ["明日は東京で会議です", "東京", "明日は[東京]で会議です"],
   ["我们周末去爬山", "山", "我们周末去爬[山]"],

@@ -1,22 +1,26 @@
-import { foldForSearch } from "@bandstand/protocol";
+import {
+  foldForSearch,
+  searchPhrases,
+  UNSPACED_LETTER,
+} from "@bandstand/protocol";
 
 export interface Run {
   text: string;
   matched: boolean;
 }
 
-const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 const LETTER_WITH_MARKS = /\P{M}\p{M}*|\p{M}+/gu;
-/** In these scripts a search matches from the start of a word. */
-const SPACED_LETTER =
-  /[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}\p{Script=Arabic}\d]/u;
+const SPACED_LETTER = new RegExp(
+  String.raw`(?!${UNSPACED_LETTER})[\p{L}\p{N}\p{M}]`,
+  "u",
+);
 
-/** The words of a query, without case or accents. */
+/** What the host looks for when it is given this query. */
 export function termsOf(query: string): string[] {
-  return foldForSearch(query).match(WORD) ?? [];
+  return searchPhrases(query).flat();
 }
 
-function startsWord(text: string, at: number): boolean {
+function isWordEdge(text: string, at: number): boolean {
   return ![text[at - 1], text[at]].every((c = "") => SPACED_LETTER.test(c));
 }
 
@@ -32,7 +36,9 @@ export function splitByMatches(text: string, terms: readonly string[]): Run[] {
   for (const term of terms) {
     let at = folded.indexOf(term);
     for (; at >= 0; at = folded.indexOf(term, at + 1)) {
-      if (startsWord(folded, at)) covered.fill(1, at, at + term.length);
+      const end = at + term.length;
+      if (isWordEdge(folded, at) && isWordEdge(folded, end))
+        covered.fill(1, at, end);
     }
   }
 

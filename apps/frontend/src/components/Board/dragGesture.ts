@@ -1,0 +1,18 @@
+import type { View } from "react-native";
+import type { ComposedGesture, PanGesture } from "react-native-gesture-handler";
+
+/** A finger lifts what it has rested on. Moving sooner scrolls instead. */
+export function dragGesture(
+  makePan: () => PanGesture,
+  holdMs: number,
+): PanGesture | ComposedGesture {
+  return makePan().activateAfterLongPress(holdMs);
+}
+
+/** On phones, an active gesture already keeps scroll views still. */
+export function holdStillWhile(
+  _surface: View,
+  _isDragging: () => boolean,
+): void {
+  // Only browsers need telling.
+}

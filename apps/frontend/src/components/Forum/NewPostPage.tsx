@@ -1,0 +1,81 @@
+import { observer } from "mobx-react";
+import { useEffect, useState } from "react";
+import { useProfile } from "../../contexts/profile";
+import { t } from "../../i18n";
+import { paths } from "../../paths";
+import type { PostDraft } from "../../stores/boards/PostDraft";
+import {
+  Button,
+  Column,
+  confirmDiscard,
+  openSheet,
+  SubmitButton,
+  toast,
+  useForm,
+  type Sheet,
+} from "../../ui";
+import { goTo } from "../Shell/goTo";
+import { PostFields, typedPostSchema } from "./PostFields";
+
+const NewPostPage = observer(function NewPostPage({
+  draft,
+  sheet,
+}: {
+  draft: PostDraft;
+  sheet: Sheet;
+}) {
+  const { api } = useProfile();
+  const { channelId } = draft;
+  const [initial] = useState(draft.typed);
+  const form = useForm({
+    schema: typedPostSchema,
+    initial,
+    onSubmit: async (fields) => {
+      const post = await api.createPost({ channelId, id: draft.id, ...fields });
+      draft.clear();
+      sheet.close();
+      goTo(paths.thread(post.serverId, channelId, post.id));
+    },
+  });
+  const { title, body, tags } = form.values;
+  useEffect(
+    () => draft.change({ title, body, tags }),
+    [draft, title, body, tags],
+  );
+
+  const discard = async () => {
+    if (!(await confirmDiscard())) return;
+    draft.clear();
+    sheet.close();
+  };
+  return (
+    <>
+      <PostFields form={form} channelId={channelId} />
+      <Column gap={1}>
+        <SubmitButton form={form} label={t("boards:post.publish")} />
+        {!draft.isBlank && (
+          <Button
+            size="sm"
+            look="bare"
+            intent="neutral"
+            label={t("boards:post.discardDraft")}
+            onPress={discard}
+          />
+        )}
+      </Column>
+    </>
+  );
+});
+
+export async function openNewPost(draft: PostDraft): Promise<void> {
+  // Another tab may have added to it.
+  await draft.restore();
+  openSheet({
+    title: t("boards:forum.newPost"),
+    width: 560,
+    content: (sheet) => <NewPostPage draft={draft} sheet={sheet} />,
+    onClose: () => {
+      if (!draft.isBlank) toast.info(t("boards:post.draftKept"));
+    },
+  });
+}
