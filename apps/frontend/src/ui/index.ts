@@ -2,6 +2,7 @@ export type { Anchor, PressHandler } from "./base/anchor";
 export { Card, Column, Row, Surface } from "./base/Box";
 export type { BoxProps } from "./base/boxStyle";
 export { Icon, type Glyph } from "./base/Icon";
+export { keyProps } from "./base/pointer";
 export { Tappable, type TappableProps } from "./base/Tappable";
 export { Text, typeStyle, type TextProps, type TextVariant } from "./base/Text";
 export { Logo } from "./brand/Logo";

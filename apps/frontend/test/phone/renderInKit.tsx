@@ -2,7 +2,9 @@ import { afterEach } from "@jest/globals";
 import { act, render } from "@testing-library/react-native";
 import { closeOverlays, KitProvider, Overlays } from "../../src/ui";
 
-afterEach(() => act(closeOverlays));
+afterEach(() => {
+  act(closeOverlays);
+});
 
 /** Draws a component with the theme, and with somewhere for its sheets to open. */
 export function renderInKit(

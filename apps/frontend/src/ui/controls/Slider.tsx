@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Column, Row } from "../base/Box";
 import { keyProps } from "../base/pointer";
@@ -20,6 +20,8 @@ interface SliderProps {
   step: number;
   /** How the value is spoken, such as "120%". */
   valueText?: string;
+  /** Drawn in place of the track and thumb, such as a waveform. */
+  children?: ReactNode;
 }
 
 export function Slider({
@@ -31,6 +33,7 @@ export function Slider({
   max,
   step,
   valueText,
+  children,
 }: SliderProps) {
   const { colors, intents, rtl } = useTheme();
   const [width, setWidth] = useState(0);
@@ -49,7 +52,8 @@ export function Slider({
     onCommit?.(next);
   };
   const valueAt = (x: number): number => {
-    const along = (x - THUMB_PT / 2) / (width - THUMB_PT);
+    const thumb = children ? 0 : THUMB_PT;
+    const along = (x - thumb / 2) / (width - thumb);
     return min + (rtl ? 1 - along : along) * (max - min);
   };
   const more = () => commit(value + step);
@@ -98,24 +102,28 @@ export function Slider({
           collapsable={false}
           style={{ cursor: "pointer" }}
         >
-          <Column
-            flex={percent}
-            height={TRACK_PT}
-            radius="full"
-            fill={intents.brand.fill}
-          />
-          <Column
-            width={THUMB_PT}
-            height={THUMB_PT}
-            radius="full"
-            fill={intents.brand.fill}
-          />
-          <Column
-            flex={100 - percent}
-            height={TRACK_PT}
-            radius="full"
-            fill={colors.outline}
-          />
+          {children ?? (
+            <>
+              <Column
+                flex={percent}
+                height={TRACK_PT}
+                radius="full"
+                fill={intents.brand.fill}
+              />
+              <Column
+                width={THUMB_PT}
+                height={THUMB_PT}
+                radius="full"
+                fill={intents.brand.fill}
+              />
+              <Column
+                flex={100 - percent}
+                height={TRACK_PT}
+                radius="full"
+                fill={colors.outline}
+              />
+            </>
+          )}
         </Row>
       </GestureDetector>
     </Column>

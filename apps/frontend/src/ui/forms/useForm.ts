@@ -11,6 +11,8 @@ interface FormOptions<Values, Output> {
   initial: NoInfer<Values>;
   /** A Refusal that names a field is shown under that field. */
   onSubmit: (values: Output) => unknown;
+  /** The caller stores what is typed, so its sheet closes without asking. */
+  keepsDraft?: boolean;
 }
 
 /** Spread these onto any of the kit's inputs. */
@@ -44,6 +46,7 @@ export function useForm<Values extends Record<string, unknown>, Output>({
   schema,
   initial,
   onSubmit,
+  keepsDraft,
 }: FormOptions<Values, Output>): Form<Values> {
   const [failure, setFailure] = useState<{ error: unknown; field?: string }>();
   const [saved, setSaved] = useState<unknown>();
@@ -71,7 +74,7 @@ export function useForm<Values extends Record<string, unknown>, Output>({
   const { values, isDefaultValue, isSubmitting, submissionAttempts } =
     useSelector(api.store, (state) => state);
   const dirty = !isDefaultValue && values !== saved;
-  useUnsavedWork(dirty);
+  useUnsavedWork(dirty && !keepsDraft);
 
   const issues =
     submissionAttempts > 0

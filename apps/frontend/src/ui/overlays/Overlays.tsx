@@ -1,6 +1,7 @@
 import { observer } from "mobx-react";
 import type { ReactNode } from "react";
 import { Column } from "../base/Box";
+import { BareView } from "./BareView";
 import { openSheets } from "./sheets";
 import { SheetView } from "./SheetView";
 import { Toasts } from "./Toasts";
@@ -27,13 +28,16 @@ export const Overlays = observer(function Overlays({
           {children}
         </Column>
       )}
-      {openSheets.map((sheet, index) => (
-        <SheetView
-          key={sheet.first.id}
-          sheet={sheet}
-          frontmost={index === openSheets.length - 1}
-        />
-      ))}
+      {openSheets.map((sheet, index) => {
+        const Frame = sheet.options.bare ? BareView : SheetView;
+        return (
+          <Frame
+            key={sheet.first.id}
+            sheet={sheet}
+            frontmost={index === openSheets.length - 1}
+          />
+        );
+      })}
       <Toasts />
     </>
   );

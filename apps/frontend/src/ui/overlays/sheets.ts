@@ -42,6 +42,8 @@ export interface SheetOptions extends PageOptions {
   anchor?: Anchor;
   /** A dialog on phones too. */
   centered?: boolean;
+  /** The content fills the window and paints everything itself. */
+  bare?: boolean;
   onClose?: () => void;
 }
 
