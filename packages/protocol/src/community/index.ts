@@ -8,9 +8,7 @@ export type { AuditEntry } from "./audit";
 export { categoryForm, channelForm, newChannelForm } from "./channels";
 export * from "./limits";
 export {
-  banForm,
   blockedWordList,
-  kickForm,
   REPORT_KINDS,
   reportForm,
   timeoutForm,

@@ -11,9 +11,9 @@ import { oneMember } from "./roles";
 
 const reason = paragraph(COMMUNITY_LIMITS.reasonLength, "reason_length");
 
-export const kickForm = z.object({ reason: reason.default("") });
+const kickForm = z.object({ reason: reason.default("") });
 
-export const banForm = kickForm.extend({
+const banForm = kickForm.extend({
   /** Also deletes what they sent in this many seconds before the ban. */
   removeSec: z.int().min(0).max(COMMUNITY_LIMITS.banRemovalSec).default(0),
 });

@@ -10,7 +10,7 @@ import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { Icon } from "../../ui";
 import { goTo } from "../Shell/goTo";
 import { channelIcon } from "./channelIcons";
-import { isPrivate } from "./isPrivate";
+import { isPrivate } from "./privacy";
 import { openChannelMenu } from "./menus";
 import { SidebarRow } from "./SidebarRow";
 

@@ -18,6 +18,7 @@ import {
 } from "../../ui";
 import { RoleDot } from "../Roles/RoleDot";
 import { channelIcon } from "./channelIcons";
+import { ownWayIn } from "./privacy";
 
 interface Props {
   server: JoinedServer;
@@ -32,17 +33,13 @@ const NewChannelPage = observer(function NewChannelPage({
 }: Props) {
   const { api } = useProfile();
   const roles = server.roles.filter(({ kind }) => kind === "custom");
-  // The owner sees everything. Anyone else needs a role that lets them in.
-  const ownRole = server.isMine
-    ? undefined
-    : roles.find(({ id }) => server.me.roleIds.includes(id));
   const form = useForm({
     schema: newChannelForm,
     initial: {
       type: "text",
       name: "",
       isPrivate: false,
-      roleIds: ownRole ? [ownRole.id] : [],
+      roleIds: ownWayIn(server),
     },
     onSubmit: async (values) => {
       await api.createChannel({ ...values, serverId: server.id, categoryId });

@@ -1,9 +1,19 @@
 import { observer } from "mobx-react";
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
+import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import { Divider, Icon, Row, Tappable, TARGET_PT, Text } from "../../ui";
+import {
+  Divider,
+  Icon,
+  IconButton,
+  Row,
+  Tappable,
+  TARGET_PT,
+  Text,
+} from "../../ui";
+import { openInvites } from "../Invites/openInvites";
 import { openServerMenu } from "./serverMenu";
 
 export const ServerHeader = observer(function ServerHeader({
@@ -11,7 +21,7 @@ export const ServerHeader = observer(function ServerHeader({
 }: {
   server: JoinedServer;
 }) {
-  const { t } = useTranslation("community");
+  const { t } = useTranslation(["community", "shell"]);
   const profile = useProfile();
   const { name, memberCount } = server.info;
   return (
@@ -37,6 +47,13 @@ export const ServerHeader = observer(function ServerHeader({
             {t("memberCount", { count: memberCount })}
           </Text>
         </Tappable>
+        <IconButton
+          icon={UserPlusIcon}
+          size="sm"
+          look="tinted"
+          label={t("shell:invites.title")}
+          onPress={() => openInvites(server)}
+        />
       </Row>
       <Divider />
     </>

@@ -5,7 +5,9 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import { Column, RADII, useTheme } from "../../ui";
+import { excerptOf } from "../Markdown/Excerpt";
 import { goTo } from "../Shell/goTo";
+import { useThreadParent } from "../Threads/useThreadParent";
 import { SidebarRow } from "./SidebarRow";
 
 const STROKE_PT = 2;
@@ -25,7 +27,13 @@ export const ThreadRow = observer(function ThreadRow({
   selected,
 }: Props) {
   const { t } = useTranslation("community");
-  const { unreads } = useProfile();
+  const profile = useProfile();
+  const { unreads } = profile;
+  // Only an untitled thread needs its parent, which it then goes by.
+  const parent = useThreadParent(
+    thread.title ? { ...thread, parentMessageId: null } : thread,
+  );
+  const untitled = parent ? excerptOf(profile, parent) : t("list.thread");
   const { colors } = useTheme();
   const { serverId, channelId, id } = thread;
   const ink = { borderColor: colors.outline };
@@ -36,7 +44,7 @@ export const ThreadRow = observer(function ThreadRow({
         {!isLast && <View style={[styles.stem, ink]} />}
       </View>
       <SidebarRow
-        name={thread.title || t("list.thread")}
+        name={thread.title || untitled}
         unread={unreads.badgeFor(id)}
         muted={unreads.attentionFor(serverId, channelId) === "nothing"}
         selected={selected}

@@ -1,5 +1,6 @@
 import type { Category, Channel } from "@bandstand/protocol";
 import { ChecksIcon } from "phosphor-react-native/src/icons/Checks";
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
@@ -7,6 +8,7 @@ import { t } from "../../i18n";
 import type { Profile } from "../../stores/Profile";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { confirm, openMenu, type Anchor, type MenuItem } from "../../ui";
+import { openItem } from "../ServerSettings/items";
 import { attentionItem } from "./AttentionPage";
 import { openCategoryName } from "./CategoryNamePage";
 import { openEditChannel } from "./EditChannelPage";
@@ -29,8 +31,9 @@ export function readingItems(
   ];
 }
 
-function deletion(
-  kind: "channel" | "category",
+/** A menu item that asks before it deletes. */
+export function deletion(
+  kind: "channel" | "category" | "roles",
   name: string,
   remove: () => Promise<void>,
 ): MenuItem {
@@ -63,6 +66,11 @@ export function channelManagement(
         label: t("community:channel.edit"),
         icon: PencilSimpleIcon,
         onPress: () => openEditChannel(channel),
+      },
+      server.can("manageRoles", channel) && {
+        label: t("community:overrides.title"),
+        icon: LockKeyIcon,
+        onPress: () => openItem("channels", channel),
       },
     ],
     [

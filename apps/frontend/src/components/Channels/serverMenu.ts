@@ -4,11 +4,13 @@ import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
 import { IdentificationBadgeIcon } from "phosphor-react-native/src/icons/IdentificationBadge";
 import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
+import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { t } from "../../i18n";
 import { paths } from "../../paths";
 import type { Profile } from "../../stores/Profile";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { confirm, openMenu, type Anchor } from "../../ui";
+import { openInvites } from "../Invites/openInvites";
 import { openNickname } from "../Roles/NicknamePage";
 import { isStaff } from "../Roles/powers";
 import { openCategoryName } from "./CategoryNamePage";
@@ -39,6 +41,11 @@ export function openServerMenu(
     anchor,
     groups: [
       [
+        {
+          label: t("shell:invites.title"),
+          icon: UserPlusIcon,
+          onPress: () => openInvites(server),
+        },
         isStaff(server) && {
           label: t("community:settings.title"),
           icon: GearSixIcon,

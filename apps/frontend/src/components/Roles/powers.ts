@@ -1,6 +1,7 @@
 import {
   mayReadAuditLog,
   permissionsOf,
+  type Member,
   type Role,
   type RoleHolder,
 } from "@bandstand/protocol";
@@ -17,4 +18,8 @@ export function outranks(server: JoinedServer, member: RoleHolder): boolean {
 
 export function ranksAbove(server: JoinedServer, role: Role): boolean {
   return server.rankOf(server.me) > role.position;
+}
+
+export function isTimedOut({ timeoutUntil }: Member): boolean {
+  return timeoutUntil !== null && Date.parse(timeoutUntil) > Date.now();
 }
