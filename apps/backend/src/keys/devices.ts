@@ -4,6 +4,8 @@ import type { Caller } from "../access/sessions";
 import { endSessions } from "../accounts/sessions";
 import type { Scope, Tx } from "../db/Tx";
 import { refuse } from "../failures";
+import { toUser } from "../realtime/topics";
+import { toInstant } from "../services/clock";
 import { crypto } from "./crypto";
 import { loadKeyList } from "./lists";
 
@@ -52,7 +54,7 @@ export async function listDevices(
       sessionId,
       keyId,
       name: name || null,
-      lastSeenAt: new Date(lastSeenAt).toISOString(),
+      lastSeenAt: toInstant(lastSeenAt),
       current: sessionId === deviceId,
     }));
 }
@@ -72,6 +74,7 @@ export async function claimDevice(
     .set({ sessionId, name, lastSeenAt: tx.now })
     .where((eb) => eb.and({ userId, keyId }))
     .execute();
+  tx.announce(toUser(userId), { type: "devices.update" });
 }
 
 /** Makes the rows match a new key list, and signs out the devices that it drops. */

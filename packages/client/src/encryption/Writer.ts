@@ -85,7 +85,7 @@ export class Writer {
     });
   }
 
-  edit(stored: Message, body: string): Promise<void> {
+  edit(stored: Message, body: string, mentions?: string[]): Promise<void> {
     return this.withCurrent(stored, (message, audience) => {
       const { id, sealed } = message;
       const { content } = this.reader.open(message);
@@ -94,7 +94,8 @@ export class Writer {
 
       const edit = sealed.envelope.edit + 1;
       const address = { kind: "message", messageId: id, edit } as const;
-      const envelope = this.seal(audience, address, { ...content, body });
+      const edited = { ...content, body, mentions };
+      const envelope = this.seal(audience, address, edited);
       return this.context.request({ type: "dm.edit", id, envelope });
     });
   }

@@ -4,6 +4,7 @@ import {
   groupName,
   id,
   LIMITS,
+  MAX_GROUP_SIZE,
   messageBody,
 } from "@bandstand/protocol";
 import { z } from "zod";
@@ -15,6 +16,7 @@ import { z } from "zod";
 export const CONTENT = {
   message: z.object({
     body: messageBody,
+    mentions: z.array(id).max(MAX_GROUP_SIZE).optional(),
     replyToId: id.optional(),
     attachments: z.array(attachmentSchema).max(LIMITS.attachmentsPerMessage),
   }),

@@ -165,6 +165,8 @@ export const keyRoutes = {
 export const keyEvents = [
   /** To the user, and to everyone in a direct conversation with them. */
   z.object({ type: z.literal("keys.update"), userId: id, version: z.int() }),
+  /** To the user: a session has shown which linked device it is. */
+  z.object({ type: z.literal("devices.update") }),
   /** To the user: every request that is now open. */
   z.object({
     type: z.literal("links.update"),
