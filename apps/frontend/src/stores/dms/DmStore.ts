@@ -1,4 +1,4 @@
-import type { Notice } from "@bandstand/client/encryption";
+import type { Notice, Trust } from "@bandstand/client/encryption";
 import {
   isRefusal,
   ROUTES,
@@ -9,6 +9,7 @@ import {
 } from "@bandstand/protocol";
 import {
   action,
+  compareStructural,
   computed,
   makeObservable,
   observable,
@@ -21,12 +22,18 @@ import { DmSearch } from "./search/DmSearch";
 import { Mirror } from "./Mirror";
 import { SealedCourier } from "./SealedCourier";
 
+type Activity = Pick<DmConversation, "rev" | "activeAt">;
+
 /** The user's direct conversations, each checked against its signed roster as it arrives. */
 export class DmStore {
   readonly list: Mirror<RouteAnswer<"listDms">>;
   readonly courier: SealedCourier;
   readonly search: DmSearch;
   private readonly byId = observable.map<string, DmConversation>([], {
+    deep: false,
+  });
+  /** Apart from `byId`, so that a message does not redraw its conversation's screen. */
+  private readonly heard = observable.map<string, Activity>([], {
     deep: false,
   });
   private readonly untrusted = observable.set<string>();
@@ -48,7 +55,7 @@ export class DmStore {
         lifetime.inBackground(this.search.dropOldText([...listed.keys()]));
       },
       read: () => ({
-        dms: this.all,
+        dms: this.all.map((dm) => ({ ...dm, ...this.activityIn(dm) })),
         users: [...new Set(this.all.flatMap((dm) => dm.memberIds))].flatMap(
           (id) => (id === profile.userId ? [] : (people.peek(id)?.user ?? [])),
         ),
@@ -83,12 +90,17 @@ export class DmStore {
   /** The most recently active first. */
   get all(): DmConversation[] {
     return [...this.byId.values()].sort((a, b) =>
-      a.activeAt < b.activeAt ? 1 : -1,
+      this.activityIn(a).activeAt < this.activityIn(b).activeAt ? 1 : -1,
     );
   }
 
   get(conversationId: string): DmConversation | undefined {
     return this.byId.get(conversationId);
+  }
+
+  activityIn({ id, rev, activeAt }: DmConversation): Activity {
+    const heard = this.heard.get(id);
+    return heard && heard.rev > rev ? heard : { rev, activeAt };
   }
 
   othersIn({ memberIds }: DmConversation): Person[] {
@@ -103,6 +115,12 @@ export class DmStore {
     if (!isGroup) return "";
     const { keys } = this.profile;
     return computed(() => keys.current?.reader.nameOf(id) ?? "").get();
+  }
+
+  trustIn({ memberIds }: DmConversation): Trust {
+    const { keys, userId } = this.profile;
+    const otherIds = memberIds.filter((id) => id !== userId);
+    return computed(() => keys.trustIn(otherIds)).get();
   }
 
   /** Why the composer is closed, if it is. */
@@ -121,12 +139,14 @@ export class DmStore {
   }
 
   /** Key and member changes that fall among the messages that are held, in order. */
-  noticesIn({ id, serverId, history }: Conversation): Notice[] {
-    if (serverId) return [];
-    const { hasOlder, hasNewer } = history;
-    const messages = history.messages.map(({ stored }) => stored);
-    const run = { messages, hasOlder, hasNewer };
-    return this.profile.keys.current?.noticesIn(id, run) ?? [];
+  noticesIn({ id, history }: Conversation): Notice[] {
+    const find = () => {
+      const { hasOlder, hasNewer } = history;
+      const messages = history.messages.map(({ stored }) => stored);
+      const run = { messages, hasOlder, hasNewer };
+      return this.profile.keys.current?.noticesIn(id, run) ?? [];
+    };
+    return computed(find, { equals: compareStructural }).get();
   }
 
   /** Gives the conversation's id: with one person the pair, and with more a new group. */
@@ -146,10 +166,8 @@ export class DmStore {
     people.add({ users, members: [] });
     const held = this.get(dm.id);
     if (held && held.roster.length > dm.roster.length) return;
-    if (!dm.memberIds.includes(userId)) this.forget(dm.id);
-    else if (!held || held.rev <= dm.rev) this.byId.set(dm.id, dm);
-    else
-      this.byId.set(dm.id, { ...dm, rev: held.rev, activeAt: held.activeAt });
+    if (dm.memberIds.includes(userId)) this.byId.set(dm.id, dm);
+    else this.forget(dm.id);
   }
 
   /** The host said something of it that failed a check. */
@@ -157,11 +175,14 @@ export class DmStore {
     this.untrusted.add(conversationId);
   }
 
-  private hear({ conversationId, rev, createdAt }: Message): void {
+  private hear({ conversationId, serverId, rev, createdAt }: Message): void {
+    if (serverId) return;
     const dm = this.get(conversationId);
-    if (!dm || rev <= dm.rev) return;
-    const activeAt = createdAt > dm.activeAt ? createdAt : dm.activeAt;
-    this.byId.set(dm.id, { ...dm, rev, activeAt });
+    const before = dm ? this.activityIn(dm) : this.heard.get(conversationId);
+    if (before && rev <= before.rev) return;
+    const activeAt =
+      before && before.activeAt > createdAt ? before.activeAt : createdAt;
+    this.heard.set(conversationId, { rev, activeAt });
   }
 
   private forget(id: string): void {

@@ -1,5 +1,5 @@
-import type { Encryption } from "@bandstand/client/encryption";
-import { Refusal } from "@bandstand/protocol";
+import type { Encryption, Trust } from "@bandstand/client/encryption";
+import { Refusal, type Device } from "@bandstand/protocol";
 import {
   computed,
   createAtom,
@@ -60,6 +60,14 @@ export class KeyStore {
     return this.status === "linked" ? all - 1 : all;
   }
 
+  /** Of several people together: verified only if all are, and changed if any is. */
+  trustIn(userIds: string[]): Trust {
+    const each = userIds.map((id) => this.current?.directory.trustIn(id));
+    if (each.includes("changed")) return "changed";
+    const isVerified = each.length > 0 && each.every((t) => t === "verified");
+    return isVerified ? "verified" : "unverified";
+  }
+
   load(): Promise<Encryption> {
     this.loading ??= this.start().catch((error: unknown) => {
       this.loading = undefined;
@@ -94,6 +102,17 @@ export class KeyStore {
 
   async startOver(): Promise<void> {
     await (await this.ready()).own.startOver();
+  }
+
+  /** Signs another device out and, if this one is linked, takes away its keys. */
+  async removeDevice(
+    { keyId, sessionId }: Partial<Device>,
+    options: { lost: boolean },
+  ): Promise<void> {
+    const { own } = await this.ready();
+    if (keyId && own.status === "linked")
+      await own.removeDevice(keyId, options);
+    else if (sessionId) await this.profile.api.endSession({ sessionId });
   }
 
   /** Takes this device off the key list, before signing out. */

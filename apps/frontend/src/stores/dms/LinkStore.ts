@@ -1,7 +1,13 @@
 import type { Cancel } from "@bandstand/client";
 import type { LinkOffer } from "@bandstand/client/encryption";
 import { LINK_LIFE_MS, type LinkRequest } from "@bandstand/protocol";
-import { action, makeObservable, observableRef, runInAction } from "mobx";
+import {
+  action,
+  makeObservable,
+  observable,
+  observableRef,
+  runInAction,
+} from "mobx";
 import type { Profile } from "../Profile";
 import { onEachConnection } from "./onEachConnection";
 
@@ -9,12 +15,15 @@ import { onEachConnection } from "./onEachConnection";
 export class LinkStore {
   requests: LinkRequest[] = [];
   offer: LinkOffer | undefined = undefined;
+  /** The offer was turned down, or left too long. */
+  hasLapsed = false;
   private cancelExpiry: Cancel | undefined;
 
   constructor(private readonly profile: Profile) {
     makeObservable<this, "hear">(this, {
       requests: observableRef,
       offer: observableRef,
+      hasLapsed: observable,
       hear: action,
     });
     profile.events.on("links.update", ({ links }) => this.hear(links));
@@ -22,9 +31,14 @@ export class LinkStore {
     onEachConnection(profile, () => this.refresh());
   }
 
-  /** False once a request was approved, turned down or left too long. */
-  isOpen({ commitment }: { commitment: string }): boolean {
-    return this.requests.some((request) => request.commitment === commitment);
+  /** The code to compare, once another device has answered the offer. */
+  get code(): string | undefined {
+    return this.profile.keys.current && this.offer?.code;
+  }
+
+  /** Undefined once a request was approved, turned down or left too long. */
+  find({ commitment }: { commitment: string }): LinkRequest | undefined {
+    return this.requests.find((request) => request.commitment === commitment);
   }
 
   async ask(): Promise<void> {
@@ -33,6 +47,7 @@ export class LinkStore {
     const { links } = await this.profile.api.listLinks();
     runInAction(() => {
       this.offer = offer;
+      this.hasLapsed = false;
       this.hear(links);
     });
   }
@@ -40,7 +55,7 @@ export class LinkStore {
   async withdraw(): Promise<void> {
     const { offer } = this;
     runInAction(() => (this.offer = undefined));
-    if (offer && this.isOpen(offer)) await this.end(offer);
+    if (offer && this.find(offer)) await this.end(offer);
   }
 
   /** On the new device: the codes match. */
@@ -57,12 +72,21 @@ export class LinkStore {
     this.hear((await this.profile.api.listLinks()).links);
   }
 
+  private async follow(offer: LinkOffer): Promise<void> {
+    const request = this.find(offer);
+    if (request) return offer.hear(request);
+    // It is also gone when it was approved, which only the key list can tell.
+    const { own } = await this.profile.keys.load();
+    await own.sync();
+    if (offer !== this.offer) return;
+    runInAction(() => (this.hasLapsed = !own.keyring.wasEverListed));
+  }
+
   private hear(requests: LinkRequest[]): void {
     const { offer, profile } = this;
     const { lifetime, services } = profile;
     this.requests = requests;
-    const own = requests.find((each) => each.commitment === offer?.commitment);
-    if (offer && own) lifetime.inBackground(offer.hear(own));
+    if (offer) lifetime.inBackground(this.follow(offer));
 
     // The host lets a request lapse without a word.
     this.cancelExpiry?.();

@@ -65,15 +65,29 @@ export class SealedCourier implements Courier {
   async send(unsent: Unsent): Promise<void> {
     const { id, conversationId, body, replyToId, attachments } = unsent;
     const { writer } = await this.profile.keys.ready();
-    await writer.send(conversationId, id, { body, replyToId, attachments });
+    const mentions = await this.mentionsIn(conversationId, body);
+    const content = { body, mentions, replyToId, attachments };
+    await writer.send(conversationId, id, content);
   }
 
   async edit(stored: Message, body: string): Promise<void> {
-    await (await this.profile.keys.ready()).writer.edit(stored, body);
+    const mentions = await this.mentionsIn(stored.conversationId, body);
+    await (await this.profile.keys.ready()).writer.edit(stored, body, mentions);
   }
 
   async react(stored: Message, emoji: string, added: boolean): Promise<void> {
     await (await this.profile.keys.ready()).writer.react(stored, emoji, added);
+  }
+
+  /** In a channel the host finds these. Here it cannot read the body. */
+  private async mentionsIn(id: string, body: string): Promise<string[]> {
+    if (!body.includes("@")) return [];
+    const { dms, people } = this.profile;
+    const { findHandles } = await import("@bandstand/protocol/markdown");
+    const handles = findHandles(body);
+    return (dms.get(id)?.memberIds ?? []).filter((userId) =>
+      handles.includes(people.peek(userId)?.user.username ?? ""),
+    );
   }
 
   private read(stored: Message): ShownMessage {

@@ -75,7 +75,9 @@ export class ConversationIndex {
     if ((await profile.keys.ready()).own.status !== "linked") return;
 
     const sinceRev = this.cursor?.rev;
-    const latest = profile.dms.get(conversationId)?.rev ?? 0;
+    const dm = profile.dms.get(conversationId);
+    if (!dm) return;
+    const latest = profile.dms.activityIn(dm).rev;
     if (sinceRev !== undefined && sinceRev !== latest) {
       const changes = await profile.api.listChanges({
         conversationId,

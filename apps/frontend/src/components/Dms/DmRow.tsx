@@ -1,0 +1,64 @@
+import type { DmConversation } from "@bandstand/protocol";
+import { observer } from "mobx-react";
+import { useProfile } from "../../contexts/profile";
+import { useTranslation } from "../../i18n";
+import { paths } from "../../paths";
+import { Badge, Column, Icon, Row, Tappable, Text } from "../../ui";
+import { TRUST_LOOKS } from "../Keys/trustLooks";
+import { goTo } from "../Shell/goTo";
+import { DmAvatar } from "./DmAvatar";
+import { subtitleOf, titleOf } from "./titles";
+
+export const DmRow = observer(function DmRow({
+  dm,
+  selected,
+}: {
+  dm: DmConversation;
+  selected: boolean;
+}) {
+  const { t } = useTranslation("dms");
+  const profile = useProfile();
+  const count = profile.unreads.in(dm.id)?.count ?? 0;
+  const standsOut = selected || count > 0;
+  const trust = profile.dms.trustIn(dm);
+  const { icon, intent } = TRUST_LOOKS[trust];
+  return (
+    <Column px={2}>
+      <Tappable
+        role="link"
+        row
+        gap={3}
+        px={2}
+        py={1.5}
+        radius="md"
+        selected={selected}
+        onPress={() => goTo(paths.dm(dm.id))}
+      >
+        <DmAvatar dm={dm} size={40} />
+        <Column flex>
+          <Text
+            variant="label"
+            size={15}
+            lines={1}
+            tone={standsOut ? "text" : "secondary"}
+            weight={standsOut ? "semibold" : "medium"}
+          >
+            {titleOf(profile, dm)}
+          </Text>
+          <Row gap={1}>
+            <Icon
+              glyph={icon}
+              size={11}
+              tone={trust === "unverified" ? "muted" : intent}
+              label={t(`lock.${trust}`)}
+            />
+            <Text flex variant="caption" tone="muted" lines={1}>
+              {subtitleOf(profile, dm)}
+            </Text>
+          </Row>
+        </Column>
+        <Badge count={count} label={t("unread", { count })} />
+      </Tappable>
+    </Column>
+  );
+});

@@ -1,0 +1,113 @@
+import { isRefusal } from "@bandstand/protocol";
+import { FlashList } from "@shopify/flash-list";
+import { useQuery } from "@tanstack/react-query";
+import { observer } from "mobx-react";
+import { LockIcon } from "phosphor-react-native/src/icons/Lock";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { useDeferredValue, useState } from "react";
+import { useProfile } from "../../contexts/profile";
+import { describeError, t } from "../../i18n";
+import {
+  Column,
+  EmptyState,
+  Notice,
+  SearchField,
+  Text,
+  type PageOptions,
+} from "../../ui";
+import { SearchTerms } from "../Search/Highlighted";
+import { termsOf } from "../Search/matches";
+import { SearchHit } from "./SearchHit";
+
+const DmSearchPage = observer(function DmSearchPage({
+  conversationId,
+}: {
+  conversationId?: string;
+}) {
+  const { dms, keys } = useProfile();
+  const [typed, setTyped] = useState("");
+  const query = useDeferredValue(typed.trim());
+  const { isFetching, error, refetch } = useQuery({
+    queryKey: ["dm-search", conversationId],
+    queryFn: () => dms.search.catchUp(conversationId).then(() => true),
+    gcTime: 0,
+  });
+  if (keys.status === "unlinked") {
+    return (
+      <EmptyState compact icon={LockIcon} title={t("keys:locked.short")} />
+    );
+  }
+
+  const hits = dms.search.find(query, conversationId);
+  const empty = query ? (
+    !isFetching && (
+      <EmptyState
+        compact
+        icon={MagnifyingGlassIcon}
+        title={t("dms:search.none")}
+      />
+    )
+  ) : (
+    <EmptyState
+      compact
+      icon={LockIcon}
+      title={t("dms:search.idle")}
+      description={t("dms:search.idleHint")}
+    />
+  );
+  return (
+    <>
+      <Column px={4} py={2} gap={2}>
+        <SearchField
+          autoFocus
+          label={t("search")}
+          value={typed}
+          onChange={setTyped}
+        />
+        {error && (
+          <Notice
+            intent="warning"
+            text={
+              isRefusal(error, "offline")
+                ? t("dms:search.offline")
+                : describeError(error)
+            }
+            action={{ label: t("retry"), onPress: () => refetch() }}
+          />
+        )}
+        {(isFetching || hits.length > 0) && (
+          <Text variant="small" tone="muted" role="status">
+            {isFetching
+              ? t("dms:search.reading")
+              : t("dms:search.results", { count: hits.length })}
+          </Text>
+        )}
+      </Column>
+      {hits.length === 0 ? (
+        empty
+      ) : (
+        <SearchTerms value={termsOf(query)}>
+          <FlashList
+            data={hits}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyExtractor={(hit) => hit.id}
+            renderItem={({ item }) => (
+              <SearchHit hit={item} showsPlace={!conversationId} />
+            )}
+          />
+        </SearchTerms>
+      )}
+    </>
+  );
+});
+
+/** Searches one direct conversation, or all of them. */
+export function dmSearchPage(conversationId?: string): PageOptions {
+  return {
+    title: t(conversationId ? "dms:search.here" : "dms:search.all"),
+    size: "tall",
+    scroll: false,
+    content: () => <DmSearchPage conversationId={conversationId} />,
+  };
+}
