@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 import { deviceServices, startApp, type Services } from "@bandstand/frontend";
 import Constants from "expo-constants";
+import { unlockDemoDms } from "./unlockDemoDms";
 
 /** A phone finds the dev backend on the machine that served it this bundle. */
 function hostOnLan(): string {
@@ -18,4 +19,5 @@ const services: Services = {
   },
 };
 
-startApp(require.context("../../apps/frontend/src/app"), services);
+const routes = require.context("../../apps/frontend/src/app");
+unlockDemoDms(startApp(routes, services));

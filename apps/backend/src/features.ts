@@ -3,7 +3,10 @@ import type { Feature } from "./app";
 import { art } from "./art";
 import { community } from "./community";
 import { files } from "./files";
+import { dms } from "./dms";
+import { friends } from "./friends";
 import { invites } from "./invites";
+import { keys } from "./keys";
 import { members } from "./members";
 import { messages } from "./messages";
 import { pictures } from "./pictures";
@@ -29,4 +32,7 @@ export const FEATURES: Feature[] = [
   art,
   files,
   community,
+  friends,
+  keys,
+  dms,
 ];

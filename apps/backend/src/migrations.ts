@@ -3,8 +3,11 @@ import { createArtTables } from "./art/tables";
 import { createCommunityTables } from "./community/tables";
 import type { Migration } from "./db/migrate";
 import { createFileTables } from "./files/tables";
+import { createDmTables } from "./dms/tables";
+import { createFriendTables } from "./friends/tables";
 import { createInviteTables } from "./invites/tables";
 import { createJobTables } from "./jobs/tables";
+import { createKeyTables } from "./keys/tables";
 import { createMemberTables } from "./members/tables";
 import { createMessageTables } from "./messages/tables";
 import { createPictureTables } from "./pictures/tables";
@@ -25,7 +28,10 @@ export const MIGRATIONS: Record<string, Migration> = {
   "007-reactions": createReactionTables,
   "008-threads": createThreadTables,
   "009-unreads": createUnreadTables,
-  "020-art": createArtTables,
-  "021-files": createFileTables,
+  "010-art": createArtTables,
+  "011-files": createFileTables,
   "030-community": createCommunityTables,
+  "020-friends": createFriendTables,
+  "021-keys": createKeyTables,
+  "022-dms": createDmTables,
 };

@@ -4,12 +4,17 @@ import { ScriptedUser } from "../ScriptedUser";
 import { otherServers, weekendTalk } from "./chat";
 import type { Cast, Demo } from "./Demo";
 import type { DemoClock } from "./DemoClock";
+import { privateTalk } from "./dms";
 import { found, ICONS } from "./servers";
 
 const MINUTES_PER_PART = 180;
 
 /** In the order that they happen. The last is what a visitor reads first. */
-const PARTS: ((demo: Demo) => Promise<void>)[] = [otherServers, weekendTalk];
+const PARTS: ((demo: Demo) => Promise<void>)[] = [
+  otherServers,
+  privateTalk,
+  weekendTalk,
+];
 
 /** Fills an empty backend with a lived-in community, through its real API. */
 export async function stageDemo(

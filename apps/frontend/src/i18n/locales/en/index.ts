@@ -5,6 +5,8 @@ import chat from "./chat.json";
 import common from "./common.json";
 import community from "./community.json";
 import dms from "./dms.json";
+import friends from "./friends.json";
+import keys from "./keys.json";
 import media from "./media.json";
 import shell from "./shell.json";
 
@@ -17,6 +19,8 @@ export const en = {
   common,
   community,
   dms,
+  friends,
+  keys,
   media,
   shell,
 };
