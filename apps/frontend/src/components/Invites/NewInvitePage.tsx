@@ -28,6 +28,7 @@ function Limit({ label, options, value, onChange }: LimitProps) {
             key={option.value}
             label={option.label}
             selected={option.value === value}
+            intent={option.value === value ? "brand" : "neutral"}
             onPress={() => onChange(option.value)}
           />
         ))}

@@ -1,9 +1,9 @@
-import { reloadAppAsync } from "expo";
 import type { ErrorBoundaryProps } from "expo-router";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { useDevice } from "../../contexts/device";
 import { useTranslation } from "../../i18n";
 import { Button, EmptyState, KitProvider, Screen, Text } from "../../ui";
+import { restartApp } from "./installedApp";
 
 /** Stands in for the whole app, theme included, when a screen cannot be drawn or fetched. */
 export function CrashScreen({ error }: ErrorBoundaryProps) {
@@ -18,7 +18,7 @@ export function CrashScreen({ error }: ErrorBoundaryProps) {
           title={t("crash.title")}
           description={t("crash.hint")}
         >
-          <Button label={t("crash.restart")} onPress={() => reloadAppAsync()} />
+          <Button label={t("restart")} onPress={() => restartApp()} />
         </EmptyState>
         <Text selectable variant="code" tone="muted" align="center" lines={4}>
           {error.message}

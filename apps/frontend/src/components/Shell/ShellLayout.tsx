@@ -4,11 +4,12 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { useProfile } from "../../contexts/profile";
 import { Column, useTheme } from "../../ui";
 import { HomeList } from "../Home/HomeList";
+import { AlwaysOn } from "./AlwaysOn";
 import { ColumnFrame } from "./ColumnFrame";
 import { titleOfArea } from "./destinations";
 import { Dock } from "./Dock";
 import { DocumentTitle } from "./DocumentTitle";
-import { OfflineBanner } from "./OfflineBanner";
+import { useIconBadge } from "./installedApp";
 import { Pane } from "./Pane";
 import { Rail } from "./Rail";
 import { ServerCentre, ServerList, ServerSide } from "./ServerPanels";
@@ -24,6 +25,7 @@ const SceneTitle = observer(function SceneTitle({
   channel,
 }: Scene) {
   const { direct, mentions } = waitingFor(useProfile());
+  useIconBadge(direct + mentions);
   const channelName =
     channel?.type === "text" ? `#${channel.name}` : channel?.name;
   const parts = server
@@ -67,7 +69,7 @@ export const ShellLayout = observer(function ShellLayout() {
           edges={["top", "left", "right"]}
           style={{ flex: 1, backgroundColor: ground }}
         >
-          <OfflineBanner />
+          <AlwaysOn />
           {wide ? (
             <ColumnFrame
               {...panels}

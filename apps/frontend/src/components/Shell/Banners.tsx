@@ -3,6 +3,7 @@ import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { Notice } from "../../ui";
+import { restartApp, useHasUpdate } from "./installedApp";
 
 export const OfflineBanner = observer(function OfflineBanner() {
   const { t } = useTranslation("shell");
@@ -22,3 +23,15 @@ export const OfflineBanner = observer(function OfflineBanner() {
     />
   );
 });
+
+export function UpdateBanner() {
+  const { t } = useTranslation("shell");
+  if (!useHasUpdate()) return null;
+  return (
+    <Notice
+      banner
+      text={t("update")}
+      action={{ label: t("restart"), onPress: () => restartApp() }}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { OfflineBanner, UpdateBanner } from "./Banners";
+
+/** Mounted above the panels for as long as a profile is active. */
+export function AlwaysOn() {
+  return (
+    <>
+      <OfflineBanner />
+      <UpdateBanner />
+    </>
+  );
+}
