@@ -5,6 +5,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import { Column, IconButton, Row, Tabs, useIsWide } from "../../ui";
+import { InboxButton } from "../Inbox/InboxButton";
 import { destinationsOf } from "./destinations";
 import { goTo } from "./goTo";
 import { OwnRow } from "./OwnRow";
@@ -40,9 +41,17 @@ export const Dock = observer(function Dock({ place }: { place: Place }) {
   const wide = useIsWide();
   return (
     <Column p={wide ? 1 : 2} gap={1}>
-      {!wide && <Destinations area={place.area} />}
+      {!wide && (
+        <Row gap={1}>
+          <Column flex>
+            <Destinations area={place.area} />
+          </Column>
+          <InboxButton />
+        </Row>
+      )}
       <Row>
         <OwnRow />
+        {wide && <InboxButton />}
         <IconButton
           icon={GearSixIcon}
           label={t("settings.title")}

@@ -1,5 +1,5 @@
 import type { Channel } from "@bandstand/protocol";
-import type { ComponentType } from "react";
+import { lazy, type ComponentType } from "react";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { ChannelView } from "../Chat/ChannelView";
 
@@ -8,4 +8,10 @@ type View = ComponentType<{ server: JoinedServer; channel: Channel }>;
 /** What fills the centre for each type of channel. */
 export const CHANNEL_VIEWS: Partial<Record<Channel["type"], View>> = {
   text: ChannelView,
+  forum: lazy(async () => ({
+    default: (await import("../Forum/ForumView")).ForumView,
+  })),
+  board: lazy(async () => ({
+    default: (await import("../Board/BoardView")).BoardView,
+  })),
 };
