@@ -1,9 +1,10 @@
 import { useQuickSwitcher } from "../QuickSwitcher/useQuickSwitcher";
 import { OfflineBanner, UpdateBanner } from "./Banners";
+import type { Place } from "./place";
 
 /** Mounted above the panels for as long as a profile is active. */
-export function AlwaysOn() {
-  useQuickSwitcher();
+export function AlwaysOn({ place }: { place: Place }) {
+  useQuickSwitcher(place.serverId);
   return (
     <>
       <OfflineBanner />

@@ -14,6 +14,7 @@ import {
   SkeletonRows,
   useIsWide,
 } from "../../ui";
+import { channelIcon } from "../Channels/channelIcons";
 import { ChannelList } from "../Channels/ChannelList";
 import { ChatHeader } from "../Chat/ChatHeader";
 import { MemberList } from "../Members/MemberList";
@@ -23,14 +24,15 @@ import { goTo } from "./goTo";
 import type { Scene } from "./useScene";
 
 /** Why there is no channel to show. */
-const Absence = observer(function Absence({ server, place }: Scene) {
+const Absence = observer(function Absence({ server, channel, place }: Scene) {
   const { t } = useTranslation("shell");
   const { link, servers } = useProfile();
   if (server?.isLoaded) {
-    const reason = place.channelId ? "noChannel" : "noChannels";
+    const missing = place.channelId ? "noChannel" : "noChannels";
+    const reason = channel ? "noView" : missing;
     return (
       <EmptyState
-        icon={HashIcon}
+        icon={channel ? channelIcon(channel) : HashIcon}
         intent="neutral"
         title={t(`${reason}.title`)}
         description={t(`${reason}.hint`)}
@@ -86,8 +88,7 @@ export const ServerCentre = observer(function ServerCentre(scene: Scene) {
       {content}
     </Screen>
   );
-  if (!server || !channel) return framed(<Absence {...scene} />);
-  if (!View) return framed(null);
+  if (!server || !channel || !View) return framed(<Absence {...scene} />);
   return (
     <Suspense key={channel.id} fallback={framed(<SkeletonRows />)}>
       <View server={server} channel={channel} />

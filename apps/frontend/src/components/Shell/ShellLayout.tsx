@@ -69,7 +69,7 @@ export const ShellLayout = observer(function ShellLayout() {
           edges={["top", "left", "right"]}
           style={{ flex: 1, backgroundColor: ground }}
         >
-          <AlwaysOn />
+          <AlwaysOn place={place} />
           {wide ? (
             <ColumnFrame
               {...panels}
