@@ -8,7 +8,7 @@ import {
   type Route,
 } from "@bandstand/protocol";
 import { z } from "zod";
-import { version } from "../../package.json";
+import manifest from "../../package.json" with { type: "json" };
 
 const PARAMETER = /:(\w+)/g;
 const uploadForm = z.object({ file: z.file() });
@@ -81,7 +81,7 @@ export function describeApi(): object {
   }
   return {
     openapi: "3.1.0",
-    info: { title: "Bandstand", version },
+    info: { title: "Bandstand", version: manifest.version },
     servers: [{ url: API_PREFIX }],
     paths,
     components: {
