@@ -110,6 +110,14 @@ export class Outbox {
     return this.forget(id);
   }
 
+  /** The same, but its files return to the conversation's tray. */
+  async takeBack(id: string): Promise<void> {
+    // Marked as failed, so that it cannot go without them in between.
+    const failure = new Refusal("offline").toJSON();
+    await this.change(id, { fileIds: [], failure });
+    await this.remove(id);
+  }
+
   /** Takes a message out of the queue, and its files off the device. */
   forget(id: string): Promise<void> {
     const filesGone = this.hide(id);

@@ -1,0 +1,45 @@
+import type { Attachment } from "@bandstand/protocol";
+import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
+import { ShareNetworkIcon } from "phosphor-react-native/src/icons/ShareNetwork";
+import { useProfile } from "../../contexts/profile";
+import { useTranslation } from "../../i18n";
+import { saveFile, shareFile } from "../../platform/saveFile";
+import { IconButton, toast } from "../../ui";
+import { offerSettings } from "./offerSettings";
+
+export function SaveButtons({
+  file,
+  onMedia,
+}: {
+  file: Attachment;
+  onMedia?: boolean;
+}) {
+  const { t } = useTranslation("media");
+  const { sources } = useProfile().files;
+  const { name } = file;
+
+  async function save() {
+    const isSaved = await saveFile(file, await sources.uriOf(file));
+    if (isSaved) toast.success(t("saved", { name }));
+  }
+
+  return (
+    <>
+      {shareFile && (
+        <IconButton
+          icon={ShareNetworkIcon}
+          label={t("share", { name })}
+          onMedia={onMedia}
+          onPress={async () => shareFile?.(file, await sources.uriOf(file))}
+        />
+      )}
+      <IconButton
+        icon={DownloadSimpleIcon}
+        weight="bold"
+        label={t("save", { name })}
+        onMedia={onMedia}
+        onPress={() => save().catch(offerSettings)}
+      />
+    </>
+  );
+}
