@@ -4,6 +4,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { Text, useTheme, withAlpha } from "../../ui";
 import { Emoji } from "../Emoji/Emoji";
+import { Highlighted } from "../Search/Highlighted";
 import { LinkSpan } from "./LinkSpan";
 import { findMentioned, type Audience } from "./mentions";
 import type { Emphasis, Span } from "./parse";
@@ -22,7 +23,8 @@ function emphasised(
   { text, bold, italic, strike }: Emphasis & { text: string },
   key?: number,
 ): ReactNode {
-  if (!bold && !italic && !strike) return text;
+  const words = <Highlighted key={key} text={text} />;
+  if (!bold && !italic && !strike) return words;
   return (
     <Text
       key={key}
@@ -30,7 +32,7 @@ function emphasised(
       italic={italic}
       strike={strike}
     >
-      {text}
+      {words}
     </Text>
   );
 }
@@ -103,7 +105,7 @@ export function Spans({ spans, ...shared }: Props): ReactNode {
             strike={span.strike}
             style={[PILL, { backgroundColor: colors.selected }]}
           >
-            {span.text}
+            <Highlighted text={span.text} />
           </Text>
         );
       case "mention":

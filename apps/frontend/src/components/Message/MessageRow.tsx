@@ -1,5 +1,6 @@
 import { mentionsReader } from "@bandstand/protocol";
 import { observer } from "mobx-react";
+import { useState } from "react";
 import { formatDay, useTranslation } from "../../i18n";
 import type { ShownMessage } from "../../stores/conversations/Courier";
 import { HeldMessage } from "../../stores/conversations/HeldMessage";
@@ -11,6 +12,7 @@ import type { MessageEntry } from "../Chat/rows";
 import { AuthorAvatar } from "./Author";
 import { Body } from "./bodyParts";
 import { Byline } from "./Byline";
+import { DeliveryStatus } from "./DeliveryStatus";
 import { openMessageMenu, openUnsentMenu } from "./menus";
 import { AVATAR_PT, GUTTER_PT } from "./metrics";
 import { Reactions } from "./Reactions";
@@ -19,7 +21,6 @@ import { RowFrame } from "./RowFrame";
 import { RowWash } from "./RowWash";
 import { ThreadCard } from "./ThreadCard";
 import { Toolbar } from "./Toolbar";
-import { UnsentStatus } from "./UnsentStatus";
 
 /** An unsent message as it will look once the host has it. */
 function foresee(unsent: Unsent, authorId: string): ShownMessage {
@@ -63,6 +64,8 @@ export const MessageRow = observer(function MessageRow({
 }: MessageEntry & { chat: Chat }) {
   const { t } = useTranslation("chat");
   const isHeld = source instanceof HeldMessage;
+  const unsent = isHeld ? undefined : source;
+  const [wasUnsent] = useState(!isHeld);
   const message = isHeld ? source.shown : foresee(source, chat.profile.userId);
   const { id, authorId, serverId, replyToId, createdAt } = message;
   const hasByline = startsGroup || !!replyToId || message.pinned;
@@ -105,8 +108,8 @@ export const MessageRow = observer(function MessageRow({
             <Column flex>
               {hasByline && <Byline message={message} />}
               <Column gap={1}>
-                <Body message={message} unsent={isHeld ? undefined : source} />
-                {!isHeld && <UnsentStatus chat={chat} unsent={source} />}
+                <Body message={message} unsent={unsent} />
+                {wasUnsent && <DeliveryStatus chat={chat} unsent={unsent} />}
                 {isHeld && message.reactions.length > 0 && (
                   <Reactions chat={chat} held={source} />
                 )}
