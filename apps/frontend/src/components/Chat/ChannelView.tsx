@@ -6,6 +6,7 @@ import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { IconButton, Screen } from "../../ui";
 import { channelIcon } from "../Channels/channelIcons";
 import { PinsButton } from "../Pins/PinsButton";
+import { SearchButton } from "../Search/SearchButton";
 import { useShell } from "../Shell/useShell";
 import { ChatHeader } from "./ChatHeader";
 import { ConversationPane } from "./ConversationPane";
@@ -27,7 +28,8 @@ export const ChannelView = observer(function ChannelView({
 
   const actions = (
     <>
-      <PinsButton conversationId={id} mayPin={!!rules.may?.pin} />
+      <SearchButton server={server} channel={channel} />
+<PinsButton conversationId={id} mayPin={!!rules.may?.pin} />
       <IconButton
         icon={UsersIcon}
         label={t("channel.members")}

@@ -16,6 +16,7 @@ import {
 } from "../../ui";
 import { ConversationPane } from "../Chat/ConversationPane";
 import { useChannelRules } from "../Chat/useChannelRules";
+import { PostMenuButton } from "../Forum/PostMenuButton";
 import { PinsButton } from "../Pins/PinsButton";
 import { useShell } from "../Shell/useShell";
 import { ThreadIntro } from "./ThreadIntro";
@@ -79,7 +80,7 @@ export const ThreadView = observer(function ThreadView({
       onClose={wide ? closeSide : undefined}
       actions={
         thread && (
-          <PinsButton conversationId={threadId} mayPin={!!rules.may?.pin} />
+          <><PinsButton conversationId={threadId} mayPin={!!rules.may?.pin} />{isPost && <PostMenuButton server={server} thread={thread} />}</>
         )
       }
     />
