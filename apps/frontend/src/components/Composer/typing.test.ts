@@ -23,8 +23,15 @@ it("styles a draft's markup, but not inside code, addresses or names", () => {
   const text = "> **a** _b_ `*c*` snake_case_name https://a.test/_d_ @ada_b";
   const styled = liveStyles(text)
     .filter(({ type }) => type !== "syntax")
-    .map(({ type, start, length }) => [type, text.slice(start, start + length)]);
+    .map(({ type, start, length }) => [
+      type,
+      text.slice(start, start + length),
+    ]);
   expect(styled).toEqual([
-    ["bold", "a"], ["italic", "b"], ["code", "*c*"], ["link", "https://a.test/_d_"], ["mention-user", "@ada_b"],
+    ["bold", "a"],
+    ["italic", "b"],
+    ["code", "*c*"],
+    ["link", "https://a.test/_d_"],
+    ["mention-user", "@ada_b"],
   ]);
 });

@@ -3,7 +3,9 @@ import { expect, it } from "vitest";
 import { searchEmoji } from "./catalogue";
 import { emojiOfGroup } from "./unicodeEmoji";
 
-const sections = [0, 1, 3, 4, 5, 6, 7, 8, 9].map((group) => ({ emoji: emojiOfGroup(group, 3) }));
+const sections = [0, 1, 3, 4, 5, 6, 7, 8, 9].map((group) => ({
+  emoji: emojiOfGroup(group, 3),
+}));
 
 it.each([
   ["tent", "⛺"],
@@ -18,5 +20,7 @@ it.each([
 it("offers only what the host takes as a reaction, spelt as the host spells it", () => {
   const texts = sections.flatMap(({ emoji }) => emoji.map(({ text }) => text));
   expect(texts.length).toBeGreaterThan(1800);
-  expect(texts.filter((text) => reaction.safeParse(text).data !== text)).toEqual([]);
+  expect(
+    texts.filter((text) => reaction.safeParse(text).data !== text),
+  ).toEqual([]);
 });

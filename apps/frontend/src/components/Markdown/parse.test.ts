@@ -2,13 +2,21 @@ import { describe, expect, it } from "vitest";
 import { parseBody } from "./parse";
 import { directionOf, isOnlyEmoji, plainTextOf } from "./reading";
 
-const plain = (body) => plainTextOf(parseBody(body), { spoiler: "[hidden]", nameOf: () => undefined });
+const plain = (body) =>
+  plainTextOf(parseBody(body), {
+    spoiler: "[hidden]",
+    nameOf: () => undefined,
+  });
 const depthOf = (value) =>
-  typeof value === "object" ? 1 + Math.max(0, ...Object.values(value).map(depthOf)) : 0;
+  typeof value === "object"
+    ? 1 + Math.max(0, ...Object.values(value).map(depthOf))
+    : 0;
 
 describe("a body's tree", () => {
   it("carries emphasis into links and spoilers, and tells masked links from bare ones", () => {
-    expect(parseBody("**[map](https://a.test) ||_x_||** https://b.test")[0].spans).toMatchObject([
+    expect(
+      parseBody("**[map](https://a.test) ||_x_||** https://b.test")[0].spans,
+    ).toMatchObject([
       { kind: "link", isMasked: true, spans: [{ text: "map", bold: true }] },
       { text: " " },
       { kind: "spoiler", spans: [{ text: "x", bold: true, italic: true }] },
@@ -19,7 +27,11 @@ describe("a body's tree", () => {
 
   it("keeps a list's first number, and what follows a nested list", () => {
     expect(parseBody("3. a\n   - b\n4. c\n\nd")).toMatchObject([
-      { kind: "list", start: 3, items: [[{}, { kind: "list", start: undefined }], [{}]] },
+      {
+        kind: "list",
+        start: 3,
+        items: [[{}, { kind: "list", start: undefined }], [{}]],
+      },
       { kind: "paragraph" },
     ]);
   });
@@ -30,14 +42,19 @@ describe("a body's tree", () => {
     ["lists in a quote", `> ${"- ".repeat(1500)}deep`],
     ["emphasis", `${"*".repeat(1500)}deep${"*".repeat(1500)}`],
     ["brackets", `${"[".repeat(1500)}deep${"]".repeat(1500)}`],
-  ])("stays shallow, and loses no words, in %s nested past the limit", (_, body) => {
-    expect(plain(`${body}\n\nafter`)).toMatch(/deep.* after$/);
-    expect(depthOf(parseBody(body))).toBeLessThan(50);
-  });
+  ])(
+    "stays shallow, and loses no words, in %s nested past the limit",
+    (_, body) => {
+      expect(plain(`${body}\n\nafter`)).toMatch(/deep.* after$/);
+      expect(depthOf(parseBody(body))).toBeLessThan(50);
+    },
+  );
 });
 
 it("a plain reading drops markup and hides spoilers wherever they are", () => {
-  expect(plain("# Go\n> **now** ||or never||\n\n- [a ||b||](https://a.test)")).toBe("Go now [hidden] a [hidden]");
+  expect(
+    plain("# Go\n> **now** ||or never||\n\n- [a ||b||](https://a.test)"),
+  ).toBe("Go now [hidden] a [hidden]");
 });
 
 it.each([

@@ -25,7 +25,15 @@ function Mark({ glyph, text }: { glyph: Glyph; text: string }) {
   );
 }
 
-function Failure({ chat, unsent, failure }: { chat: Chat; unsent: Unsent; failure: RefusalData }) {
+function Failure({
+  chat,
+  unsent,
+  failure,
+}: {
+  chat: Chat;
+  unsent: Unsent;
+  failure: RefusalData;
+}) {
   const { t } = useTranslation(["chat", "common"]);
   const { outbox } = chat.profile;
   const reason =
@@ -66,15 +74,29 @@ function Failure({ chat, unsent, failure }: { chat: Chat; unsent: Unsent; failur
 }
 
 /** Says that a message is pending or has failed. One that had to wait then says that it was sent. */
-export const DeliveryStatus = observer(function DeliveryStatus({ chat, unsent }: { chat: Chat; unsent: Unsent | undefined }) {
+export const DeliveryStatus = observer(function DeliveryStatus({
+  chat,
+  unsent,
+}: {
+  chat: Chat;
+  unsent: Unsent | undefined;
+}) {
   const { t } = useTranslation("chat");
   const { isOffline } = chat.profile.link;
-  const isFresh = useIsBefore(unsent ? Date.parse(unsent.createdAt) + QUIET_FOR_MS : 0);
+  const isFresh = useIsBefore(
+    unsent ? Date.parse(unsent.createdAt) + QUIET_FOR_MS : 0,
+  );
   const [hasWaited, setWaited] = useState(false);
   if (unsent && !hasWaited && (isOffline || !isFresh)) setWaited(true);
 
-  if (unsent?.failure) return <Failure chat={chat} unsent={unsent} failure={unsent.failure} />;
+  if (unsent?.failure)
+    return <Failure chat={chat} unsent={unsent} failure={unsent.failure} />;
   if (!hasWaited) return null;
   if (!unsent) return <Mark glyph={CheckIcon} text={t("unsent.sent")} />;
-  return <Mark glyph={ClockIcon} text={t(isOffline ? "unsent.waiting" : "unsent.pending")} />;
+  return (
+    <Mark
+      glyph={ClockIcon}
+      text={t(isOffline ? "unsent.waiting" : "unsent.pending")}
+    />
+  );
 });

@@ -14,6 +14,7 @@ import type { HeldMessage } from "../../stores/conversations/HeldMessage";
 import { confirm, type Glyph, type MenuItem } from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
 import { copyText } from "../Markdown/copyText";
+import { reportToModerators } from "../Moderation/ReportMessagePage";
 import { goTo } from "../Shell/goTo";
 import { reactorsPage } from "./ReactorsPage";
 
@@ -119,7 +120,7 @@ export const MENU_ACTIONS: ((
 ) => MenuItem | false | undefined)[][] = [
   [reply, edit, thread],
   [pin, copyBody, copyLink, markUnread, whoReacted],
-  [remove],
+  [remove, reportToModerators],
 ];
 
 /** Those that the pointer reaches without the menu. */

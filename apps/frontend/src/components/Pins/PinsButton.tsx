@@ -1,4 +1,5 @@
 import { isRefusal, LIMITS } from "@bandstand/protocol";
+import { observer } from "mobx-react";
 import { PushPinIcon } from "phosphor-react-native/src/icons/PushPin";
 import { PushPinSlashIcon } from "phosphor-react-native/src/icons/PushPinSlash";
 import { useProfile } from "../../contexts/profile";
@@ -24,9 +25,13 @@ interface Props {
   mayPin: boolean;
 }
 
-function PinsPage({ conversationId, mayPin, sheet }: Props & { sheet: Sheet }) {
+const PinsPage = observer(function PinsPage({
+  conversationId,
+  mayPin,
+  sheet,
+}: Props & { sheet: Sheet }) {
   const { t } = useTranslation("chat");
-  const { api } = useProfile();
+  const { api, conversations } = useProfile();
   const { data, error, refetch, isFetchedAfterMount } = useAnswer("listPins", {
     conversationId,
   });
@@ -55,7 +60,7 @@ function PinsPage({ conversationId, mayPin, sheet }: Props & { sheet: Sheet }) {
       {data.messages.map((message) => (
         <Column key={message.id} level="card" radius="lg" bordered>
           <MessagePreview
-            message={message}
+            message={conversations.courierFor(message).open(message)}
             onPress={() => {
               sheet.close();
               goTo(paths.message(message));
@@ -83,7 +88,7 @@ function PinsPage({ conversationId, mayPin, sheet }: Props & { sheet: Sheet }) {
       </Text>
     </Column>
   );
-}
+});
 
 export function PinsButton(props: Props) {
   const { t } = useTranslation("chat");

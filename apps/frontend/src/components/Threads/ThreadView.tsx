@@ -80,7 +80,10 @@ export const ThreadView = observer(function ThreadView({
       onClose={wide ? closeSide : undefined}
       actions={
         thread && (
-          <><PinsButton conversationId={threadId} mayPin={!!rules.may?.pin} />{isPost && <PostMenuButton server={server} thread={thread} />}</>
+          <>
+            <PinsButton conversationId={threadId} mayPin={!!rules.may?.pin} />
+            {isPost && <PostMenuButton server={server} thread={thread} />}
+          </>
         )
       }
     />
