@@ -30,6 +30,7 @@ const NewPostPage = observer(function NewPostPage({
   const form = useForm({
     schema: typedPostSchema,
     initial,
+    keepsDraft: true,
     onSubmit: async (fields) => {
       const post = await api.createPost({ channelId, id: draft.id, ...fields });
       draft.clear();

@@ -1,11 +1,13 @@
-import type { RouteAnswer } from "@bandstand/protocol";
+import type { DmConversation, RouteAnswer } from "@bandstand/protocol";
 import { ChatCircleIcon } from "phosphor-react-native/src/icons/ChatCircle";
+import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
 import { t } from "../../i18n";
 import { paths } from "../../paths";
 import type { Profile } from "../../stores/Profile";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import type { AvatarProps, Glyph } from "../../ui";
 import { channelIcon } from "../Channels/channelIcons";
+import { titleOf } from "../Dms/titles";
 import type { Rankable } from "./rank";
 
 type Directory = RouteAnswer<"listPlaces">;
@@ -53,16 +55,30 @@ function inServer(
   ];
 }
 
+function direct(profile: Profile, dm: DmConversation): Unranked {
+  const name = titleOf(profile, dm);
+  const [other] = dm.isGroup ? [] : profile.dms.othersIn(dm);
+  return {
+    id: dm.id,
+    name,
+    context: t("boards:switcher.dm"),
+    path: paths.dm(dm.id),
+    icon: other ? undefined : UsersThreeIcon,
+    avatar: other && { id: other.user.id, name, uri: other.avatarUri },
+  };
+}
+
 /** Everywhere that the user can go. Mentions, then unreads, then the open server come first. */
 export function destinationsOf(
   profile: Profile,
   openServerId: string | undefined,
   directory: Directory = { channels: [], threads: [] },
 ): Destination[] {
-  const { servers, unreads } = profile;
-  const places = servers.all.flatMap((server) =>
-    inServer(profile, server, directory),
-  );
+  const { servers, dms, unreads } = profile;
+  const places = [
+    ...dms.all.map((dm) => direct(profile, dm)),
+    ...servers.all.flatMap((server) => inServer(profile, server, directory)),
+  ];
   return places.map((place) => {
     const badge = unreads.in(place.id) && unreads.badgeFor(place.id);
     const isNear =

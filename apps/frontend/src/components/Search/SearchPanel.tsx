@@ -16,6 +16,7 @@ import {
   Row,
   Screen,
   SearchField,
+  useIsWide,
   type Anchor,
 } from "../../ui";
 import { channelIcon } from "../Channels/channelIcons";
@@ -34,6 +35,7 @@ export const SearchPanel = observer(function SearchPanel({
   const { t } = useTranslation("boards");
   const { people } = useProfile();
   const { closeSide } = useShell();
+  const wide = useIsWide();
   const [text, setText] = useState("");
   const [isNarrowed, setIsNarrowed] = useState(false);
   const [authorId, setAuthorId] = useState<string | null>(null);
@@ -55,7 +57,13 @@ export const SearchPanel = observer(function SearchPanel({
   return (
     <Screen
       edges={["bottom"]}
-      header={<Header title={t("search.title")} onClose={closeSide} />}
+      header={
+        <Header
+          title={t("search.title")}
+          onBack={wide ? undefined : closeSide}
+          onClose={wide ? closeSide : undefined}
+        />
+      }
     >
       <Column px={4} pt={3}>
         <SearchField
