@@ -2,6 +2,7 @@ import type { App } from "@bandstand/backend";
 import { DEMO_LOGINS } from "../logins";
 import { ScriptedUser } from "../ScriptedUser";
 import { otherServers, weekendTalk } from "./chat";
+import { keepOrder, organise } from "./community";
 import type { Cast, Demo } from "./Demo";
 import type { DemoClock } from "./DemoClock";
 import { privateTalk } from "./dms";
@@ -12,6 +13,8 @@ const MINUTES_PER_PART = 180;
 /** In the order that they happen. The last is what a visitor reads first. */
 const PARTS: ((demo: Demo) => Promise<void>)[] = [
   otherServers,
+  organise,
+  keepOrder,
   privateTalk,
   weekendTalk,
 ];
