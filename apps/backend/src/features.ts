@@ -1,9 +1,12 @@
 import { accounts } from "./accounts";
 import type { Feature } from "./app";
 import { art } from "./art";
+import { boards } from "./boards";
 import { community } from "./community";
-import { files } from "./files";
+import { discover } from "./discover";
 import { dms } from "./dms";
+import { files } from "./files";
+import { forums } from "./forums";
 import { friends } from "./friends";
 import { invites } from "./invites";
 import { keys } from "./keys";
@@ -35,4 +38,7 @@ export const FEATURES: Feature[] = [
   friends,
   keys,
   dms,
+  forums,
+  boards,
+  discover,
 ];

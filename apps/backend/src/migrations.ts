@@ -1,9 +1,11 @@
 import { createAccountTables } from "./accounts/tables";
 import { createArtTables } from "./art/tables";
+import { createBoardTables } from "./boards/tables";
 import { createCommunityTables } from "./community/tables";
 import type { Migration } from "./db/migrate";
-import { createFileTables } from "./files/tables";
+import { createDiscoverTables } from "./discover/tables";
 import { createDmTables } from "./dms/tables";
+import { createFileTables } from "./files/tables";
 import { createFriendTables } from "./friends/tables";
 import { createInviteTables } from "./invites/tables";
 import { createJobTables } from "./jobs/tables";
@@ -34,4 +36,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   "020-friends": createFriendTables,
   "021-keys": createKeyTables,
   "022-dms": createDmTables,
+  "040-boards": createBoardTables,
+  "041-discover": createDiscoverTables,
 };

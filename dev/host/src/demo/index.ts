@@ -1,6 +1,7 @@
 import type { App } from "@bandstand/backend";
 import { DEMO_LOGINS } from "../logins";
 import { ScriptedUser } from "../ScriptedUser";
+import { hutTrip, trailTalk } from "./boards";
 import { otherServers, weekendTalk } from "./chat";
 import { keepOrder, organise } from "./community";
 import type { Cast, Demo } from "./Demo";
@@ -16,6 +17,8 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
   organise,
   keepOrder,
   privateTalk,
+  hutTrip,
+  trailTalk,
   weekendTalk,
 ];
 
