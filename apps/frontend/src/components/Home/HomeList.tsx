@@ -1,8 +1,9 @@
 import { observer } from "mobx-react";
-import { ScrollView } from "react-native";
+
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { Header, useIsWide } from "../../ui";
+import { DmList } from "../Dms/DmList";
 import { FirstServer } from "./FirstServer";
 
 /** What stands above the direct messages. */
@@ -20,9 +21,7 @@ export function HomeList() {
   return (
     <>
       <Header title={t("home.title")} />
-      <ScrollView>
-        <Sections />
-      </ScrollView>
+      <DmList header={<Sections />} />
     </>
   );
 }

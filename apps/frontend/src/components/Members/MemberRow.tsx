@@ -5,6 +5,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { Avatar, Column, Icon, Row, Tappable, Text, useTheme } from "../../ui";
+import { openProfile } from "../Profile/openProfile";
 
 const OFFLINE_OPACITY = 0.5;
 
@@ -33,7 +34,15 @@ export const MemberRow = observer(function MemberRow({
     member?.roleIds.includes(id),
   );
   return (
-    <Tappable row gap={3} px={2} py={1} minHeight={48} radius="md">
+    <Tappable
+      row
+      gap={3}
+      px={2}
+      py={1}
+      minHeight={48}
+      radius="md"
+      onPress={(anchor) => openProfile(userId, { serverId: server.id, anchor })}
+    >
       <Column style={isAway && { opacity: OFFLINE_OPACITY }}>
         <Avatar id={userId} name={name} uri={avatarUri} presence={status} />
       </Column>

@@ -2,6 +2,7 @@ import { t } from "../../i18n";
 import type { Device } from "../../stores/Device";
 import type { Profile } from "../../stores/Profile";
 import { confirm } from "../../ui";
+import { signOutWarning } from "../Keys/signOutWarning";
 
 export async function askToSignOut(
   device: Device,
@@ -9,6 +10,7 @@ export async function askToSignOut(
 ): Promise<void> {
   const count = profile.outbox.items.length;
   const warnings = [
+    signOutWarning(profile),
     count > 0 && t("shell:signOut.unsent", { count }),
     t("shell:signOut.warning"),
   ];

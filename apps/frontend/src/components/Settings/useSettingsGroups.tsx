@@ -1,22 +1,60 @@
+import { DevicesIcon } from "phosphor-react-native/src/icons/Devices";
+import { KeyIcon } from "phosphor-react-native/src/icons/Key";
 import { PaletteIcon } from "phosphor-react-native/src/icons/Palette";
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
+import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
+import { LinkedDevices } from "../Keys/LinkedDevices";
+import { RecoveryKeySettings } from "../Keys/RecoveryKeySettings";
+import { EditProfile } from "../Profile/EditProfile";
 import { AppearancePage } from "./AppearancePage";
 import { askToSignOut } from "./askToSignOut";
 import { LanguagePage } from "./LanguagePage";
 import type { SettingsGroup } from "./settings.types";
+import { SettingsPage } from "./SettingsPage";
 import { useLanguageChoice } from "./useLanguageChoice";
 
 /** The user's settings, a page to an entry. */
 export function useSettingsGroups(): SettingsGroup[] {
-  const { t } = useTranslation("shell");
+  const { t } = useTranslation(["shell", "friends", "keys"]);
   const device = useDevice();
   const profile = useProfile();
   const language = useLanguageChoice();
   return [
+    {
+      title: t("settings.account"),
+      entries: [
+        {
+          id: "profile",
+          title: t("friends:profile.label"),
+          icon: UserCircleIcon,
+          render: () => <EditProfile />,
+        },
+        {
+          id: "devices",
+          title: t("keys:devices.title"),
+          icon: DevicesIcon,
+          render: () => (
+            <SettingsPage>
+              <LinkedDevices />
+            </SettingsPage>
+          ),
+        },
+        {
+          id: "recovery-key",
+          title: t("keys:recovery.title"),
+          icon: KeyIcon,
+          render: () => (
+            <SettingsPage>
+              <RecoveryKeySettings />
+            </SettingsPage>
+          ),
+        },
+      ],
+    },
     {
       title: t("settings.app"),
       entries: [

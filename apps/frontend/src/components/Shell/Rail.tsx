@@ -97,7 +97,7 @@ export const Rail = observer(function Rail({ place }: { place: Place }) {
           name={t("home.title")}
           isSelected={isHome}
           count={direct}
-          countLabel={t("newMessages", { count: direct })}
+          countLabel={t("waiting", { count: direct })}
           onPress={() => goTo(paths.home)}
         >
           <Column {...TILE} radius="lg" fill={isHome ? brand.fill : brand.tint}>
