@@ -38,7 +38,7 @@ test("a client gives up a line that carries a malformed event, failing what wait
   const { line, closed } = await openEchoLine();
 
   await expect(line.request({ type: "message.new" })).rejects.toMatchObject({
-    code: "unexpected_answer",
+    code: "offline",
   });
   expect(closed).toEqual(["unexpected_answer"]);
 });

@@ -85,9 +85,10 @@ export class Line {
     this.cancelWatch?.();
     this.socket.close();
 
-    const reason = new Refusal(code);
-    this.onClose(reason);
-    for (const waiter of this.waiters.values()) waiter.reject(reason);
+    this.onClose(new Refusal(code));
+    // Whatever closed the line, these commands went unanswered rather than refused.
+    for (const { reject } of this.waiters.values())
+      reject(new Refusal("offline"));
   }
 
   private receive(data: unknown): void {

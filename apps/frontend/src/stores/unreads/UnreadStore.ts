@@ -34,6 +34,9 @@ export class UnreadStore {
   private recent: Message[] = [];
   /** Counting stopped at the limit in these, so there may be more than it says. */
   private readonly undercounted = new Set<string>();
+  private readonly lastRevs = new Map<string, number>();
+  /** The badges as they stood when a recount was asked for. */
+  private readonly doubted = new WeakSet<Unread>();
 
   constructor(private readonly profile: Profile) {
     this.marks = new ReadMarks(profile);
@@ -49,8 +52,8 @@ export class UnreadStore {
       this.replace(snapshot);
       this.marks.send();
     });
-    events.on("message.new", ({ message }) => this.hear(message));
-    events.on("message.update", ({ message }) => this.hear(message));
+    events.on("message.new", (change) => this.hear(change));
+    events.on("message.update", (change) => this.hear(change));
     events.on("read.update", (update) => this.takeCounts(update));
     events.on("attention.update", (e) => (this.attention = e.attention));
     // What the user can view, and which roles name them, may have changed.
@@ -122,6 +125,7 @@ export class UnreadStore {
     this.recent = [];
     this.byId.clear();
     this.undercounted.clear();
+    this.lastRevs.clear();
     for (const unread of snapshot.unreads) this.put(unread);
   }
 
@@ -132,10 +136,18 @@ export class UnreadStore {
     if (count === 0) this.undercounted.delete(conversationId);
   }
 
-  private hear(message: Message): void {
+  private hear({ message }: { message: Message }): void {
+    const { conversationId, serverId, rev } = message;
     this.recent.push(message);
     if (this.recent.length > CHANGES_REMEMBERED) this.recent.shift();
-    this.count(message);
+
+    if (rev > (this.lastRevs.get(conversationId) ?? 0)) {
+      this.lastRevs.set(conversationId, rev);
+      this.count(message);
+    } else if (serverId) {
+      // A count cannot be put right after the fact, so a late event means asking again.
+      this.recount(serverId);
+    }
   }
 
   private count(message: Message): void {
@@ -154,20 +166,38 @@ export class UnreadStore {
 
   private takeCounts({ unreads, wholeServerId }: EventOf<"read.update">): void {
     const counted = new Set(unreads.map((unread) => unread.conversationId));
-    for (const unread of wholeServerId ? this.all : []) {
-      if (unread.serverId !== wholeServerId) continue;
-      this.put({ ...unread, readSeq: unread.rev, count: 0, mentionSeqs: [] });
-    }
+    if (wholeServerId) this.clearRest(wholeServerId, counted);
     for (const unread of unreads) {
       // A later position is on its way to the host, which will count again.
-      if (!this.marks.isAhead(unread)) this.put(unread);
+      if (this.marks.isAhead(unread)) continue;
+      const { readSeq = 0 } = this.byId.get(unread.conversationId) ?? {};
+      this.put(unread);
+      // Going back is either "mark unread" or a late event; asking again tells which.
+      if (unread.serverId && unread.readSeq < readSeq)
+        this.recount(unread.serverId);
     }
-    for (const message of this.recent) {
-      if (counted.has(message.conversationId)) this.count(message);
+    this.recent
+      .filter(({ conversationId }) => counted.has(conversationId))
+      .sort((a, b) => a.rev - b.rev)
+      .forEach((message) => this.count(message));
+  }
+
+  private clearRest(serverId: string, counted: Set<string>): void {
+    const rest = this.all.filter(
+      (unread) =>
+        unread.serverId === serverId && !counted.has(unread.conversationId),
+    );
+    for (const unread of rest) {
+      // One that moved since we asked may have been overtaken by a new message.
+      if (!this.doubted.has(unread)) this.recount(serverId);
+      else this.put({ ...unread, count: 0, mentionSeqs: [] });
     }
   }
 
   private recount(serverId: string): void {
+    for (const unread of this.all) {
+      if (unread.serverId === serverId) this.doubted.add(unread);
+    }
     this.profile.link.send({ type: "read.recount", serverId });
   }
 }
