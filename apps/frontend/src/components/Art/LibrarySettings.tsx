@@ -8,6 +8,7 @@ import { useAnswer, useServerEvent } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { Button, EmptyState, Section } from "../../ui";
+import { SettingsPage } from "../Settings/SettingsPage";
 import { addArt } from "./artForms";
 import { ManagedGrid } from "./ManagedGrid";
 import { Unloaded } from "./Unloaded";
@@ -69,12 +70,17 @@ export function EmojiSettings({
   const { api } = useProfile();
   const query = useAnswer("listEmoji", { serverId });
   return (
-    <Library
-      kind="emoji"
-      query={query}
-      items={query.data?.emoji}
-      create={({ name }, upload) => api.createEmoji({ serverId, name }, upload)}
-    />
+    <SettingsPage>
+      {" "}
+      <Library
+        kind="emoji"
+        query={query}
+        items={query.data?.emoji}
+        create={({ name }, upload) =>
+          api.createEmoji({ serverId, name }, upload)
+        }
+      />
+    </SettingsPage>
   );
 }
 
@@ -86,11 +92,16 @@ export function GifSettings({
   const { api } = useProfile();
   const query = useAnswer("listServerGifs", { serverId });
   return (
-    <Library
-      kind="gif"
-      query={query}
-      items={query.data?.gifs}
-      create={(words, upload) => api.createGif({ serverId, ...words }, upload)}
-    />
+    <SettingsPage>
+      {" "}
+      <Library
+        kind="gif"
+        query={query}
+        items={query.data?.gifs}
+        create={(words, upload) =>
+          api.createGif({ serverId, ...words }, upload)
+        }
+      />
+    </SettingsPage>
   );
 }

@@ -22,6 +22,7 @@ import {
   useForm,
   type Anchor,
 } from "../../ui";
+import { SettingsPage } from "../Settings/SettingsPage";
 import { addArt } from "./artForms";
 import { ManagedGrid } from "./ManagedGrid";
 import { Unloaded } from "./Unloaded";
@@ -137,11 +138,7 @@ function PackSection({
   );
 }
 
-export function StickerSettings({
-  server: { id: serverId },
-}: {
-  server: JoinedServer;
-}) {
+function Packs({ serverId }: { serverId: string }) {
   const { t } = useTranslation(["media", "common"]);
   const { api } = useProfile();
   const query = useStickerPacks();
@@ -180,5 +177,13 @@ export function StickerSettings({
         <PackSection key={pack.id} pack={pack} />
       ))}
     </>
+  );
+}
+
+export function StickerSettings({ server }: { server: JoinedServer }) {
+  return (
+    <SettingsPage>
+      <Packs serverId={server.id} />
+    </SettingsPage>
   );
 }

@@ -18,6 +18,7 @@ import {
   SPACE_PT,
 } from "../../ui";
 import { Unloaded } from "../Art/Unloaded";
+import { SettingsPage } from "../Settings/SettingsPage";
 import { OwnFileRow } from "./OwnFileRow";
 import { UsageCard } from "./UsageCard";
 
@@ -32,7 +33,7 @@ const KINDS = [
 ] as const;
 
 /** Everything that the user has uploaded, and what is left of their storage. */
-export function MyFiles() {
+export function MyFilesPage() {
   const { t } = useTranslation("media");
   const [typed, setTyped] = useState("");
   const [kind, setKind] = useState<(typeof KINDS)[number]>("all");
@@ -95,34 +96,38 @@ export function MyFiles() {
   );
 
   return (
-    <FlashList
-      data={files}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <OwnFileRow key={item.id} file={item} />}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-      }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        paddingHorizontal: 2 * SPACE_PT,
-        paddingBottom: 4 * SPACE_PT,
-      }}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        files && (
-          <EmptyState
-            icon={FolderOpenIcon}
-            title={t(`myFiles.${emptiness}`)}
-            description={t(`myFiles.${emptiness}Hint`)}
-          />
-        )
-      }
-      ListFooterComponent={
-        !files || query.hasNextPage ? (
-          <Unloaded query={query} compact={!!files} />
-        ) : undefined
-      }
-    />
+    <SettingsPage scroll={false}>
+      {" "}
+      <FlashList
+        data={files}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <OwnFileRow key={item.id} file={item} />}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetching)
+            void query.fetchNextPage();
+        }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: 2 * SPACE_PT,
+          paddingBottom: 4 * SPACE_PT,
+        }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          files && (
+            <EmptyState
+              icon={FolderOpenIcon}
+              title={t(`myFiles.${emptiness}`)}
+              description={t(`myFiles.${emptiness}Hint`)}
+            />
+          )
+        }
+        ListFooterComponent={
+          !files || query.hasNextPage ? (
+            <Unloaded query={query} compact={!!files} />
+          ) : undefined
+        }
+      />
+    </SettingsPage>
   );
 }
