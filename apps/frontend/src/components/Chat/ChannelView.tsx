@@ -29,7 +29,11 @@ export const ChannelView = observer(function ChannelView({
   const actions = (
     <>
       <SearchButton server={server} channel={channel} />
-      <PinsButton conversationId={id} mayPin={!!rules.may?.pin} />
+      <PinsButton
+        conversationId={id}
+        serverId={server.id}
+        mayPin={!!rules.may?.pin}
+      />
       <IconButton
         icon={UsersIcon}
         label={t("channel.members")}

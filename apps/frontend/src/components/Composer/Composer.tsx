@@ -17,6 +17,12 @@ import {
   typeStyle,
   useTheme,
 } from "../../ui";
+import { AttachmentTray } from "../Attachments/AttachmentTray";
+import {
+  RecordButton,
+  useVoiceRecording,
+  VoiceRecorder,
+} from "../Attachments/VoiceRecorder";
 import type { Chat } from "../Chat/Chat.types";
 import { openPicker } from "../Emoji/openPicker";
 import { ABOVE_FIELD } from "./aboveField";
@@ -134,6 +140,7 @@ export const Composer = observer(function Composer({
   placeholder,
 }: Props) {
   const { t } = useTranslation("chat");
+  const recording = useVoiceRecording(chat.conversation);
   const { lockedReason } = chat.rules;
   if (lockedReason)
     return (
@@ -142,26 +149,38 @@ export const Composer = observer(function Composer({
   return (
     <Column px={3} pb={3}>
       <StatusLine chat={chat} />
+      <AttachmentTray conversation={chat.conversation} />
       <Column gap={2}>
         {ABOVE_FIELD.map((Part, index) => (
           <Part key={index} chat={chat} />
         ))}
-        <Row align="end" gap={2}>
-          <IconButton
-            look="tinted"
-            icon={PlusIcon}
-            label={t("composer.add")}
-            onPress={(anchor) =>
-              openMenu({
-                anchor,
-                label: t("composer.add"),
-                groups: plusEntries(chat),
-              })
-            }
+        {recording.isActive ? (
+          <VoiceRecorder
+            recording={recording}
+            onSend={() => chat.editor.submit()}
           />
-          <Capsule chat={chat} placeholder={placeholder} />
-          <SendButton chat={chat} />
-        </Row>
+        ) : (
+          <Row align="end" gap={2}>
+            <IconButton
+              look="tinted"
+              icon={PlusIcon}
+              label={t("composer.add")}
+              onPress={(anchor) =>
+                openMenu({
+                  anchor,
+                  label: t("composer.add"),
+                  groups: plusEntries(chat),
+                })
+              }
+            />
+            <Capsule chat={chat} placeholder={placeholder} />
+            {chat.editor.canSubmit ? (
+              <SendButton chat={chat} />
+            ) : (
+              <RecordButton recording={recording} />
+            )}
+          </Row>
+        )}
       </Column>
     </Column>
   );

@@ -57,7 +57,11 @@ export class Editor {
   }
 
   get canSubmit(): boolean {
-    return this.text.trim() !== "" || this.editingId !== undefined;
+    return (
+      this.text.trim() !== "" ||
+      this.fileIds.length > 0 ||
+      this.editingId !== undefined
+    );
   }
 
   type(text: string): void {
@@ -114,7 +118,7 @@ export class Editor {
   async takeBack(unsent: Unsent): Promise<void> {
     this.restore(unsent);
     this.focus();
-    await this.profile.outbox.remove(unsent.id);
+    await this.profile.outbox.takeBack(unsent.id);
   }
 
   /** Sends the draft or saves the edit. A refusal leaves what was typed in place. */
@@ -128,7 +132,7 @@ export class Editor {
     // Emptied before the outbox has stored it, since the next words may be on their way.
     this.change({ text: "" });
     this.select({ start: 0, end: 0 });
-    await this.send({ body });
+    await this.send({ body, fileIds: this.fileIds });
   }
 
   /** Sends something at once, as the pending reply if there is one. */
@@ -142,6 +146,11 @@ export class Editor {
       throw error;
     }
     this.onSent();
+  }
+
+  private get fileIds(): string[] {
+    const { staging } = this.profile.files;
+    return staging.tray(this.conversation.id).map(({ id }) => id);
   }
 
   private get draft(): Draft {

@@ -3,6 +3,7 @@ import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
 import { QuotesIcon } from "phosphor-react-native/src/icons/Quotes";
 import { t } from "../../i18n";
 import type { MenuItem } from "../../ui";
+import { attachMenu } from "../Attachments/attachMenu";
 import type { Chat } from "../Chat/Chat.types";
 
 function formatting({ editor }: Chat): MenuItem[] {
@@ -27,5 +28,5 @@ function formatting({ editor }: Chat): MenuItem[] {
 
 /** The groups of the composer's plus sheet. */
 export function plusEntries(chat: Chat): MenuItem[][] {
-  return [formatting(chat)];
+  return [attachMenu(chat.profile, chat.conversation), formatting(chat)];
 }

@@ -98,8 +98,13 @@ function useMentions(chat: Chat, query: string | undefined): Suggestion[] {
   ].flatMap(best);
 }
 
-function useEmoji({ profile }: Chat, query: string | undefined): Suggestion[] {
-  const { sections } = useEmojiSections({ enabled: query !== undefined });
+function useEmoji(
+  { profile, conversation }: Chat,
+  query: string | undefined,
+): Suggestion[] {
+  const { sections } = useEmojiSections(conversation.serverId, {
+    enabled: query !== undefined,
+  });
   if (query === undefined || !sections) return [];
   return searchEmoji(sections, query)
     .slice(0, MOST_OF_A_KIND)

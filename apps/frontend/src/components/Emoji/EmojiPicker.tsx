@@ -48,15 +48,17 @@ function Loading() {
 }
 
 export const EmojiPicker = observer(function EmojiPicker({
+  serverId,
   onPick,
 }: {
+  serverId: string | undefined;
   onPick: (emoji: string) => void;
 }) {
   const { t } = useTranslation("chat");
   const profile = useProfile();
   const habits = habitsOf(profile);
   const wide = useIsWide();
-  const { sections, error, retry } = useEmojiSections();
+  const { sections, error, retry } = useEmojiSections(serverId);
   const [query, setQuery] = useState("");
   const [isChoosingTone, setChoosingTone] = useState(false);
 

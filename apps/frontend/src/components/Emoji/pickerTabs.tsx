@@ -1,5 +1,8 @@
+import type { Art } from "@bandstand/protocol";
 import type { ReactNode } from "react";
 import { t } from "../../i18n";
+import { GifPicker } from "../Art/GifPicker";
+import { StickerPicker } from "../Art/StickerPicker";
 import type { Chat } from "../Chat/Chat.types";
 import { EmojiPicker } from "./EmojiPicker";
 
@@ -11,15 +14,26 @@ interface PickerTab {
 
 /** The tabs of the composer's picker. `finish` closes it, and then does what was picked. */
 export function pickerTabs(
-  { editor }: Chat,
+  { editor, conversation }: Chat,
   finish: (work: () => unknown) => void,
 ): PickerTab[] {
   const insert = (emoji: string) => finish(() => editor.insert(emoji));
+  const send = (art: Art) => finish(() => editor.send({ body: "", art }));
   return [
     {
       value: "emoji",
       label: t("chat:picker.emoji"),
-      content: <EmojiPicker onPick={insert} />,
+      content: <EmojiPicker serverId={conversation.serverId} onPick={insert} />,
+    },
+    {
+      value: "gifs",
+      label: t("media:gif.title"),
+      content: <GifPicker onPick={send} />,
+    },
+    {
+      value: "stickers",
+      label: t("media:sticker.title"),
+      content: <StickerPicker onPick={send} />,
     },
   ];
 }

@@ -10,6 +10,7 @@ import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
 import { SoccerBallIcon } from "phosphor-react-native/src/icons/SoccerBall";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
+import { useServerEmoji } from "../Art/useServerEmoji";
 import type { EmojiSection } from "./catalogue";
 import { habitsOf } from "./EmojiHabits";
 
@@ -34,9 +35,13 @@ interface Sections {
 }
 
 /** Every emoji that can be picked, in the user's skin tone. Call it in an observer. */
-export function useEmojiSections({ enabled = true } = {}): Sections {
+export function useEmojiSections(
+  serverId: string | undefined,
+  { enabled = true } = {},
+): Sections {
   const { t } = useTranslation("chat");
   const { tone } = habitsOf(useProfile());
+  const own = useServerEmoji(serverId);
   const { data, error, refetch } = useQuery({
     queryKey: ["unicodeEmoji", tone],
     queryFn: async () => {
@@ -54,5 +59,5 @@ export function useEmojiSections({ enabled = true } = {}): Sections {
     ...group,
     title: t(`picker.groups.${group.id}`),
   }));
-  return { sections: unicode, error, retry: refetch };
+  return { sections: unicode && [...own, ...unicode], error, retry: refetch };
 }

@@ -2,6 +2,7 @@ import { shorten } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
+import type { ShownMessage } from "../../stores/conversations/Courier";
 import type { Profile } from "../../stores/Profile";
 import { Text, type TextProps } from "../../ui";
 import { findMentioned, type Audience } from "./mentions";
@@ -10,11 +11,13 @@ import { plainTextOf } from "./reading";
 
 const MOST_CHARACTERS = 240;
 
-type Excerpted = Audience & { body: string; deleted?: boolean };
+type Excerpted = Audience &
+  Pick<ShownMessage, "body" | "deleted" | "unreadable">;
 
 /** A message in a few plain words, with its spoilers still hidden. */
 export function excerptOf(profile: Profile, message: Excerpted): string {
   if (message.deleted) return t("chat:message.deleted");
+  if (message.unreadable) return t(`dms:unreadable.${message.unreadable}`);
   if (!message.body) return t("chat:message.attachment");
   const text = plainTextOf(parseBody(message.body), {
     spoiler: t("chat:markdown.hiddenSpoiler"),

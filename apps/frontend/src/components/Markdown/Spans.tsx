@@ -4,6 +4,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { Text, useTheme, withAlpha } from "../../ui";
 import { Emoji } from "../Emoji/Emoji";
+import { profileOpener } from "../Message/AuthorButton";
 import { Highlighted } from "../Search/Highlighted";
 import { LinkSpan } from "./LinkSpan";
 import { findMentioned, type Audience } from "./mentions";
@@ -47,12 +48,13 @@ const Mention = observer(function Mention({
   const { intents, readable } = useTheme();
   const mentioned = findMentioned(useProfile(), audience, span.handle);
   if (!mentioned) return emphasised(span);
-  const { name, color = "" } = mentioned;
+  const { name, color = "", userId } = mentioned;
   const hue = color || intents.brand.fill;
   return (
     <Text
       weight="medium"
       color={readable(hue)}
+      onPress={userId ? profileOpener(userId, audience.serverId) : undefined}
       style={[PILL, { backgroundColor: withAlpha(hue, PILL_ALPHA) }]}
     >
       {isolate(`@${name}`)}

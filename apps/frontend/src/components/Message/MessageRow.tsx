@@ -9,12 +9,12 @@ import type { Profile } from "../../stores/Profile";
 import { Column, Divider, Row, type Anchor } from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
 import type { MessageEntry } from "../Chat/rows";
-import { AuthorAvatar } from "./Author";
+import { AuthorButton } from "./AuthorButton";
 import { Body } from "./bodyParts";
 import { Byline } from "./Byline";
 import { DeliveryStatus } from "./DeliveryStatus";
 import { openMessageMenu, openUnsentMenu } from "./menus";
-import { AVATAR_PT, GUTTER_PT } from "./metrics";
+import { GUTTER_PT } from "./metrics";
 import { Reactions } from "./Reactions";
 import { ReplyLine } from "./ReplyLine";
 import { RowFrame } from "./RowFrame";
@@ -98,17 +98,17 @@ export const MessageRow = observer(function MessageRow({
           <Row align="start">
             <Column width={GUTTER_PT} align="start" pt={0.5}>
               {hasByline && (
-                <AuthorAvatar
+                <AuthorButton
                   userId={authorId}
                   serverId={serverId}
-                  size={AVATAR_PT}
+                  onMenu={openMenu}
                 />
               )}
             </Column>
             <Column flex>
-              {hasByline && <Byline message={message} />}
+              {hasByline && <Byline message={message} opensProfile />}
               <Column gap={1}>
-                <Body message={message} unsent={unsent} />
+                <Body message={message} unsent={unsent} onMenu={openMenu} />
                 {wasUnsent && <DeliveryStatus chat={chat} unsent={unsent} />}
                 {isHeld && message.reactions.length > 0 && (
                   <Reactions chat={chat} held={source} />

@@ -1,9 +1,15 @@
 import type { ComponentType } from "react";
+import { MessageAttachments } from "../Attachments/MessageAttachments";
+import { UnreadablePart } from "../Dms/UnreadablePart";
 import type { BodyProps } from "./Body.types";
 import { BodyText } from "./BodyText";
 
 /** What a message can hold, from the top. Each draws nothing when the message has none of its kind. */
-const BODY_PARTS: ComponentType<BodyProps>[] = [BodyText];
+const BODY_PARTS: ComponentType<BodyProps>[] = [
+  UnreadablePart,
+  BodyText,
+  MessageAttachments,
+];
 
 export function Body(props: BodyProps) {
   return BODY_PARTS.map((Part, index) => <Part key={index} {...props} />);

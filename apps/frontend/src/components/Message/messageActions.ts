@@ -13,6 +13,7 @@ import { paths } from "../../paths";
 import type { HeldMessage } from "../../stores/conversations/HeldMessage";
 import { confirm, type Glyph, type MenuItem } from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
+import { reportAction } from "../Dms/reportAction";
 import { copyText } from "../Markdown/copyText";
 import { reportToModerators } from "../Moderation/ReportMessagePage";
 import { goTo } from "../Shell/goTo";
@@ -50,6 +51,7 @@ const reply = ({ chat, held }: Subject): Action =>
 
 const edit = ({ chat, held }: Subject): Action =>
   held.isMine &&
+  !held.shown.unreadable &&
   !chat.rules.lockedReason && {
     label: t("edit"),
     icon: PencilSimpleIcon,
@@ -114,13 +116,16 @@ const remove = ({ chat, held }: Subject): Action =>
     },
   };
 
+const reportToOperator = ({ chat, held }: Subject): MenuItem | undefined =>
+  reportAction(chat.conversation, held);
+
 /** The groups of a message's menu. */
 export const MENU_ACTIONS: ((
   subject: Subject,
 ) => MenuItem | false | undefined)[][] = [
   [reply, edit, thread],
   [pin, copyBody, copyLink, markUnread, whoReacted],
-  [remove, reportToModerators],
+  [remove, reportToModerators, reportToOperator],
 ];
 
 /** Those that the pointer reaches without the menu. */

@@ -10,6 +10,7 @@ export function reactionPickerPage(held: HeldMessage): PageOptions {
     dense: true,
     content: (sheet) => (
       <EmojiPicker
+        serverId={held.stored.serverId}
         onPick={(emoji) => {
           sheet.close();
           if (!held.hasMyReaction(emoji))

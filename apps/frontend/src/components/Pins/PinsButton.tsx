@@ -22,11 +22,14 @@ import { goTo } from "../Shell/goTo";
 
 interface Props {
   conversationId: string;
+  /** Absent in direct conversations. */
+  serverId?: string;
   mayPin: boolean;
 }
 
 const PinsPage = observer(function PinsPage({
   conversationId,
+  serverId,
   mayPin,
   sheet,
 }: Props & { sheet: Sheet }) {
@@ -60,7 +63,7 @@ const PinsPage = observer(function PinsPage({
       {data.messages.map((message) => (
         <Column key={message.id} level="card" radius="lg" bordered>
           <MessagePreview
-            message={conversations.courierFor(message).open(message)}
+            message={conversations.courierFor({ serverId }).open(message)}
             onPress={() => {
               sheet.close();
               goTo(paths.message(message));

@@ -81,7 +81,11 @@ export const ThreadView = observer(function ThreadView({
       actions={
         thread && (
           <>
-            <PinsButton conversationId={threadId} mayPin={!!rules.may?.pin} />
+            <PinsButton
+              conversationId={threadId}
+              serverId={server.id}
+              mayPin={!!rules.may?.pin}
+            />
             {isPost && <PostMenuButton server={server} thread={thread} />}
           </>
         )

@@ -1,0 +1,41 @@
+import { observer } from "mobx-react";
+import type { GestureResponderEvent } from "react-native";
+import { useProfile } from "../../contexts/profile";
+import { useTranslation } from "../../i18n";
+import { Tappable, TARGET_PT, type PressHandler } from "../../ui";
+import { openProfile } from "../Profile/openProfile";
+import { AuthorAvatar, nameOf } from "./Author";
+import { AVATAR_PT } from "./metrics";
+
+/** The `onPress` of a name in running text. */
+export function profileOpener(userId: string, serverId: string | undefined) {
+  return ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>
+    openProfile(userId, { serverId, anchor: { x: pageX, y: pageY } });
+}
+
+interface Props {
+  userId: string;
+  serverId: string | undefined;
+  onMenu: PressHandler;
+}
+
+/** An avatar that opens its owner's profile. */
+export const AuthorButton = observer(function AuthorButton({
+  userId,
+  serverId,
+  onMenu,
+}: Props) {
+  const { t } = useTranslation("chat");
+  const name = nameOf(useProfile(), userId, serverId);
+  return (
+    <Tappable
+      radius="full"
+      hitSlop={(TARGET_PT - AVATAR_PT) / 2}
+      label={t("message.profileOf", { name })}
+      onPress={(anchor) => openProfile(userId, { serverId, anchor })}
+      onMenu={onMenu}
+    >
+      <AuthorAvatar userId={userId} serverId={serverId} size={AVATAR_PT} />
+    </Tappable>
+  );
+});
