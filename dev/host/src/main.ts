@@ -53,7 +53,7 @@ async function stop(): Promise<never> {
 }
 process.once("SIGINT", () => void stop()).once("SIGTERM", () => void stop());
 
-const { ada, ben } = DEMO_LOGINS;
+const { ada, ben, cleo } = DEMO_LOGINS;
 const api = createApi(backendUrl, nodeTransport);
 const { available: isEmpty } = await api.checkUsername({
   username: ada.username,
@@ -69,8 +69,9 @@ console.log(`
 Bandstand is running at ${address}
 
 Sign up, or use a test login:
-  ${ada.email}  ${ada.password}
-  ${ben.email}  ${ben.password}
+  Owner       ${ada.email}   ${ada.password}
+  Member      ${ben.email}   ${ben.password}
+  Paid plan   ${cleo.email}  ${cleo.password}
 
 To start afresh, delete ${settings.DATA_DIR}
 `);

@@ -7,6 +7,7 @@ import { keepOrder, organise } from "./community";
 import type { Cast, Demo } from "./Demo";
 import type { DemoClock } from "./DemoClock";
 import { privateTalk } from "./dms";
+import { lastHike } from "./media";
 import { found, ICONS } from "./servers";
 
 const MINUTES_PER_PART = 180;
@@ -19,6 +20,7 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
   privateTalk,
   hutTrip,
   trailTalk,
+  lastHike,
   weekendTalk,
 ];
 
