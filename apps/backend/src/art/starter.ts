@@ -3,7 +3,7 @@ import { artWords } from "@bandstand/protocol";
 import { ASSETS_DIR } from "../assets";
 import { toFlag } from "../db/database";
 import type { Tx } from "../db/Tx";
-import catalogue from "./starter.json";
+import catalogue from "./starter.json" with { type: "json" };
 import type { ArtRow } from "./tables";
 
 /** One fewer than the free plan allows, which leaves room for a server's pack. */
