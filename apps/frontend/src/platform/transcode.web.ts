@@ -1,3 +1,4 @@
+import { registerAacEncoder } from "@mediabunny/aac-encoder";
 import {
   ALL_FORMATS,
   BlobSource,
@@ -43,8 +44,7 @@ async function pictureTrackOf(input: Input) {
 
 /** AAC is what every phone plays, and not every browser encodes it. */
 export async function provideAac(): Promise<void> {
-  if (await canEncodeAudio("aac")) return;
-  (await import("@mediabunny/aac-encoder")).registerAacEncoder();
+  if (!(await canEncodeAudio("aac"))) registerAacEncoder();
 }
 
 async function convert(options: ConversionOptions, progress?: Progress) {
