@@ -1,5 +1,6 @@
 import { LIMITS, PERMISSIONS } from "@bandstand/protocol";
 import { expect, test } from "vitest";
+import { storedBlobs, upload } from "./files";
 import { caughtUp, expectRefusal } from "./helpers";
 import { everyRow } from "./rows";
 import { namesInOrder, startWithModerator } from "./staff";
@@ -142,15 +143,22 @@ test("ids from another server are refused, even to the owner of both", async () 
   }
 });
 
-test("deleting a channel leaves none of its messages or threads", async () => {
-  const { host, ada, ben, addChannel } = await startWithModerator([]);
+test("deleting a channel leaves none of its messages, threads, search hits or files", async () => {
+  const { host, ada, ben, serverId, addChannel } = await startWithModerator([]);
   const channelId = await addChannel("birds");
-  const { id: messageId } = await ben.say(channelId, "blue heron");
+  const { id: messageId } = await ben.say(channelId, "blue heron", {
+    attachmentIds: [(await upload(ben)).id],
+  });
   const thread = await ben.api.openThread({ messageId, title: "That heron" });
   await ben.say(thread.id, "grey heron");
   await ada.api.reportMessage({ messageId, kind: "spam" });
+  const search = () => ada.api.searchMessages({ serverId, q: "heron" });
+  expect((await search()).messages).toHaveLength(2);
 
   await ada.api.deleteChannel({ channelId });
+  expect((await search()).messages).toEqual([]);
+  expect((await ben.api.getStorage()).usedBytes).toBe(0);
+  await expect.poll(() => storedBlobs(host)).toEqual([]);
   await expectRefusal(ben.api.getMessage({ messageId }), "not_found");
   await expectRefusal(ben.say(thread.id, "Hello?"), "not_found");
   expect(JSON.stringify(await everyRow(host))).not.toContain("heron");

@@ -52,6 +52,10 @@ export const guards: Guards = {
     input: (scene) => ({ ...theConversation(scene), sinceRev: 0 }),
   },
   getMessage: { needs: ["view"], input: theMessage },
+  searchMessages: {
+    needs: ["view"],
+    input: ({ serverId, channelId }) => ({ serverId, channelId, q: "heron" }),
+  },
   deleteMessage: { needs: ["kick", "pin"], input: theMessage },
   setPinned: {
     needs: ["pin"],
