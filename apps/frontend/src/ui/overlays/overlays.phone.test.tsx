@@ -74,7 +74,10 @@ test("a question is answered yes only by its own button", async () => {
 });
 
 test("a repeated toast shows once, for its full time again", () => {
-  jest.useFakeTimers();
+  // React schedules its own work with these, and the next test needs it finished.
+  jest.useFakeTimers({
+    doNotFake: ["queueMicrotask", "nextTick", "setImmediate", "performance"],
+  });
   renderInKit(<Text>Home</Text>);
   for (let repeat = 0; repeat < 2; repeat++) {
     act(() => toast.success("Copied"));
@@ -84,4 +87,18 @@ test("a repeated toast shows once, for its full time again", () => {
   expect(screen.getByText("Copied")).toBeOnTheScreen();
   act(() => jest.advanceTimersByTime(500));
   expect(screen.queryByText("Copied")).toBeNull();
+});
+
+test("a bare sheet draws its content and no header", () => {
+  renderInKit(<Text>Home</Text>);
+  act(
+    () =>
+      void openSheet({
+        bare: true,
+        title: "Viewer",
+        content: () => <Text>Picture</Text>,
+      }),
+  );
+  expect(screen.getByText("Picture")).toBeOnTheScreen();
+  expect(screen.queryByText("Viewer")).toBeNull();
 });
