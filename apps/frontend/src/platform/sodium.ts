@@ -1,11 +1,7 @@
 import type { Sodium } from "@bandstand/client/encryption";
+import sodium from "react-native-libsodium";
 
-/**
- * Native on phones and WebAssembly on PC, where it stays out of the first
- * screen's script. `Sodium` names only what both have.
- */
-export async function loadSodium(): Promise<Sodium> {
-  const { default: sodium } = await import("react-native-libsodium");
-  await sodium.ready;
-  return sodium;
+/** The library's types promise the whole web API. `Sodium` names only what phones have too. */
+export function loadSodium(): Promise<Sodium> {
+  return Promise.resolve(sodium);
 }

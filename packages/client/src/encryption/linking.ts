@@ -104,6 +104,7 @@ export class Linking {
   async approveScanned(qrText: string): Promise<void> {
     const { api, crypto } = this.context;
     const { termsHash, secret } = readLinkQr(qrText);
+    await this.own.sync();
     const { links } = await api.listLinks();
     const request = links.find(
       (link) => hashTerms(crypto, this.termsOf(link)) === termsHash,

@@ -48,9 +48,22 @@ export const ApproveLinkPage = observer(function ApproveLinkPage({
     sheet.close();
   };
 
+  const compareButton = (
+    <Button
+      look="tinted"
+      label={t("approve.compare")}
+      onPress={() => linking.challenge(request).then(() => setWay("compare"))}
+    />
+  );
+
   if (way === "scan") {
     return (
-      <QrScanner onScan={(text) => linking.approveScanned(text).then(finish)} />
+      <>
+        <QrScanner
+          onScan={(text) => linking.approveScanned(text).then(finish)}
+        />
+        {compareButton}
+      </>
     );
   }
   if (way === "compare") {
@@ -73,13 +86,7 @@ export const ApproveLinkPage = observer(function ApproveLinkPage({
           label={t("approve.scan")}
           onPress={() => setWay("scan")}
         />
-        <Button
-          look="tinted"
-          label={t("approve.compare")}
-          onPress={() =>
-            linking.challenge(request).then(() => setWay("compare"))
-          }
-        />
+        {compareButton}
         <Button
           look="bare"
           intent="danger"

@@ -2,7 +2,6 @@ import { observer } from "mobx-react";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { UserCheckIcon } from "phosphor-react-native/src/icons/UserCheck";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import type { ReactNode } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useAnswer } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
@@ -22,6 +21,7 @@ import {
   type Sheet,
 } from "../../ui";
 import { openPersonMenu } from "../Friends/friendActions";
+import { MemberTools } from "../Moderation/MemberTools";
 import { goTo } from "../Shell/goTo";
 import { PersonAvatar } from "./PersonAvatar";
 import { ProfileActions } from "./ProfileActions";
@@ -81,14 +81,12 @@ interface Props {
   userId: string;
   serverId?: string;
   sheet: Sheet;
-  children?: ReactNode;
 }
 
 export const ProfilePage = observer(function ProfilePage({
   userId,
   serverId,
   sheet,
-  children,
 }: Props) {
   const { t } = useTranslation(["friends", "common"]);
   const profile = useProfile();
@@ -148,7 +146,13 @@ export const ProfilePage = observer(function ProfilePage({
           </>
         )}
         <About userId={userId} />
-        {children}
+        {!!serverId && (
+          <MemberTools
+            serverId={serverId}
+            userId={userId}
+            onRemoved={sheet.close}
+          />
+        )}
       </Column>
     </>
   );

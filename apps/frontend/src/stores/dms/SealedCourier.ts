@@ -1,4 +1,9 @@
-import { isRefusal, type FileCipher, type Message } from "@bandstand/protocol";
+import {
+  isRefusal,
+  Refusal,
+  type FileCipher,
+  type Message,
+} from "@bandstand/protocol";
 import { createAtom, untracked } from "mobx";
 import type { Courier, ShownMessage } from "../conversations/Courier";
 import type { Unsent } from "../outbox/Unsent";
@@ -64,7 +69,7 @@ export class SealedCourier implements Courier {
 
   async send(unsent: Unsent): Promise<void> {
     const { id, conversationId, body, replyToId, attachments } = unsent;
-    const { writer } = await this.profile.keys.ready();
+    const writer = await this.writerFor(conversationId);
     const mentions = await this.mentionsIn(conversationId, body);
     const content = { body, mentions, replyToId, attachments };
     await writer.send(conversationId, id, content);
@@ -72,11 +77,20 @@ export class SealedCourier implements Courier {
 
   async edit(stored: Message, body: string): Promise<void> {
     const mentions = await this.mentionsIn(stored.conversationId, body);
-    await (await this.profile.keys.ready()).writer.edit(stored, body, mentions);
+    const writer = await this.writerFor(stored.conversationId);
+    await writer.edit(stored, body, mentions);
   }
 
   async react(stored: Message, emoji: string, added: boolean): Promise<void> {
-    await (await this.profile.keys.ready()).writer.react(stored, emoji, added);
+    const writer = await this.writerFor(stored.conversationId);
+    await writer.react(stored, emoji, added);
+  }
+
+  private async writerFor(conversationId: string) {
+    const { dms, keys } = this.profile;
+    const refusal = dms.whyCannotSend(conversationId);
+    if (refusal === "keys_untrusted") throw new Refusal(refusal);
+    return (await keys.ready()).writer;
   }
 
   /** In a channel the host finds these. Here it cannot read the body. */

@@ -17,6 +17,8 @@ const entrySchema = z.object({
 });
 type Entry = z.infer<typeof entrySchema>;
 
+const shardSchema = z.object({ entries: z.array(entrySchema) });
+
 export type Hit = Entry & Searchable & { conversationId: string };
 
 const cursorSchema = z.object({
@@ -32,7 +34,7 @@ const shardOf = (seq: number): number => Math.floor(seq / SEQS_PER_SHARD);
 /** The text of one conversation's whole history: in memory, and encrypted in storage. */
 export class ConversationIndex {
   private readonly shards = new Map<number, Hit[]>();
-  private readonly stored: Shelf<Entry[]>;
+  private readonly stored: Shelf<z.infer<typeof shardSchema>>;
   private readonly cursors: Shelf<Cursor>;
   private cursor: Cursor | undefined;
   private isRestored = false;
@@ -43,7 +45,7 @@ export class ConversationIndex {
     private readonly onChange: () => void,
   ) {
     const name = `dm-search/${conversationId}`;
-    this.stored = profile.keys.vault.shelf(name, z.array(entrySchema));
+    this.stored = profile.keys.vault.shelf(name, shardSchema);
     this.cursors = profile.shelf("dm-search-cursors", cursorSchema);
   }
 
@@ -60,7 +62,7 @@ export class ConversationIndex {
   async restore(): Promise<void> {
     if (this.isRestored) return;
     this.cursor = await this.cursors.get(this.conversationId);
-    for (const entries of await this.stored.all()) {
+    for (const { entries } of await this.stored.all()) {
       const hits = entries.map((entry) => this.hitOf(entry));
       if (hits[0]) this.shards.set(shardOf(hits[0].seq), hits);
     }
@@ -126,8 +128,8 @@ export class ConversationIndex {
     }
 
     for (const shard of new Set(opened.map(({ seq }) => shardOf(seq)))) {
-      const entries = z.array(entrySchema).parse(shards.get(shard));
-      if (entries.length > 0) await this.stored.put(String(shard), entries);
+      const { entries } = shardSchema.parse({ entries: shards.get(shard) });
+      if (entries.length > 0) await this.stored.put(String(shard), { entries });
       else await this.stored.remove(String(shard));
     }
     // Last, so that an interruption only repeats work.
