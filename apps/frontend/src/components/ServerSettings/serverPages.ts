@@ -2,9 +2,12 @@ import type { Permission } from "@bandstand/protocol";
 import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { FlagIcon } from "phosphor-react-native/src/icons/Flag";
 import { GavelIcon } from "phosphor-react-native/src/icons/Gavel";
+import { GifIcon } from "phosphor-react-native/src/icons/Gif";
 import { HashIcon } from "phosphor-react-native/src/icons/Hash";
 import { InfoIcon } from "phosphor-react-native/src/icons/Info";
 import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
+import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
+import { StickerIcon } from "phosphor-react-native/src/icons/Sticker";
 import { TagIcon } from "phosphor-react-native/src/icons/Tag";
 import { TicketIcon } from "phosphor-react-native/src/icons/Ticket";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
@@ -12,6 +15,8 @@ import type { ComponentType } from "react";
 import { t } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import type { Glyph } from "../../ui";
+import { EmojiSettings, GifSettings } from "../Art/LibrarySettings";
+import { StickerSettings } from "../Art/StickerSettings";
 import { AuditLogPage } from "../Moderation/AuditLogPage";
 import { BansPage } from "../Moderation/BansPage";
 import { ReportsPage } from "../Moderation/ReportsPage";
@@ -24,7 +29,7 @@ import { MembersPage } from "./MembersPage";
 import { OverviewPage } from "./OverviewPage";
 import type { ServerPageProps } from "./page.types";
 
-export const PAGE_GROUPS = ["server", "people", "moderation"] as const;
+export const PAGE_GROUPS = ["server", "people", "moderation", "art"] as const;
 
 interface ServerPage {
   /** The last part of its address. */
@@ -109,6 +114,29 @@ export const SERVER_PAGES: Record<(typeof PAGE_GROUPS)[number], ServerPage[]> =
         icon: ClipboardTextIcon,
         isFor: isStaff,
         Page: AuditLogPage,
+      },
+    ],
+    art: [
+      {
+        id: "emoji",
+        title: () => t("media:emoji.title"),
+        icon: SmileyIcon,
+        isFor: holdersOf("manageChannels"),
+        Page: EmojiSettings,
+      },
+      {
+        id: "stickers",
+        title: () => t("media:sticker.title"),
+        icon: StickerIcon,
+        isFor: holdersOf("manageChannels"),
+        Page: StickerSettings,
+      },
+      {
+        id: "gifs",
+        title: () => t("media:gif.title"),
+        icon: GifIcon,
+        isFor: holdersOf("manageChannels"),
+        Page: GifSettings,
       },
     ],
   };
