@@ -69,6 +69,10 @@ export async function createBackend(
   const gateway = new Gateway(app, commands, signIn, explain);
   app.route("health", () => ({ status: "ok" as const }));
   for (const feature of FEATURES) await feature.register(app);
+  const unhandled = [...router.unhandled, ...commands.unhandled];
+  if (unhandled.length > 0) {
+    throw new Error(`Declared, but with no handler: ${unhandled.join(", ")}`);
+  }
 
   return {
     app,

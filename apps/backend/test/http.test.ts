@@ -4,8 +4,8 @@ import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 import { MIB, ROUTES } from "@bandstand/protocol";
 import { expect, onTestFinished, test } from "vitest";
-import { readSettings } from "../src";
-import { startCommunity, startHost } from "./helpers";
+import { createBackend, readSettings } from "../src";
+import { ManualClock, startCommunity, startHost } from "./helpers";
 
 test("requests that cannot be read are refused in the usual shape", async () => {
   const host = await startHost();
@@ -111,5 +111,28 @@ test("settings default to loopback, and every wrong one is named", () => {
   });
   expect(() => readSettings({ PORT: "many", RATE_LIMIT_FACTOR: "0" })).toThrow(
     /PORT[^]*RATE_LIMIT_FACTOR/,
+  );
+});
+
+test("an empty JSON body and blank query fields count as left out", async () => {
+  const { host, ben, general, serverId } = await startCommunity();
+  const headers = {
+    authorization: `Bearer ${ben.session.accessToken}`,
+    "content-type": "application/json",
+  };
+  const statusOf = async (method, path) =>
+    (await fetch(`${host.url}/api${path}`, { method, headers })).status;
+  expect(
+    await statusOf("GET", `/conversations/${general}/messages?before=&limit=`),
+  ).toBe(200);
+  expect(await statusOf("POST", `/servers/${serverId}/leave`)).toBe(204);
+});
+
+test("the backend does not start while a declared route has no handler", async () => {
+  const { services, app } = await startHost({ clock: new ManualClock() });
+  ROUTES.forgotten = ROUTES.health;
+  onTestFinished(() => void delete ROUTES.forgotten);
+  await expect(createBackend(services, app.settings)).rejects.toThrow(
+    "no handler: forgotten",
   );
 });

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { PERMISSIONS } from "@bandstand/protocol";
 import { expect, test } from "vitest";
+import { accessMessage } from "../src/access";
 import { refuse } from "../src/failures";
 import { updateMember } from "../src/members/membership";
 import { appendMessage } from "../src/messages/append";
-import { insertChannel } from "../src/servers/channels";
+import { deleteChannels, insertChannel } from "../src/servers/channels";
 import { addHiddenChannel, changeMember, reshape } from "./arrange";
 import {
   caughtUp,
@@ -266,4 +267,27 @@ test("a direct conversation shows members only their part, and takes no plain te
   await ben.hears("typing");
   await ada.api.deleteMessage({ messageId: late.id });
   expect((await ben.hears("message.update")).message.deleted).toBe(true);
+});
+
+test("a long channel is out of reach as soon as it is deleted, and erased in steps", async () => {
+  const community = await startCommunity();
+  const { host, ada, ben, general, serverId } = community;
+  const sent = await Promise.all(
+    Array.from({ length: 1200 }, () => ada.say(general, "@everyone hi")),
+  );
+  const left = () =>
+    host.db.selectFrom("conversations").select("kind").execute();
+  await reshape(community, async (tx) => {
+    await deleteChannels(tx, [general]);
+    await expectRefusal(accessMessage(tx, ada.id, sent[0].id), "not_found");
+  });
+
+  expect(
+    (await ben.api.searchMessages({ serverId, q: "hi" })).messages,
+  ).toEqual([]);
+  expect((await ben.api.listMentions()).messages).toEqual([]);
+  await expect.poll(left).toEqual([]);
+  expect(await host.db.selectFrom("messages").select("id").execute()).toEqual(
+    [],
+  );
 });

@@ -62,7 +62,7 @@ function readConversations({ db }: Scope, ids: readonly string[]) {
 type Row = Awaited<ReturnType<typeof readConversations>>[number];
 
 function isInServer(row: Row): row is Row & ServerRevs & { channelId: string } {
-  return row.kind !== "direct";
+  return row.serverId !== null;
 }
 
 function directMembers({ db }: Scope, conversationId: string) {

@@ -21,5 +21,7 @@ export interface Database {
   writer: Db;
   /** Recognises the engine's errors that are no bug of ours. */
   faultOf: (error: unknown) => "disk_full" | "busy" | undefined;
+  /** Erases what the engine's own log still holds of deleted rows. */
+  scrub?: () => void;
   close: () => void | Promise<void>;
 }

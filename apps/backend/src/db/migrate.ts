@@ -31,6 +31,8 @@ export async function migrate(
   );
   const { error } = await new Migrator({
     db,
+    // Each feature numbers from its own range, so a new one may sort before an old one.
+    allowUnorderedMigrations: true,
     provider: {
       getMigrations: () => Promise.resolve(Object.fromEntries(steps)),
     },

@@ -31,7 +31,7 @@ class Compiler extends SqliteQueryCompiler {
 }
 
 class Adapter extends SqliteAdapter {
-  // eslint-disable-next-line @typescript-eslint/class-literal-property-style -- a field cannot override an accessor
+   
   override get supportsTransactionalDdl(): boolean {
     return true;
   }

@@ -56,6 +56,7 @@ export function openSqlite(path: string): Database {
       if (code === "SQLITE_FULL") return "disk_full";
       return /^SQLITE_(?:BUSY|LOCKED)/.test(code) ? "busy" : undefined;
     },
+    scrub: () => void writing.pragma("wal_checkpoint(truncate)"),
     close() {
       reading.close();
       writing.close();

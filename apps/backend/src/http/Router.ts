@@ -11,8 +11,10 @@ import {
   type Routes,
 } from "@bandstand/protocol";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import type { z } from "zod";
 import type { Authenticate, Caller } from "../access/sessions";
 import { refuse } from "../failures";
+import { isRequired } from "./openapi";
 
 export type RouteCall<Name extends RouteName> = {
   input: CheckedInput<Name>;
@@ -29,11 +31,24 @@ export function bearerToken({ headers }: FastifyRequest): string {
   return token ?? refuse("unauthorized");
 }
 
+/** In `?before=&limit=`, a field that may be left out is left out. */
+function withoutBlanks({ input }: Route, query: object): object {
+  const fields = new Map(Object.entries<z.core.$ZodType>(input.shape));
+  return Object.fromEntries(
+    Object.entries(query).filter(([name, value]) => {
+      const field = fields.get(name);
+      return field && (value !== "" || isRequired(field));
+    }),
+  );
+}
+
 function inputOf(
   route: Route,
   { body, query, params }: FastifyRequest,
 ): object {
-  const fields = (hasJsonBody(route) ? body : query) ?? {};
+  const fields = hasJsonBody(route)
+    ? (body ?? {})
+    : withoutBlanks(route, query as object);
   if (typeof fields !== "object" || Array.isArray(fields))
     refuse("invalid_request");
   return parseOrRefuse(route.input, { ...fields, ...(params as object) });

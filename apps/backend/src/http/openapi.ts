@@ -13,6 +13,10 @@ import manifest from "../../package.json" with { type: "json" };
 const PARAMETER = /:(\w+)/g;
 const uploadForm = z.object({ file: z.file() });
 
+export function isRequired(field: z.core.$ZodType): boolean {
+  return !z.safeParse(field, undefined).success;
+}
+
 function jsonSchema(schema: z.core.$ZodType, io: "input" | "output"): object {
   return z.toJSONSchema(schema, { io, unrepresentable: "any" });
 }
@@ -53,7 +57,7 @@ function describeRoute(name: string, route: Route): object {
       .map(([field, schema]) => ({
         name: field,
         in: inPath.includes(field) ? "path" : "query",
-        required: !z.safeParse(schema, undefined).success,
+        required: isRequired(schema),
         schema: jsonSchema(schema, "input"),
       })),
     ...(route.upload && {

@@ -54,6 +54,13 @@ export async function createHttp(
     frameworkErrors: fail,
   });
   http.setErrorHandler(fail);
+  // Many clients label every request as JSON, also one with no body.
+  const parseJson = http.getDefaultJsonParser("error", "error");
+  http.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) => void parseJson(request, body || "{}", done),
+  );
   http.addHook("onResponse", ({ method, routeOptions }, reply, done) => {
     const { statusCode: status, elapsedTime } = reply;
     const ms = Math.round(elapsedTime);

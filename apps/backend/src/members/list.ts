@@ -3,6 +3,7 @@ import {
   type CheckedInput,
   type RouteAnswer,
 } from "@bandstand/protocol";
+import { sql } from "kysely";
 import { z } from "zod";
 import { accessServer, type Structure } from "../access";
 import type { App } from "../app";
@@ -18,35 +19,34 @@ const cursorSchema = z.tuple([z.boolean(), z.string(), z.string()]);
 
 type Query = CheckedInput<"listMembers">;
 
-function matching(db: Db, server: Structure, { q = "", roleId }: Query) {
-  let query = db
-    .selectFrom("members")
-    .select(["userId", "sortName"])
-    .where("serverId", "=", server.id)
-    .orderBy("sortName")
-    .orderBy("userId");
-
+/** The sets of ids that a member must be in to match the query. */
+function filtersOf(db: Db, server: Structure, { q = "", roleId }: Query) {
+  const filters = [];
   const prefix = foldForSearch(q).trim().replace(/^@/, "");
   if (prefix) {
-    const named = db
-      .selectFrom("memberNames")
-      .select("userId")
-      .where("serverId", "=", server.id)
-      .where("name", ">=", prefix)
-      .where("name", "<", prefix + LAST_CHARACTER);
-    query = query.where("userId", "in", named);
+    filters.push(
+      db
+        .selectFrom("memberNames")
+        .select("userId")
+        .where("serverId", "=", server.id)
+        .where("name", ">=", prefix)
+        .where("name", "<", prefix + LAST_CHARACTER),
+    );
   }
   if (roleId) {
     const role =
       server.roles.find(({ id }) => id === roleId) ??
       refuse("not_found", "roleId");
-    const holders = db
-      .selectFrom("memberRoles")
-      .select("userId")
-      .where("roleId", "=", roleId);
-    if (role.kind !== "everyone") query = query.where("userId", "in", holders);
+    if (role.kind !== "everyone") {
+      filters.push(
+        db
+          .selectFrom("memberRoles")
+          .select("userId")
+          .where("roleId", "=", roleId),
+      );
+    }
   }
-  return query;
+  return filters;
 }
 
 export async function listMembers(
@@ -60,20 +60,27 @@ export async function listMembers(
   const [wasOnline = true, afterName = "", afterId = ""] =
     readCursor(cursorSchema, input.cursor) ?? [];
 
+  const filters = filtersOf(app.db, server, input);
   const found: { userId: string; sortName: string }[] = [];
   for (const isOnline of wasOnline ? [true, false] : [false]) {
     if (found.length > limit) break;
-    const rows = await matching(app.db, server, input)
+    // Sorting by an expression makes the planner look up the few who match,
+    // rather than walk the whole server in order to find them.
+    const order =
+      isOnline || filters.length > 0 ? sql`"sortName" || ''` : "sortName";
+    const rows = await app.db
+      .selectFrom("members")
+      .select(["userId", "sortName"])
+      .where("serverId", "=", serverId)
       .where("userId", isOnline ? "in" : "not in", [...online.keys()])
+      .where((eb) => eb.and(filters.map((ids) => eb("userId", "in", ids))))
       .$if(isOnline === wasOnline && afterId !== "", (query) =>
         query.where((eb) =>
-          eb(
-            eb.refTuple("sortName", "userId"),
-            ">",
-            eb.tuple(afterName, afterId),
-          ),
+          eb(eb.refTuple(order, "userId"), ">", eb.tuple(afterName, afterId)),
         ),
       )
+      .orderBy(order)
+      .orderBy("userId")
       .limit(limit + 1 - found.length)
       .execute();
     found.push(...rows);

@@ -7,6 +7,7 @@ import {
 import { groupBy } from "../collections";
 import type { Tx } from "../db/Tx";
 import { refuse } from "../failures";
+import { scheduleJob } from "../jobs/schedule";
 import { loadMessageRows, toMessage } from "./describe";
 import { removeMentions } from "./mentions";
 import { partsOf } from "./parts";
@@ -20,6 +21,14 @@ declare module "../hooks" {
     messageModerated: (tx: Tx, access: MessageAccess) => void | Promise<void>;
   }
 }
+
+declare module "../jobs/schedule" {
+  interface Jobs {
+    "conversation.erase": { id: string };
+  }
+}
+
+const ERASED_AT_ONCE = 500;
 
 const NO_CONTENT = {
   body: "",
@@ -106,17 +115,68 @@ export async function deleteMessageAs(
   await deleteMessages(tx, [messageId]);
 }
 
-/** Removes conversations and their messages outright. The caller announces it. */
+/**
+ * Removes conversations and their messages outright. The caller announces it.
+ * What is too much to erase at once is put out of reach now, and left to a job.
+ */
 export async function deleteConversations(
   tx: Tx,
   ids: readonly string[],
 ): Promise<void> {
-  const carriers = await tx.db
+  const { db } = tx;
+  const sizes = await db
+    .selectFrom("conversations")
+    .select(["id", "rev"])
+    .where("id", "in", ids)
+    .orderBy("rev")
+    .execute();
+  // A conversation has no more rows than its `rev`.
+  let rows = 0;
+  const small = sizes
+    .filter(({ rev }) => (rows += rev) <= ERASED_AT_ONCE)
+    .map(({ id }) => id);
+  const large = sizes.slice(small.length).map(({ id }) => id);
+
+  await removeParts(
+    tx,
+    await db
+      .selectFrom("messages")
+      .select(["id", "parts"])
+      .where("conversationId", "in", small)
+      .execute(),
+  );
+  await db.deleteFrom("conversations").where("id", "in", small).execute();
+
+  await db
+    .deleteFrom("conversationMembers")
+    .where("conversationId", "in", large)
+    .execute();
+  await db
+    .updateTable("conversations")
+    .set({ kind: "deleted", serverId: null, channelId: null })
+    .where("id", "in", large)
+    .execute();
+  for (const id of large) await scheduleJob(tx, "conversation.erase", { id });
+}
+
+export async function eraseSomeOf(tx: Tx, id: string): Promise<void> {
+  const { db } = tx;
+  const rows = await db
     .selectFrom("messages")
     .select(["id", "parts"])
-    .where("conversationId", "in", ids)
-    .where("parts", "is not", null)
+    .where("conversationId", "=", id)
+    .limit(ERASED_AT_ONCE)
     .execute();
-  await removeParts(tx, carriers);
-  await tx.db.deleteFrom("conversations").where("id", "in", ids).execute();
+  await removeParts(tx, rows);
+  await db
+    .deleteFrom("messages")
+    .where(
+      "id",
+      "in",
+      rows.map((row) => row.id),
+    )
+    .execute();
+  if (rows.length === ERASED_AT_ONCE)
+    await scheduleJob(tx, "conversation.erase", { id });
+  else await db.deleteFrom("conversations").where("id", "=", id).execute();
 }

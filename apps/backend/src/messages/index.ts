@@ -1,12 +1,14 @@
 import { RATES } from "@bandstand/protocol";
 import { accessMessageOrTombstone } from "../access";
 import type { Feature } from "../app";
-import { deleteMessageAs } from "./delete";
+import { deleteMessageAs, eraseSomeOf } from "./delete";
 import { describeMessage } from "./describe";
 import { editMessage } from "./edit";
 import { listChanges, listMessages } from "./history";
 import { listPins, setPinned } from "./pins";
 import { sendMessages } from "./send";
+
+const SCRUB_EVERY_MS = 10 * 60 * 1000;
 
 export const messages: Feature = {
   register(app) {
@@ -46,6 +48,13 @@ export const messages: Feature = {
     );
     app.route("listPins", ({ userId, input }) =>
       listPins(app, userId, input.conversationId),
+    );
+
+    app.jobs.handle("conversation.erase", ({ id }) =>
+      app.write((tx) => eraseSomeOf(tx, id)),
+    );
+    app.jobs.every("database.scrub", SCRUB_EVERY_MS, () =>
+      Promise.resolve(app.services.database.scrub?.()),
     );
   },
 };

@@ -32,7 +32,8 @@ declare module "../db/database" {
   interface Tables {
     conversations: {
       id: string;
-      kind: "channel" | "thread" | "direct";
+      /** A deleted one has no channel and no members, and is being erased. */
+      kind: "channel" | "thread" | "direct" | "deleted";
       /** Both are null when it is direct. A channel's `channelId` is its own id. */
       serverId: string | null;
       channelId: string | null;

@@ -13,7 +13,7 @@ import type { App } from "../app";
 import { refuse, type Explain } from "../failures";
 import type { Commands } from "./Commands";
 import { commandOf, errorEvent, readFrame, type Frame } from "./frames";
-import type { Hub, Subscriber } from "./Hub";
+import type { Bundle, Hub, Subscriber } from "./Hub";
 import type { Peer } from "./Peer";
 import { toDevice, toSocket, toUser } from "./topics";
 import { GOING_AWAY, TOO_LARGE, TRY_AGAIN_LATER, type Wire } from "./Wire";
@@ -34,6 +34,7 @@ export interface Switchboard {
 export class Client implements Peer, Subscriber {
   readonly id = randomUUID();
   readonly topics = new Set<string>();
+  due: Bundle | undefined;
   userId = "";
   deviceId = "";
   firstStatus: Status = "online";

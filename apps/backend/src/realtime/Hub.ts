@@ -2,19 +2,20 @@ import type { Notice } from "../services/bus";
 
 export interface Subscriber {
   readonly topics: Set<string>;
+  /** The hub's note of what it is owed, during a flush. */
+  due?: Bundle;
   /** Takes a JSON array of events, which other subscribers share. */
   deliver: (frame: Buffer) => void;
   signOut: () => void;
 }
 
 /** The events of a turn that some subscribers have in common, by their place in the turn. */
-interface Bundle {
+export interface Bundle {
   places: number[];
   frame?: Buffer;
 }
 
-function widen(bundle: Bundle | undefined, places: number[]): Bundle {
-  if (!bundle) return { places };
+function widen(bundle: Bundle, places: number[]): Bundle {
   const merged = new Set([...bundle.places, ...places]);
   return { places: [...merged].sort((a, b) => a - b) };
 }
@@ -98,22 +99,26 @@ export class Hub {
     this.events = [];
     this.placesByTopic = new Map();
 
-    const due = new Map<Subscriber, Bundle>();
+    const reached: Subscriber[] = [];
     for (const [topic, places] of placesByTopic) {
-      const widened = new Map<Bundle | undefined, Bundle>();
+      const alone: Bundle = { places };
+      const widened = new Map<Bundle, Bundle>();
       for (const subscriber of this.subscribers.get(topic) ?? []) {
-        const before = due.get(subscriber);
-        let after = widened.get(before);
-        if (!after) widened.set(before, (after = widen(before, places)));
-        due.set(subscriber, after);
+        const { due } = subscriber;
+        if (!due) reached.push(subscriber);
+        else if (!widened.has(due)) widened.set(due, widen(due, places));
+        subscriber.due = due ? widened.get(due) : alone;
       }
     }
-    due.forEach((bundle, subscriber) => {
-      bundle.frame ??= Buffer.from(
-        `[${bundle.places.map((place) => events[place]).join()}]`,
+    for (const subscriber of reached) {
+      const { due } = subscriber;
+      if (!due) continue;
+      subscriber.due = undefined;
+      due.frame ??= Buffer.from(
+        `[${due.places.map((place) => events[place]).join()}]`,
       );
-      subscriber.deliver(bundle.frame);
-    });
+      subscriber.deliver(due.frame);
+    }
   };
 
   private apply(notice: Notice, subscriber: Subscriber): void {

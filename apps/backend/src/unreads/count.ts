@@ -18,6 +18,17 @@ export function targetsOf({ userId, roleIds, serverId }: Member): string[] {
   return [userId, serverId, ...roleIds];
 }
 
+/**
+ * How many mention rows are sure to hold this many messages, one of which can
+ * name a reader in several ways. `distinct` would read them all instead.
+ */
+export function rowsFor(messages: number, memberships: Member[]): number {
+  return (
+    messages *
+    Math.max(1, ...memberships.map((member) => targetsOf(member).length))
+  );
+}
+
 /** The conversations that can be unread in some channels: their own, and their active threads. */
 export async function conversationsOf(
   { db, now }: Scope,
@@ -98,13 +109,12 @@ async function addMentionSeqs(
       const newest = eb
         .selectFrom("mentions")
         .select("mentions.seq")
-        .distinct()
         .whereRef("mentions.conversationId", "=", "c.id")
         .where("targetId", "in", targetsOf(member))
         .where("mentions.seq", ">", eb.fn.coalesce("r.seq", eb.lit(0)))
         .where("authorId", "!=", member.userId)
         .orderBy("mentions.seq", "desc")
-        .limit(eb.lit(LIMITS.unreadCount));
+        .limit(rowsFor(LIMITS.unreadCount, [member]));
       const seqs = sql<
         string | null
       >`(select string_agg(cast(seq as text), ',') from ${newest} as newest)`;
@@ -121,8 +131,9 @@ async function addMentionSeqs(
     rows.map(({ id, seqs }) => [id, seqs?.split(",").map(Number)]),
   );
   for (const unread of unreads) {
-    unread.mentionSeqs =
-      found.get(unread.conversationId)?.sort((a, b) => a - b) ?? [];
+    unread.mentionSeqs = unique(found.get(unread.conversationId) ?? [])
+      .sort((a, b) => a - b)
+      .slice(-LIMITS.unreadCount);
   }
 }
 

@@ -1,11 +1,11 @@
 import type { RouteAnswer } from "@bandstand/protocol";
 import { z } from "zod";
 import { accessAllServers } from "../access";
-import { unique } from "../collections";
+import { byId, unique } from "../collections";
 import type { Scope } from "../db/Tx";
 import { readCursor, writeCursor } from "../http/cursors";
 import { loadMessageRows, toMessageList } from "../messages/describe";
-import { targetsOf, viewableIds } from "./count";
+import { rowsFor, targetsOf, viewableIds } from "./count";
 
 const MENTIONS_PER_PAGE = 30;
 /** The last message's time and id. */
@@ -21,15 +21,11 @@ export async function listMentions(
     "",
   ];
   const joined = await accessAllServers(scope, userId);
-  const found = await scope.db
+  const memberships = joined.map(({ member }) => member);
+  const mentions = await scope.db
     .selectFrom("mentions")
-    .select(["createdAt", "messageId"])
-    .distinct()
-    .where(
-      "targetId",
-      "in",
-      unique(joined.flatMap(({ member }) => targetsOf(member))),
-    )
+    .select(["createdAt", "messageId as id"])
+    .where("targetId", "in", unique(memberships.flatMap(targetsOf)))
     .where((eb) =>
       eb(
         eb.refTuple("createdAt", "messageId"),
@@ -52,17 +48,18 @@ export async function listMentions(
     )
     .orderBy("createdAt", "desc")
     .orderBy("messageId", "desc")
-    .limit(MENTIONS_PER_PAGE + 1)
+    .limit(rowsFor(MENTIONS_PER_PAGE + 1, memberships))
     .execute();
 
+  const found = [...byId(mentions).values()];
   const page = found.slice(0, MENTIONS_PER_PAGE);
   const last = found.length > page.length ? page.at(-1) : undefined;
   const rows = await loadMessageRows(
     scope,
-    page.map(({ messageId }) => messageId),
+    page.map(({ id }) => id),
   );
   return {
     ...(await toMessageList(scope, rows, userId)),
-    nextCursor: last ? writeCursor([last.createdAt, last.messageId]) : null,
+    nextCursor: last ? writeCursor([last.createdAt, last.id]) : null,
   };
 }
