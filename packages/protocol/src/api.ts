@@ -19,6 +19,7 @@ import {
 } from "./community";
 import { boardCommands, boardEvents, boardRoutes } from "./boards";
 import { dmCommands, dmEvents, dmRoutes } from "./dms";
+import { callCommands, callEvents, callRoutes } from "./calls";
 
 /** Every HTTP route. */
 export const ROUTES = {
@@ -35,6 +36,7 @@ export const ROUTES = {
   ...communityRoutes,
   ...boardRoutes,
   ...dmRoutes,
+  ...callRoutes,
 };
 
 /** Everything that a client sends on the socket. */
@@ -48,6 +50,7 @@ const commands = [
   ...communityCommands,
   ...boardCommands,
   ...dmCommands,
+  ...callCommands,
 ];
 
 /** Everything that the backend sends on the socket. */
@@ -65,6 +68,7 @@ const events = [
   ...communityEvents,
   ...boardEvents,
   ...dmEvents,
+  ...callEvents,
 ];
 
 export type Routes = typeof ROUTES;

@@ -5,6 +5,7 @@ import { mediaErrors } from "./media";
 import { communityErrors } from "./community";
 import { boardErrors } from "./boards";
 import { dmErrors } from "./dms";
+import { callErrors } from "./calls";
 
 export const ERRORS = {
   ...generalErrors,
@@ -14,6 +15,7 @@ export const ERRORS = {
   ...communityErrors,
   ...boardErrors,
   ...dmErrors,
+  ...callErrors,
 };
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -1,6 +1,7 @@
 import account from "./account.json";
 import auth from "./auth.json";
 import boards from "./boards.json";
+import calls from "./calls.json";
 import chat from "./chat.json";
 import common from "./common.json";
 import community from "./community.json";
@@ -15,6 +16,7 @@ export const en = {
   account,
   auth,
   boards,
+  calls,
   chat,
   common,
   community,

@@ -1,0 +1,3 @@
+export const callRoutes = {};
+export const callCommands = [] as const;
+export const callEvents = [] as const;
