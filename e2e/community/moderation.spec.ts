@@ -54,7 +54,7 @@ test("a member reports a spammer, whom a moderator bans @community", async ({
     await report("Free coins");
     await button(owner, "Moderate Sam").click();
     await pressInSheet(owner, "Ban");
-    await select(owner, "Delete their recent messages", "From the last 7 days");
+    await select(owner, "Delete their recent messages", "Going back 7 days");
     await owner.getByLabel("Reason").fill("Scam links");
     await pressInSheet(owner, "Ban");
     await expect(member.getByRole("article")).toHaveCount(0);

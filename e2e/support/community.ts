@@ -62,6 +62,8 @@ async function hold(page: Page, at: { x: number; y: number }) {
       lift: () => page.mouse.up(),
     };
   }
+  // Clicks leave a pointer hovering, which a phone does not have.
+  await page.mouse.move(0, 0);
   const finger = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     finger.send("Input.dispatchTouchEvent", { type, touchPoints });

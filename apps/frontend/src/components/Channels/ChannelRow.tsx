@@ -1,13 +1,21 @@
 import type { Channel } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
+import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import type { ComponentType } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import { Icon } from "../../ui";
+import {
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  useIsWide,
+  type Anchor,
+} from "../../ui";
 import { goTo } from "../Shell/goTo";
 import { channelIcon } from "./channelIcons";
 import { isPrivate } from "./privacy";
@@ -38,25 +46,41 @@ export const ChannelRow = observer(function ChannelRow({
       : unreads.badgeFor(channel.id);
   const Beneath = BENEATH[channel.type];
   const mark = { size: 14, tone: "muted" } as const;
+  const showMenu = (anchor: Anchor) =>
+    openChannelMenu(profile, server, channel, anchor);
+  // For the keyboard, and for those who would not think to right-click.
+  const hasButton = useIsWide() && selected;
 
   return (
     <>
-      <SidebarRow
-        name={channel.name}
-        icon={channelIcon(channel)}
-        unread={unread}
-        muted={muted}
-        selected={selected}
-        onPress={() => goTo(paths.channel(server.id, channel.id))}
-        onMenu={(anchor) => openChannelMenu(profile, server, channel, anchor)}
-      >
-        {isPrivate(server.hierarchy, channel.overrides) && (
-          <Icon glyph={LockSimpleIcon} label={t("list.private")} {...mark} />
+      <Column justify="center">
+        <SidebarRow
+          name={channel.name}
+          icon={channelIcon(channel)}
+          unread={unread}
+          muted={muted}
+          selected={selected}
+          onPress={() => goTo(paths.channel(server.id, channel.id))}
+          onMenu={showMenu}
+        >
+          {isPrivate(server.hierarchy, channel.overrides) && (
+            <Icon glyph={LockSimpleIcon} label={t("list.private")} {...mark} />
+          )}
+          {muted && (
+            <Icon glyph={BellSlashIcon} label={t("list.muted")} {...mark} />
+          )}
+          {hasButton && <Row px={3} />}
+        </SidebarRow>
+        {hasButton && (
+          <IconButton
+            icon={DotsThreeIcon}
+            size="sm"
+            label={t("list.options")}
+            style={{ position: "absolute", end: 0 }}
+            onPress={showMenu}
+          />
         )}
-        {muted && (
-          <Icon glyph={BellSlashIcon} label={t("list.muted")} {...mark} />
-        )}
-      </SidebarRow>
+      </Column>
       {Beneath && <Beneath server={server} channel={channel} />}
     </>
   );

@@ -32,7 +32,7 @@ export function SidebarRow({
 }: Props) {
   const { t } = useTranslation("community");
   const standsOut = !!press.selected || count + mentions > 0;
-  const quiet = muted ? "muted" : "secondary";
+  const tone = standsOut ? "text" : "muted";
   return (
     <Tappable
       role="link"
@@ -44,15 +44,13 @@ export function SidebarRow({
       radius="md"
       {...press}
     >
-      {icon && (
-        <Icon glyph={icon} size={18} tone={standsOut ? "text" : "muted"} />
-      )}
+      {icon && <Icon glyph={icon} size={18} tone={tone} />}
       <Text
         flex
         variant="label"
         size={icon ? 15 : 14}
         lines={1}
-        tone={standsOut ? "text" : quiet}
+        tone={tone}
         weight={standsOut ? "semibold" : muted ? "regular" : "medium"}
         selectable={false}
       >

@@ -7,13 +7,13 @@ import {
   type Override,
 } from "@bandstand/protocol";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
+import { NEWCOMER } from "../Roles/powers";
 
 const { view } = PERMISSIONS;
 
 /** Whether a member with no roles is kept out. */
 export function isPrivate(server: Hierarchy, overrides: Override[]): boolean {
-  const newcomer = { userId: "", roleIds: [] };
-  return !allows(permissionsOf(server, newcomer, overrides), "view");
+  return !allows(permissionsOf(server, NEWCOMER, overrides), "view");
 }
 
 /** The role that keeps the user in a channel that they hide. The owner needs none. */

@@ -7,6 +7,9 @@ import { formatMessageTime, useTranslation } from "../../i18n";
 import { Avatar, Chip, Column, Icon, Row, Text } from "../../ui";
 import { formatSpan } from "./spans";
 
+/** Marks where the actor comes in a sentence. No stored name can hold it. */
+const ACTOR = "\0";
+
 const SIDES = [
   { side: "granted", icon: CheckIcon, intent: "success" },
   { side: "withheld", icon: XIcon, intent: "danger" },
@@ -63,6 +66,10 @@ export const AuditRow = observer(function AuditRow({
     role: role ?? t("audit.aRole"),
     span: formatSpan(seconds),
   };
+  const [opening, rest] = t(`audit.actions.${action}`, {
+    ...words,
+    actor: ACTOR,
+  }).split(ACTOR);
   const notes = [
     formerName && t("audit.formerly", { name: formerName }),
     seconds > 0 && action === "memberBanned" && t("audit.removed", words),
@@ -78,7 +85,13 @@ export const AuditRow = observer(function AuditRow({
         size={36}
       />
       <Column flex gap={0.5}>
-        <Text variant="small">{t(`audit.actions.${action}`, words)}</Text>
+        <Text variant="small">
+          {opening}
+          <Text variant="small" weight="semibold">
+            {words.actor}
+          </Text>
+          {rest}
+        </Text>
         {notes.length > 0 && (
           <Text variant="small" tone="secondary">
             {notes.join("\n")}

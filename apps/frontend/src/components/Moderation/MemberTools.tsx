@@ -19,7 +19,7 @@ import {
 } from "../../ui";
 import { openMemberRoles } from "../Roles/MemberRolesPage";
 import { openNickname } from "../Roles/NicknamePage";
-import { isTimedOut, outranks } from "../Roles/powers";
+import { isTimedOut, NEWCOMER, outranks } from "../Roles/powers";
 import { RoleChips } from "../Roles/RoleChips";
 import { openSanction, type SanctionKind } from "./SanctionPage";
 
@@ -43,7 +43,7 @@ export const MemberTools = observer(function MemberTools({
 
   const { member } = person;
   const isMe = userId === server.me.userId;
-  const isBelow = outranks(server, member ?? { userId, roleIds: [] });
+  const isBelow = outranks(server, member ?? NEWCOMER);
   const moderates = isBelow && server.can("kick");
   const renames =
     isMe ||

@@ -2,7 +2,9 @@ import {
   allows,
   PERMISSION_NAMES,
   PERMISSIONS,
+  permissionsOf,
   roleForm,
+  type Permission,
   type Role,
 } from "@bandstand/protocol";
 import { observer } from "mobx-react";
@@ -22,6 +24,7 @@ import { closeItem } from "../ServerSettings/items";
 import { useLiveForm } from "../ServerSettings/useLiveForm";
 import { SettingsPage } from "../Settings/SettingsPage";
 import { ColorField } from "./ColorField";
+import { NEWCOMER } from "./powers";
 import { openRoleHolders } from "./RoleHoldersPage";
 
 export const RoleEditor = observer(function RoleEditor({
@@ -40,6 +43,10 @@ export const RoleEditor = observer(function RoleEditor({
     onSubmit: (values) => api.updateRole({ roleId, ...values }),
   });
   const bits = form.field("permissions");
+  const inherited =
+    kind === "custom" ? permissionsOf(server.hierarchy, NEWCOMER) : 0;
+  const isInherited = (permission: Permission) =>
+    allows(inherited & ~bits.value, permission);
   return (
     <SettingsPage
       title={name}
@@ -72,7 +79,11 @@ export const RoleEditor = observer(function RoleEditor({
             <SwitchRow
               key={permission}
               title={t(`permissions.${permission}.name`)}
-              description={t(`permissions.${permission}.hint`)}
+              description={t(
+                isInherited(permission)
+                  ? "roles.fromEveryone"
+                  : `permissions.${permission}.hint`,
+              )}
               disabled={!server.can(permission)}
               value={allows(bits.value, permission)}
               onChange={() =>

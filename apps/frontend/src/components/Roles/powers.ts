@@ -7,6 +7,9 @@ import {
 } from "@bandstand/protocol";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 
+/** Someone who holds nothing but @everyone. */
+export const NEWCOMER: RoleHolder = { userId: "", roleIds: [] };
+
 /** Whether the user has any business in the server's settings. */
 export function isStaff({ hierarchy, me }: JoinedServer): boolean {
   return mayReadAuditLog(permissionsOf(hierarchy, me));

@@ -10,9 +10,9 @@ import type { Person } from "../../stores/people/PeopleStore";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import {
   Avatar,
+  Chip,
   Column,
   EmptyState,
-  Icon,
   Row,
   SkeletonRows,
   Tappable,
@@ -63,10 +63,9 @@ const Result = observer(function Result({
           </Column>
           <Row wrap shrink gap={1}>
             {isTimedOut(member) && (
-              <Icon
-                glyph={HourglassMediumIcon}
-                size={16}
-                tone="warning"
+              <Chip
+                icon={HourglassMediumIcon}
+                intent="warning"
                 label={t("timeout.active")}
               />
             )}
