@@ -25,7 +25,7 @@ import { Drag } from "./Drag";
 import { DragSurface } from "./DragSurface";
 import { LaneView } from "./LaneView";
 
-const LANE_PT = 284;
+const LANE_PT = 276;
 /** On a phone the next lane always peeks in, to show that there is one. */
 const PEEK_PT = 64;
 

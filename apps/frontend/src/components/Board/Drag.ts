@@ -67,6 +67,7 @@ export class Drag {
     const grip = { x, y };
     const lane = layout.nearestLane(this.board.lanes, grip);
     this.touched = undefined;
+    this.endedAt = 0;
     if (!lane || !contains(layout.laneFrame(lane), grip)) return;
 
     const body = layout.laneFrame(lane, "body");

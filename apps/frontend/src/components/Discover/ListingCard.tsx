@@ -19,6 +19,7 @@ import { CATEGORY_ICONS, knownCategory } from "./categoryIcons";
 
 const ICON_PT = 56;
 const FRAME_PT = 4;
+const FRAME_RADIUS_PT = 20;
 
 function Count({ intent, text }: { intent: Intent; text: string }) {
   return (
@@ -88,8 +89,11 @@ export function ListingCard({ listing }: { listing: Listing }) {
       <Row align="start" justify="between" gap={2} px={3}>
         <Column
           level="card"
-          radius="xl"
-          style={{ padding: FRAME_PT, marginTop: -ICON_PT / 2 - FRAME_PT }}
+          style={{
+            padding: FRAME_PT,
+            borderRadius: FRAME_RADIUS_PT,
+            marginTop: -ICON_PT / 2 - FRAME_PT,
+          }}
         >
           <Avatar
             id={id}

@@ -47,7 +47,7 @@ const Mention = observer(function Mention({
     .in(conversationId)
     ?.mentionSeqs.includes(seq);
   return (
-    <Column px={2} pb={1}>
+    <Column px={3} pb={2}>
       <Column
         role="article"
         radius="lg"
