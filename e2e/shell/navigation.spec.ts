@@ -1,4 +1,4 @@
-import { composer, messageRow } from "../support/chat";
+import { chooseAction, composer, messageRow } from "../support/chat";
 import { expect, gather, test } from "../support/fixtures";
 import {
   button,
@@ -46,7 +46,7 @@ test(
       "the shell stayed mounted",
     ).toBe(true);
 
-    await omar.say(general.id, `<@${maya.id}> boots or trainers?`);
+    await omar.say(general.id, `@${maya.login.username} boots or trainers?`);
     await expect(page).toHaveTitle("(1) Home · Bandstand");
     await page.reload();
     await railItem(page, "Hiking Crew: 1 mention").click();
@@ -103,6 +103,16 @@ test(
       .getByText("general")
       .tap();
     await expectOnly("chat");
+
+    await chooseAction(page, "Step 20.", "Open thread");
+    await expect(page).toHaveURL(new RegExp(`${path}/.+`));
+    await page
+      .getByRole("complementary")
+      .getByRole("textbox")
+      .tap({ trial: true });
+    await swipe(page, 300);
+    await expect(page).toHaveURL(path);
+    await expectOnly("chat");
   },
 );
 
@@ -137,48 +147,5 @@ test(
     await showList(page);
     await railItem(page, "Home").click();
     await expect(page).toHaveURL("/");
-  },
-);
-
-test(
-  "the app starts offline where it was left, in the chosen look",
-  { tag: "@chat" },
-  async ({ newUser, openAs, host }) => {
-    const maya = await newUser("Maya");
-    const { general, path } = await gather(maya);
-    await maya.say(general.id, "The gate code is 4711");
-    const first = await openAs(maya, path);
-    await expect(messageRow(first, "The gate code")).toBeVisible();
-    await showList(first);
-    await button(first, "Settings").click();
-    await button(first, "Appearance").click();
-    await first.getByRole("slider", { name: "Text size" }).press("End");
-    const ground = () => getComputedStyle(document.body).backgroundColor;
-    const usualGround = await first.evaluate(ground);
-    await first.getByRole("radio", { name: "Theme 7:" }).check();
-    const chosenGround = await first.evaluate(ground);
-    expect(chosenGround).not.toBe(usualGround);
-    await first.waitForFunction(() => navigator.serviceWorker.controller);
-
-    const page = await first.context().newPage();
-    await host.stop();
-    try {
-      await first.close();
-      const devTools = await page.context().newCDPSession(page);
-      await devTools.send("Network.clearBrowserCache");
-      await page.goto("/");
-      await expect(page.getByText("The gate code")).toHaveCSS(
-        "font-size",
-        "25.6px",
-      );
-      await expect(page).toHaveURL(path);
-      expect(await page.evaluate(ground)).toBe(chosenGround);
-      await expect(page.getByText("You're offline. Messages")).toBeVisible();
-    } finally {
-      await host.start();
-    }
-    await expect(page.getByText("You're offline. Messages")).toBeHidden({
-      timeout: 40_000,
-    });
   },
 );

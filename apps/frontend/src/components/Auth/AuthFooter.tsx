@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
+import { GlobeHemisphereWestIcon } from "phosphor-react-native/src/icons/GlobeHemisphereWest";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import { Button, openChoices, Row } from "../../ui";
@@ -16,7 +16,7 @@ export function AuthFooter({ errand }: { errand: Errand }) {
     <Row wrap justify="center">
       <Button
         {...QUIET}
-        icon={TranslateIcon}
+        icon={GlobeHemisphereWestIcon}
         label={name}
         aria-label={t("labelled", { label: choice.label, value: name })}
         onPress={(anchor) => openChoices({ ...choice, anchor })}

@@ -40,7 +40,7 @@ export const InviteActions = observer(function InviteActions({
     beside: profile ? undefined : active?.id,
   };
   const toAuth = (screen: "signIn" | "signUp") => () =>
-    router.navigate(authLink(screen, errand));
+    router.replace(authLink(screen, errand));
 
   async function join({ api, servers }: Profile) {
     servers.add(await api.acceptInvite({ code }));
@@ -90,7 +90,9 @@ export const InviteActions = observer(function InviteActions({
           <Button
             {...QUIET}
             label={t("invitation.decline")}
-            onPress={() => router.dismissTo(paths.home)}
+            onPress={() =>
+              router.canGoBack() ? router.back() : router.replace(paths.home)
+            }
           />
         )}
         {isFixed && (

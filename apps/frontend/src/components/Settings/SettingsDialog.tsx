@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet } from "react-native";
 import {
   Column,
@@ -14,6 +14,9 @@ import type { SettingsEntry } from "./settings.types";
 const DIALOG_PT = { maxWidth: 1100, maxHeight: 760 };
 const SIDEBAR_PT = 264;
 const LARGE_TEXT_SIDEBAR_PT = 320;
+
+/** Each page is a route with a sidebar of its own, which takes over from the last. By title. */
+const sidebarOffsets = new Map<string, number>();
 
 interface Props {
   title: string;
@@ -35,6 +38,11 @@ export function SettingsDialog({
   children,
 }: Props) {
   const { colors, largeText } = useTheme();
+  const resumeScroll = useCallback(
+    (sidebar: ScrollView | null) =>
+      sidebar?.scrollTo({ y: sidebarOffsets.get(title), animated: false }),
+    [title],
+  );
   const row = (entry: SettingsEntry) => {
     const selected = entry.id === selectedId;
     const danger = entry.danger ? "danger" : undefined;
@@ -92,7 +100,13 @@ export function SettingsDialog({
           aria-label={title}
           width={largeText ? LARGE_TEXT_SIDEBAR_PT : SIDEBAR_PT}
         >
-          <ScrollView>
+          <ScrollView
+            ref={resumeScroll}
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) =>
+              sidebarOffsets.set(title, nativeEvent.contentOffset.y)
+            }
+          >
             <Column p={3} gap={4}>
               {summary}
               {sections.map((section, index) => (

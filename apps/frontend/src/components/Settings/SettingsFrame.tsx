@@ -73,7 +73,7 @@ export function SettingsFrame({
   );
 
   return (
-    <Pane isActive={isFocused} isCovered={!isFocused}>
+    <Pane isActive={isFocused} isCovered={!isFocused} onEscape={close}>
       <DocumentTitle parts={[page?.title, title]} />
       {wide ? (
         <SettingsDialog

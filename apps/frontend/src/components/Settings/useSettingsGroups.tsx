@@ -1,14 +1,16 @@
 import { DevicesIcon } from "phosphor-react-native/src/icons/Devices";
+import { FolderIcon } from "phosphor-react-native/src/icons/Folder";
+import { GlobeHemisphereWestIcon } from "phosphor-react-native/src/icons/GlobeHemisphereWest";
 import { KeyIcon } from "phosphor-react-native/src/icons/Key";
 import { PaletteIcon } from "phosphor-react-native/src/icons/Palette";
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
-import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
 import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { LinkedDevices } from "../Keys/LinkedDevices";
 import { RecoveryKeySettings } from "../Keys/RecoveryKeySettings";
+import { MyFilesPage } from "../MyFiles/MyFilesPage";
 import { EditProfile } from "../Profile/EditProfile";
 import { AppearancePage } from "./AppearancePage";
 import { askToSignOut } from "./askToSignOut";
@@ -19,7 +21,7 @@ import { useLanguageChoice } from "./useLanguageChoice";
 
 /** The user's settings, a page to an entry. */
 export function useSettingsGroups(): SettingsGroup[] {
-  const { t } = useTranslation(["shell", "friends", "keys"]);
+  const { t } = useTranslation(["shell", "friends", "keys", "media"]);
   const device = useDevice();
   const profile = useProfile();
   const language = useLanguageChoice();
@@ -32,6 +34,12 @@ export function useSettingsGroups(): SettingsGroup[] {
           title: t("friends:profile.label"),
           icon: UserCircleIcon,
           render: () => <EditProfile />,
+        },
+        {
+          id: "files",
+          title: t("media:myFiles.title"),
+          icon: FolderIcon,
+          render: () => <MyFilesPage />,
         },
         {
           id: "devices",
@@ -68,7 +76,7 @@ export function useSettingsGroups(): SettingsGroup[] {
           id: "language",
           title: language.label,
           value: language.name,
-          icon: TranslateIcon,
+          icon: GlobeHemisphereWestIcon,
           render: () => <LanguagePage />,
         },
       ],

@@ -6,11 +6,13 @@ export interface PaneProps {
   isActive: boolean;
   /** Nothing of it can be seen, so it need not be drawn. */
   isCovered?: boolean;
+  /** The Escape key, or VoiceOver's gesture for it. */
+  onEscape?: () => void;
   children: ReactNode;
 }
 
 /** Stays mounted behind others, and takes the focus when it comes to the front. */
-export function Pane({ isActive, children }: PaneProps) {
+export function Pane({ isActive, onEscape, children }: PaneProps) {
   const view = useRef<View>(null);
   const wasActive = useRef(isActive);
   useEffect(() => {
@@ -24,6 +26,7 @@ export function Pane({ isActive, children }: PaneProps) {
     <View
       ref={view}
       collapsable={false}
+      onAccessibilityEscape={onEscape}
       aria-hidden={!isActive}
       style={{ flex: 1, pointerEvents: isActive ? "auto" : "none" }}
     >

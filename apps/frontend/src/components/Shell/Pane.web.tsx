@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import type { PaneProps } from "./Pane";
 
-export function Pane({ isActive, isCovered, children }: PaneProps) {
+export function Pane({ isActive, isCovered, onEscape, children }: PaneProps) {
   const box = useRef<HTMLDivElement>(null);
   useEffect(() => {
     // A field inside, or a sheet above, may have taken the focus already.
@@ -16,6 +16,9 @@ export function Pane({ isActive, isCovered, children }: PaneProps) {
       ref={box}
       tabIndex={-1}
       inert={!isActive}
+      onKeyDown={({ key }) => {
+        if (key === "Escape") onEscape?.();
+      }}
       aria-hidden={!isActive}
       style={{
         display: "flex",

@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import { ProfileContext, useProfile } from "../../contexts/profile";
 import { useLatest } from "../../hooks/useLatest";
 import { paths } from "../../paths";
+import type { Profile } from "../../stores/Profile";
 import { Whereabouts } from "../../stores/Whereabouts";
 import { useTheme } from "../../ui";
 import { authLink } from "../Auth/errand";
@@ -13,11 +14,24 @@ import { useWhereabouts, WhereaboutsContext } from "./useWhereabouts";
 
 /** The profile whose screens are mounted. A change of profile mounts them anew, at the same address. */
 let onStage: string | undefined;
+const openedBefore = new WeakSet<Profile>();
 
 interface Arrival {
   address: string;
   /** The address was another profile's, which signed out or was switched away from. */
   isInherited: boolean;
+  /** The profile goes on from where it last was. */
+  resumes: boolean;
+}
+
+function arrivalAt(address: string, profile: Profile | undefined): Arrival {
+  const isInherited = onStage !== undefined && onStage !== profile?.id;
+  const isLaunch = isColdStart() && !!profile && !openedBefore.has(profile);
+  return {
+    address,
+    isInherited,
+    resumes: isInherited || (isLaunch && address === paths.home),
+  };
 }
 
 function Screens({ arrival }: { arrival: Arrival }) {
@@ -27,8 +41,7 @@ function Screens({ arrival }: { arrival: Arrival }) {
   const current = useLatest(useUnstableGlobalHref());
 
   useEffect(() => {
-    const { address, isInherited } = arrival;
-    const resumes = isInherited || (address === paths.home && isColdStart());
+    const { address, resumes } = arrival;
     const hasMovedOn = current.current !== address;
     if (resumes && !hasMovedOn && address !== lastPath)
       router.replace(lastPath);
@@ -75,12 +88,10 @@ const Restored = observer(function Restored({ arrival }: { arrival: Arrival }) {
 export function SignedInLayout() {
   const profile = use(ProfileContext);
   const address = useUnstableGlobalHref();
-  const [arrival] = useState({
-    address,
-    isInherited: onStage !== undefined && onStage !== profile?.id,
-  });
+  const [arrival] = useState(() => arrivalAt(address, profile));
   useEffect(() => {
     onStage = profile?.id;
+    if (profile) openedBefore.add(profile);
     return () => {
       onStage = undefined;
     };

@@ -19,7 +19,7 @@ export function destinationsOf(
   profile: Profile,
   lastServerId: string | undefined,
 ): Destination[] {
-  const { direct, mentions } = waitingFor(profile);
+  const { direct } = waitingFor(profile);
   const server = profile.servers.get(lastServerId) ?? profile.servers.all[0];
   return [
     {
@@ -32,7 +32,6 @@ export function destinationsOf(
       path: paths.server(server.id),
       label: t("shell:servers"),
       icon: UsersThreeIcon,
-      count: mentions,
     },
     {
       path: paths.discover,

@@ -78,7 +78,7 @@ export function useSwipe({
   const from = Math.max(index - 1, 0);
   const to = Math.min(index + 1, PANELS.indexOf(last));
   const gesture = Gesture.Pan()
-    .withTestId("panels")
+
     .activeOffsetX([-TAKES_HOLD_PT, TAKES_HOLD_PT])
     .failOffsetY([-GIVES_WAY_PT, GIVES_WAY_PT])
     .onTouchesDown(({ pointerType }, manager) => {
