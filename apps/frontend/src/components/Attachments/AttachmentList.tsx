@@ -85,9 +85,10 @@ function OneAttachment(props: Props & { file: Attachment }) {
 /** What a sent message carries, each at its final size from the start. */
 export function AttachmentList({ attachments, onMenu }: Props) {
   if (attachments.length === 0) return null;
+  const isAlbum = attachments.every(isPicture);
   const present = attachments.filter((file) => !file.removed);
   return (
-    <Column gap={2} py={1} align="start">
+    <Column row={isAlbum} wrap={isAlbum} gap={2} py={1} align="start">
       {attachments.map((file) => (
         <OneAttachment
           key={file.id}
