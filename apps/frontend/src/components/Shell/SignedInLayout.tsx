@@ -3,7 +3,6 @@ import { observer } from "mobx-react";
 import { use, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { ProfileContext, useProfile } from "../../contexts/profile";
-import { useLatest } from "../../hooks/useLatest";
 import { paths } from "../../paths";
 import type { Profile } from "../../stores/Profile";
 import { Whereabouts } from "../../stores/Whereabouts";
@@ -38,14 +37,11 @@ function Screens({ arrival }: { arrival: Arrival }) {
   const { colors } = useTheme();
   const whereabouts = useWhereabouts();
   const [lastPath] = useState(whereabouts.last.path ?? paths.home);
-  const current = useLatest(useUnstableGlobalHref());
 
   useEffect(() => {
-    const { address, resumes } = arrival;
-    const hasMovedOn = current.current !== address;
-    if (resumes && !hasMovedOn && address !== lastPath)
-      router.replace(lastPath);
-  }, [arrival, current, lastPath]);
+    const isElsewhere = arrival.isInherited || arrival.address !== lastPath;
+    if (arrival.resumes && isElsewhere) router.replace(lastPath);
+  }, [arrival, lastPath]);
 
   return (
     <Stack
