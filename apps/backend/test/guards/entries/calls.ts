@@ -1,0 +1,5 @@
+import type { Guards } from "../guard";
+
+export const guards: Guards = {
+  getIceServers: "user",
+};

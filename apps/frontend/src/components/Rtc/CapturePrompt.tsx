@@ -1,0 +1,76 @@
+import { isRefusal } from "@bandstand/protocol";
+import { useDevice } from "../../contexts/device";
+import { describeError, useTranslation } from "../../i18n";
+import { Button, Column, Notice, openSheet, Row, Text } from "../../ui";
+
+const BROWSER_STEPS = ["open", "allow", "system"] as const;
+
+interface Props {
+  /** What opening a camera, microphone or screen threw. */
+  error: unknown;
+  /** What follows from it here, such as "You're still in the call." */
+  outcome: string;
+  onRetry: () => unknown;
+}
+
+function BrowserSteps() {
+  const { t } = useTranslation("calls");
+  return (
+    <Column gap={3} role="list">
+      {BROWSER_STEPS.map((step, index) => (
+        <Row key={step} gap={3} align="start" role="listitem">
+          <Text weight="bold" tone="brand">
+            {index + 1}
+          </Text>
+          <Text flex>{t(`capture.steps.${step}`)}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** Says why a capture failed. A denial leads to settings; anything else can be tried again. */
+export function CapturePrompt({ error, outcome, onRetry }: Props) {
+  const { t } = useTranslation(["calls", "common"]);
+  const { rtc } = useDevice().services;
+  const isDenied = isRefusal(
+    error,
+    "camera_not_allowed",
+    "microphone_not_allowed",
+    "screen_not_allowed",
+  );
+  const showSteps = () =>
+    openSheet({
+      title: t("capture.inBrowser"),
+      content: (sheet) => (
+        <>
+          <BrowserSteps />
+          <Button
+            label={t("common:retry")}
+            onPress={() => {
+              sheet.close();
+              return onRetry();
+            }}
+          />
+        </>
+      ),
+    });
+
+  return (
+    <Column level="surface" radius="lg">
+      <Notice
+        intent="warning"
+        title={describeError(error)}
+        text={outcome}
+        action={
+          isDenied
+            ? {
+                label: t("capture.openSettings"),
+                onPress: rtc.openSettings ?? showSteps,
+              }
+            : { label: t("common:retry"), onPress: () => onRetry() }
+        }
+      />
+    </Column>
+  );
+}

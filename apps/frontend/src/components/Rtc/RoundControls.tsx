@@ -1,0 +1,47 @@
+import type { ComponentProps, ReactNode } from "react";
+import { IconButton, Row, type Intent } from "../../ui";
+
+const PANEL_RADIUS_PT = 34;
+
+/** The floating panel under a picture. It wraps before it overflows. */
+export function RoundControls({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}) {
+  return (
+    <Row
+      role="toolbar"
+      aria-label={label}
+      self="center"
+      justify="center"
+      wrap
+      gap={1.5}
+      p={2}
+      level="floating"
+      bordered
+      shadow
+      style={{ borderRadius: PANEL_RADIUS_PT, maxWidth: "100%" }}
+    >
+      {children}
+    </Row>
+  );
+}
+
+interface RoundControlProps extends ComponentProps<typeof IconButton> {
+  /** Fills it: `danger` for muted or stop, `success` for something that is on. */
+  lit?: Intent | false;
+}
+
+export function RoundControl({ lit, ...rest }: RoundControlProps) {
+  return (
+    <IconButton
+      size="lg"
+      weight="fill"
+      {...(lit ? { look: "filled", intent: lit } : { look: "tinted" })}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { Refusal } from "@bandstand/protocol";
+import { Linking } from "react-native";
+import * as native from "react-native-webrtc";
+import type { Rtc, ScreenCapture } from "../stores/rtc";
+import { captureFrom } from "./mediaDevices";
+
+// The library follows the web's API under types of its own. Stores use the web's.
+const asNative = (track: MediaStreamTrack) =>
+  track as unknown as native.MediaStreamTrack;
+
+function release(track: MediaStreamTrack): void {
+  track.stop();
+  asNative(track).release();
+}
+
+async function openScreen(): Promise<ScreenCapture | undefined> {
+  try {
+    const stream = await native.mediaDevices.getDisplayMedia({});
+    const [video] = (stream as unknown as MediaStream).getVideoTracks();
+    return video && { video };
+  } catch (error) {
+    if ((error as Error).message === "NotAllowedError") return undefined;
+    throw new Refusal("screen_unavailable");
+  }
+}
+
+export const rtc: Rtc = {
+  ...captureFrom(
+    () => native.mediaDevices as unknown as MediaDevices,
+    (deviceId) => deviceId,
+  ),
+  connect: (configuration) =>
+    new (native.RTCPeerConnection as unknown as typeof RTCPeerConnection)(
+      configuration,
+    ),
+  openScreen,
+  release,
+  // A phone plays what it receives by itself, wherever its sound is routed.
+  play: (track) => ({
+    setVolume: (volume) => asNative(track)._setVolume(volume),
+    setSpeaker: () => Promise.resolve(),
+    stop: () => asNative(track)._setVolume(0),
+  }),
+  openSettings: () => Linking.openSettings(),
+};
