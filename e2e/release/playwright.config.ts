@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import common, { PC } from "../playwright.config";
+import { common, PC } from "../support/config";
 
 // Each of these runs the bundler, which takes minutes from a cold cache and every core.
 export default defineConfig({

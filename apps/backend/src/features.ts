@@ -2,6 +2,7 @@ import { accounts } from "./accounts";
 import type { Feature } from "./app";
 import { art } from "./art";
 import { boards } from "./boards";
+import { calls } from "./calls";
 import { community } from "./community";
 import { discover } from "./discover";
 import { dms } from "./dms";
@@ -41,4 +42,5 @@ export const FEATURES: Feature[] = [
   forums,
   boards,
   discover,
+  calls,
 ];

@@ -8,6 +8,7 @@ import { watchForeground } from "./platform/foreground";
 import { host } from "./platform/host";
 import { withLock } from "./platform/locks";
 import { watchNetwork } from "./platform/network";
+import { rtc } from "./platform/rtc";
 import { secrets } from "./platform/secrets";
 import { loadSodium } from "./platform/sodium";
 import { storage } from "./platform/storage";
@@ -23,6 +24,7 @@ export const deviceServices: Services = {
   storage,
   secrets,
   files: fileServices,
+  rtc,
   watchNetwork,
   watchForeground,
   withLock,

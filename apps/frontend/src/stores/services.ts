@@ -5,6 +5,7 @@ import type {
   SocketTransport,
 } from "@bandstand/client";
 import type { FileServices } from "./files/device";
+import type { Rtc } from "./rtc";
 import type { Sodium } from "@bandstand/client/encryption";
 
 export interface SecretStore {
@@ -32,6 +33,7 @@ export interface Services extends HttpTransport, SocketTransport {
   /** Tokens and keys. Names use letters, digits, dots and dashes. */
   secrets: SecretStore;
   files: FileServices;
+  rtc: Rtc;
   watchNetwork: Watch;
   watchForeground: Watch;
   withLock: WithLock;
