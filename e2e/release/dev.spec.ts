@@ -37,7 +37,7 @@ test("npm run dev prints an address where a test login opens the demo", async ({
     await page.goto(address, { timeout: 120_000 });
     await signIn(page, { email, password });
     await page.getByLabel("Ridge Walkers (demo)").first().click();
-    await expect(page.getByText("shall I bring the big flask")).toBeVisible();
+    await expect(page.getByText("Nobody gets left behind")).toBeVisible();
   } finally {
     if (dev.exitCode === null) process.kill(-dev.pid, "SIGINT");
     await exited;
