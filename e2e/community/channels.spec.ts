@@ -85,6 +85,33 @@ test("an owner arranges channels, and a member's list follows @community", async
     await expectList("general", "routes", "Campfire");
   });
 
+  await test.step("a category moves with its channels, and is deleted without them", async () => {
+    const { id: categoryId } = await ada.api.createCategory({
+      serverId,
+      name: "Kit",
+    });
+    await ada.api.createChannel({
+      serverId,
+      categoryId,
+      type: "board",
+      name: "loans",
+    });
+    await owner.getByRole("tab", { name: "Categories" }).click();
+    await dragOnto(owner, "Kit", "Trips");
+    await expectList("loans", "general", "routes", "Campfire");
+
+    await button(owner, "Kit").click();
+    await chooseItem(owner, "Rename category");
+    await owner.getByLabel("Category name").fill("Gear");
+    await pressInSheet(owner, "Save");
+    await expect(button(member, "Gear")).toBeVisible();
+    await button(owner, "Gear").click();
+    await chooseItem(owner, "Delete category");
+    await pressInSheet(owner, "Delete category");
+    await expect(button(member, "Gear")).toBeHidden();
+    await owner.getByRole("tab", { name: "Channels" }).click();
+  });
+
   await test.step("editing and deleting", async () => {
     await button(owner, "Campfire").click();
     await chooseItem(owner, "Delete channel");
@@ -96,7 +123,7 @@ test("an owner arranges channels, and a member's list follows @community", async
     await select(owner, "Slow mode", "30 seconds");
     await pressInSheet(owner, "Save");
 
-    await expectList("lobby", "routes");
+    await expectList("loans", "lobby", "routes");
     await channelRow(member, "lobby").click();
     await expect(member.getByText("Say hello").first()).toBeVisible();
     await expect(member.getByText("Slow mode: one message")).toBeVisible();
@@ -120,12 +147,23 @@ test("a server is renamed, handed over, left and deleted @community", async ({
   await founder.getByLabel("Server name").fill("Ramblers");
   await founder.getByLabel("Description").fill("Slow walks");
   await founder.getByRole("switch", { name: "Public server" }).click();
+  const chooser = founder.waitForEvent("filechooser");
+  await button(founder, "Choose a picture").click();
+  await (
+    await chooser
+  ).setFiles({
+    name: "icon.png",
+    mimeType: "image/png",
+    buffer: await founder.screenshot(),
+  });
+  await expect(button(founder, "Remove")).toBeVisible();
   await select(founder, "Discover category", "Music");
   await saveChanges(founder);
   await expect(channelList(heir)).toContainText("Ramblers");
   expect(await ben.api.getServer({ serverId })).toMatchObject({
     description: "Slow walks",
     category: "music",
+    iconUrl: expect.any(String),
     isPublic: false,
   });
 

@@ -19,6 +19,7 @@ import {
 import { RoleDot } from "../Roles/RoleDot";
 import { channelIcon } from "./channelIcons";
 import { ownWayIn } from "./privacy";
+import { toggled } from "./toggled";
 
 interface Props {
   server: JoinedServer;
@@ -48,12 +49,6 @@ const NewChannelPage = observer(function NewChannelPage({
     },
   });
   const { type, isPrivate, roleIds = [] } = form.values;
-  const admit = (roleId: string, admitted: boolean) =>
-    form
-      .field("roleIds")
-      .onChange(
-        admitted ? [...roleIds, roleId] : roleIds.filter((id) => id !== roleId),
-      );
 
   return (
     <>
@@ -96,7 +91,9 @@ const NewChannelPage = observer(function NewChannelPage({
               leading={<RoleDot color={role.color} />}
               title={role.name}
               value={roleIds.includes(role.id)}
-              onChange={(admitted) => admit(role.id, admitted)}
+              onChange={() =>
+                form.field("roleIds").onChange(toggled(roleIds, role.id))
+              }
             />
           ))}
       </ListGroup>

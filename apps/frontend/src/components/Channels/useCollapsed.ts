@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { z } from "zod";
 import { useProfile } from "../../contexts/profile";
+import { toggled } from "./toggled";
 
 const idsSchema = z.array(z.string());
 
@@ -20,9 +21,7 @@ export function useCollapsed(
   const ids = data ?? [];
 
   const toggle = (categoryId: string) => {
-    const next = ids.includes(categoryId)
-      ? ids.filter((id) => id !== categoryId)
-      : [...ids, categoryId];
+    const next = toggled(ids, categoryId);
     client.setQueryData(queryKey, next);
     return shelf.put(serverId, next);
   };

@@ -51,18 +51,25 @@ export const OverridesPage = observer(function OverridesPage({
   const { t } = useTranslation("community");
   const { api } = useProfile();
   const roles = server.roles.filter(({ kind }) => kind !== "owner");
+  // Only these are sent, so that saving undoes nobody else's change to another role.
+  const [editedIds] = useState(() => new Set<string>());
   const form = useLiveForm({
     schema,
     initial: { overrides: inOrder(channel.overrides) },
     onSubmit: (draft) =>
       api.setOverrides({
         channelId: channel.id,
-        overrides: roles.map(({ id }) => overrideFor(draft.overrides, id)),
+        overrides: roles
+          .filter(({ id }) => editedIds.has(id))
+          .map(({ id }) => overrideFor(draft.overrides, id)),
       }),
   });
   const { value: overrides, onChange } = form.field("overrides");
-  const change = (...changes: Override[]) =>
+  const change = (...changes: Override[]) => {
+    if (!form.dirty) editedIds.clear();
+    for (const override of changes) editedIds.add(override.roleId);
     onChange(inOrder(mergeOverrides(overrides, changes)));
+  };
 
   const [roleId, setRoleId] = useState<string>();
   const role = roles.find(({ id }) => id === roleId) ?? roles.at(-1);

@@ -52,9 +52,11 @@ const RoleCard = observer(function RoleCard({
     <SortableCard
       mark={!steps && <Icon glyph={MARKS[kind]} size={16} tone="muted" />}
     >
-      <Column flex pe={steps ? 0 : 3}>
+      <Column flex>
         <ListRow
-          px={1}
+          px={2}
+          pe={steps ? 2 : 4}
+          radius="lg"
           leading={<RoleDot color={color} />}
           title={name}
           value={count === undefined ? undefined : t("memberCount", { count })}

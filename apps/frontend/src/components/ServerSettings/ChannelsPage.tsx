@@ -19,27 +19,37 @@ import {
   Text,
 } from "../../ui";
 import { openCategoryName } from "../Channels/CategoryNamePage";
+import { CategoryRow } from "../Channels/CategoryRow";
 import { channelIcon } from "../Channels/channelIcons";
 import { isPrivate } from "../Channels/privacy";
 import { categoryManagement, channelManagement } from "../Channels/menus";
 import { openNewChannel } from "../Channels/NewChannelPage";
+import { toggled } from "../Channels/toggled";
 import { OverridesPage } from "../Roles/OverridesPage";
 import type { ServerPageProps } from "./page.types";
 import { SettingsPage } from "../Settings/SettingsPage";
 import { SortableCard, SortableRows, type Steps } from "./SortableRows";
 
+/** A sortable list draws every row, so a larger server starts with its categories folded. */
+const MOST_CHANNELS_UNFOLDED = 60;
 const TABS = ["channel", "category"] as const;
 
 type Item = Channel | Category;
 const isChannel = (item: Item): item is Channel => "type" in item;
 
-/** Every channel, under its category's heading. */
-function outline({ channels, categories }: JoinedServer): Item[] {
+/** The channels, under their categories' headings. */
+function outline(
+  { channels, categories }: JoinedServer,
+  foldedIds: string[],
+): Item[] {
   const inside = (id: string | null) =>
     channels.filter(({ categoryId }) => categoryId === id);
   return [
     ...inside(null),
-    ...categories.flatMap((category) => [category, ...inside(category.id)]),
+    ...categories.flatMap((category) => [
+      category,
+      ...(foldedIds.includes(category.id) ? [] : inside(category.id)),
+    ]),
   ];
 }
 
@@ -85,7 +95,8 @@ const ItemCard = observer(function ItemCard({
     >
       <Column flex>
         <ListRow
-          px={1}
+          px={2}
+          radius="lg"
           pe={3}
           leading={
             <Icon
@@ -113,6 +124,11 @@ const Arrangement = observer(function Arrangement({ server }: ServerPageProps) {
   const { t } = useTranslation("community");
   const profile = useProfile();
   const [tab, setTab] = useState<(typeof TABS)[number]>("channel");
+  const [foldedIds, setFoldedIds] = useState(() =>
+    server.channels.length > MOST_CHANNELS_UNFOLDED
+      ? server.categories.map(({ id }) => id)
+      : [],
+  );
   const manages = server.can("manageChannels");
   const create = tab === "channel" ? openNewChannel : openCategoryName;
   return (
@@ -131,20 +147,18 @@ const Arrangement = observer(function Arrangement({ server }: ServerPageProps) {
       <SortableRows<Item>
         key={tab}
         server={server}
-        items={tab === "channel" ? outline(server) : server.categories}
+        items={
+          tab === "channel" ? outline(server, foldedIds) : server.categories
+        }
         onMove={(item, before) => move(profile, item, before)}
         renderRow={(item, steps) =>
           tab === "channel" && !isChannel(item) ? (
-            <Column px={1} pt={3}>
-              <Text
-                variant="overline"
-                tone="muted"
-                role="heading"
-                aria-level={2}
-              >
-                {item.name}
-              </Text>
-            </Column>
+            <CategoryRow
+              server={server}
+              category={item}
+              collapsed={foldedIds.includes(item.id)}
+              onToggle={(id) => setFoldedIds(toggled(foldedIds, id))}
+            />
           ) : (
             <ItemCard server={server} item={item} steps={steps} />
           )
