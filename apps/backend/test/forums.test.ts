@@ -113,6 +113,9 @@ test("a deleted post takes its replies, mentions and search hits with it", async
 
   await mia.api.deletePost({ threadId });
   expect(await ada.hears("post.remove")).toMatchObject({ threadId });
+  expect((await ada.hears("read.update")).unreads).toMatchObject([
+    { conversationId: threadId, count: 0, mentionSeqs: [] },
+  ]);
   expect(await titles()).toEqual([]);
   expect(await hits()).toEqual([]);
   expect((await ada.api.listMentions({})).messages).toEqual([]);

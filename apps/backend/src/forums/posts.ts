@@ -7,6 +7,7 @@ import { v7 as newId } from "uuid";
 import {
   accessMessageOrTombstone,
   findMessageRow,
+  loadPlace,
   refuseIfTimedOut,
 } from "../access";
 import type { Tx } from "../db/Tx";
@@ -88,7 +89,15 @@ export async function deletePost(
     for (const hook of tx.hooks.get("messageModerated"))
       await hook(tx, opening);
   }
+  const { rev } = (await loadPlace(tx, threadId)).conversation;
   await deleteConversations(tx, [threadId]);
+
   const { serverId, channelId } = post;
+  // Nobody can open it any more, so its badges would never clear.
+  const allRead = { readSeq: rev, rev, count: 0, mentionSeqs: [] };
+  tx.announce(audience, {
+    type: "read.update",
+    unreads: [{ conversationId: threadId, serverId, channelId, ...allRead }],
+  });
   tx.announce(audience, { type: "post.remove", serverId, channelId, threadId });
 }
