@@ -23,6 +23,9 @@ test(
     await first.waitForFunction(() => navigator.serviceWorker.controller);
 
     const page = await first.context().newPage();
+    const banner = page
+      .getByRole("status")
+      .filter({ hasText: "You're offline" });
     await host.stop();
     try {
       await first.close();
@@ -35,11 +38,11 @@ test(
       );
       await expect(page).toHaveURL(path);
       expect(await page.evaluate(ground)).toBe(chosenGround);
-      await expect(page.getByText("You're offline. Messages")).toBeVisible();
+      await expect(banner).toBeVisible();
     } finally {
       await host.start();
     }
-    await expect(page.getByText("You're offline. Messages")).toBeHidden({
+    await expect(banner).toBeHidden({
       timeout: 40_000,
     });
   },

@@ -54,11 +54,12 @@ export const InviteList = observer(function InviteList({
       {data.invites.map((invite) => {
         const { code, creatorId } = invite;
         const name = people.get(creatorId, serverId)?.name;
+        const maker = name ? [t("invites.madeBy", { name })] : [];
         return (
           <ListRow
             key={code}
-            title={name ? t("invites.madeBy", { code, name }) : code}
-            description={describeTerms(invite)}
+            title={code}
+            description={[describeTerms(invite), ...maker].join("\n")}
             actions={
               <>
                 <IconButton

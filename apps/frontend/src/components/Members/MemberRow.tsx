@@ -5,7 +5,6 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { Avatar, Column, Icon, Row, Tappable, Text, useTheme } from "../../ui";
-import { MemberTools } from "../Moderation/MemberTools";
 import { openProfile } from "../Profile/openProfile";
 
 const OFFLINE_OPACITY = 0.5;
@@ -42,19 +41,7 @@ export const MemberRow = observer(function MemberRow({
       py={1}
       minHeight={48}
       radius="md"
-      onPress={(anchor) =>
-        openProfile(userId, {
-          serverId: server.id,
-          anchor,
-          extra: (sheet) => (
-            <MemberTools
-              serverId={server.id}
-              userId={userId}
-              onRemoved={sheet.close}
-            />
-          ),
-        })
-      }
+      onPress={(anchor) => openProfile(userId, { serverId: server.id, anchor })}
     >
       <Column style={isAway && { opacity: OFFLINE_OPACITY }}>
         <Avatar id={userId} name={name} uri={avatarUri} presence={status} />

@@ -2,11 +2,12 @@ import { observer } from "mobx-react";
 import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
-import { Notice } from "../../ui";
+import { Notice, useTheme } from "../../ui";
 import { restartApp, useHasUpdate } from "./installedApp";
 
 export const OfflineBanner = observer(function OfflineBanner() {
-  const { t } = useTranslation("shell");
+  const { t } = useTranslation(["shell", "common"]);
+  const { largeText, wide } = useTheme();
   const { link } = useProfile();
   if (!link.isOffline) return null;
   return (
@@ -14,7 +15,7 @@ export const OfflineBanner = observer(function OfflineBanner() {
       banner
       intent="warning"
       icon={WifiSlashIcon}
-      text={t("offline.banner")}
+      text={t(largeText && !wide ? "common:offline" : "offline.banner")}
       action={
         link.hasNetwork
           ? { label: t("offline.reconnect"), onPress: link.retry }
