@@ -19,34 +19,61 @@ const cursorSchema = z.tuple([z.boolean(), z.string(), z.string()]);
 
 type Query = CheckedInput<"listMembers">;
 
-/** The sets of ids that a member must be in to match the query. */
-function filtersOf(db: Db, server: Structure, { q = "", roleId }: Query) {
-  const filters = [];
-  const prefix = foldForSearch(q).trim().replace(/^@/, "");
-  if (prefix) {
-    filters.push(
-      db
-        .selectFrom("memberNames")
-        .select("userId")
-        .where("serverId", "=", server.id)
-        .where("name", ">=", prefix)
-        .where("name", "<", prefix + LAST_CHARACTER),
-    );
-  }
-  if (roleId) {
-    const role =
-      server.roles.find(({ id }) => id === roleId) ??
-      refuse("not_found", "roleId");
-    if (role.kind !== "everyone") {
-      filters.push(
-        db
+/** Members with a name that starts so, each under the first such name. */
+function namedLike(db: Db, serverId: string, prefix: string) {
+  return db
+    .selectFrom("memberNames as n")
+    .select(["n.userId", "n.name as sortName"])
+    .where("n.serverId", "=", serverId)
+    .where("n.name", ">=", prefix)
+    .where("n.name", "<", prefix + LAST_CHARACTER)
+    .where("n.name", "=", (eb) =>
+      eb
+        .selectFrom("memberNames as other")
+        .select(({ fn }) => fn.min<string>("other.name").as("first"))
+        .whereRef("other.userId", "=", "n.userId")
+        .where("other.serverId", "=", serverId)
+        .where("other.name", ">=", prefix),
+    )
+    .as("listed");
+}
+
+/** Where few are wanted, hiding the server's index makes the planner look them up instead of walking it. */
+function allOf(db: Db, serverId: string, fewAreWanted: boolean) {
+  return db
+    .selectFrom("members")
+    .select(["userId", "sortName"])
+    .where(fewAreWanted ? sql`"serverId" || ''` : "serverId", "=", serverId)
+    .as("listed");
+}
+
+function matching(
+  db: Db,
+  server: Structure,
+  { q = "", roleId }: Query,
+  onlyOnline: boolean,
+) {
+  const role = server.roles.find(({ id }) => id === roleId);
+  if (roleId && !role) refuse("not_found", "roleId");
+  const holders =
+    role && role.kind !== "everyone"
+      ? db
           .selectFrom("memberRoles")
           .select("userId")
-          .where("roleId", "=", roleId),
-      );
-    }
-  }
-  return filters;
+          .where("roleId", "=", role.id)
+      : undefined;
+
+  const prefix = foldForSearch(q).trim().replace(/^@/, "");
+  const query = db
+    .selectFrom(
+      prefix
+        ? namedLike(db, server.id, prefix)
+        : allOf(db, server.id, onlyOnline || holders !== undefined),
+    )
+    .select(["userId", "sortName"])
+    .orderBy("sortName")
+    .orderBy("userId");
+  return holders ? query.where("userId", "in", holders) : query;
 }
 
 export async function listMembers(
@@ -60,27 +87,20 @@ export async function listMembers(
   const [wasOnline = true, afterName = "", afterId = ""] =
     readCursor(cursorSchema, input.cursor) ?? [];
 
-  const filters = filtersOf(app.db, server, input);
   const found: { userId: string; sortName: string }[] = [];
   for (const isOnline of wasOnline ? [true, false] : [false]) {
     if (found.length > limit) break;
-    // Sorting by an expression makes the planner look up the few who match,
-    // rather than walk the whole server in order to find them.
-    const order =
-      isOnline || filters.length > 0 ? sql`"sortName" || ''` : "sortName";
-    const rows = await app.db
-      .selectFrom("members")
-      .select(["userId", "sortName"])
-      .where("serverId", "=", serverId)
+    const rows = await matching(app.db, server, input, isOnline)
       .where("userId", isOnline ? "in" : "not in", [...online.keys()])
-      .where((eb) => eb.and(filters.map((ids) => eb("userId", "in", ids))))
       .$if(isOnline === wasOnline && afterId !== "", (query) =>
         query.where((eb) =>
-          eb(eb.refTuple(order, "userId"), ">", eb.tuple(afterName, afterId)),
+          eb(
+            eb.refTuple("sortName", "userId"),
+            ">",
+            eb.tuple(afterName, afterId),
+          ),
         ),
       )
-      .orderBy(order)
-      .orderBy("userId")
       .limit(limit + 1 - found.length)
       .execute();
     found.push(...rows);
