@@ -111,7 +111,7 @@ export class Client implements Peer, Subscriber {
 
   private close(code: number): void {
     this.waiting.length = 0;
-    this.board.hub.flush();
+    this.board.hub.settle(this);
     this.wire.close(code);
   }
 

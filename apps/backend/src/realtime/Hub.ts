@@ -1,41 +1,63 @@
 import type { Notice } from "../services/bus";
 
+/** A topic with more subscribers than this is written to in slices of this size. */
+const SOCKETS_PER_SLICE = 100;
+
 export interface Subscriber {
   readonly topics: Set<string>;
-  /** The hub's note of what it is owed, during a flush. */
+  /** The hub's note of what it has yet to be sent. */
   due?: Bundle;
   /** Takes a JSON array of events, which other subscribers share. */
   deliver: (frame: Buffer) => void;
   signOut: () => void;
 }
 
-/** The events of a turn that some subscribers have in common, by their place in the turn. */
+interface Event {
+  order: number;
+  json: string;
+}
+
+/** Events that some subscribers are all due, in order. */
 export interface Bundle {
-  places: number[];
+  events: Event[];
   frame?: Buffer;
 }
 
-function widen(bundle: Bundle, places: number[]): Bundle {
-  const merged = new Set([...bundle.places, ...places]);
-  return { places: [...merged].sort((a, b) => a - b) };
+function widen(bundle: Bundle, events: Event[]): Bundle {
+  const merged = new Set([...bundle.events, ...events]);
+  return { events: [...merged].sort((a, b) => a.order - b.order) };
+}
+
+function deliverDue(subscriber: Subscriber): void {
+  const { due } = subscriber;
+  if (!due) return;
+  subscriber.due = undefined;
+  due.frame ??= Buffer.from(`[${due.events.map(({ json }) => json).join()}]`);
+  subscriber.deliver(due.frame);
 }
 
 /**
  * Knows which of this node's sockets are on which topics. A socket write costs
- * more than all else, so each socket gets one a turn, and those who are due the
- * same events get the same bytes.
+ * more than all else, so one write carries all that a socket is due, and those
+ * who are due the same events get the same bytes. A crowd is served a slice at
+ * a time: it holds up nobody else, and what is said meanwhile joins the writes
+ * that are still to come.
  */
 export class Hub {
   private readonly subscribers = new Map<string, Set<Subscriber>>();
   private readonly admissions = new Set<Notice[]>();
-  private events: string[] = [];
-  private placesByTopic = new Map<string, number[]>();
+  private readonly unsorted = new Map<string, Event[]>();
+  private readonly few: Subscriber[] = [];
+  private readonly crowd: Subscriber[] = [];
+  private eventCount = 0;
+  private flushIsDue = false;
+  private sliceIsDue = false;
 
   subscribe(subscriber: Subscriber, topics: Iterable<string>): void {
     for (const topic of topics) {
       const others = this.subscribers.get(topic) ?? new Set();
       // What was announced before they came is not theirs.
-      if (this.placesByTopic.has(topic)) this.flush();
+      if (this.unsorted.has(topic)) this.sort();
       this.subscribers.set(topic, others.add(subscriber));
       subscriber.topics.add(topic);
     }
@@ -43,7 +65,7 @@ export class Hub {
 
   unsubscribe(subscriber: Subscriber, topics: Iterable<string>): void {
     for (const topic of topics) {
-      if (this.placesByTopic.has(topic)) this.flush();
+      if (this.unsorted.has(topic)) this.sort();
       const others = this.subscribers.get(topic);
       others?.delete(subscriber);
       if (others?.size === 0) this.subscribers.delete(topic);
@@ -85,40 +107,52 @@ export class Hub {
   };
 
   send(topics: readonly string[], json: string): void {
-    const place = this.events.push(json) - 1;
-    if (place === 0) process.nextTick(this.flush);
+    const event = { order: this.eventCount++, json };
     for (const topic of topics) {
-      const places = this.placesByTopic.get(topic);
-      if (!places) this.placesByTopic.set(topic, [place]);
-      else if (places.at(-1) !== place) places.push(place);
+      const events = this.unsorted.get(topic);
+      if (!events) this.unsorted.set(topic, [event]);
+      else if (events.at(-1) !== event) events.push(event);
     }
+    if (!this.flushIsDue) process.nextTick(this.flush);
+    this.flushIsDue = true;
   }
 
-  readonly flush = (): void => {
-    const { events, placesByTopic } = this;
-    this.events = [];
-    this.placesByTopic = new Map();
+  /** Sends one subscriber all that it is due, now. */
+  settle(subscriber: Subscriber): void {
+    this.sort();
+    deliverDue(subscriber);
+  }
 
-    const reached: Subscriber[] = [];
-    for (const [topic, places] of placesByTopic) {
-      const alone: Bundle = { places };
+  /** Hands each topic's new events to those who are on it at this moment. */
+  private sort(): void {
+    for (const [topic, events] of this.unsorted) {
+      const subscribers = this.subscribers.get(topic);
+      if (!subscribers) continue;
+      const isCrowd = subscribers.size > SOCKETS_PER_SLICE;
+      const alone: Bundle = { events };
       const widened = new Map<Bundle, Bundle>();
-      for (const subscriber of this.subscribers.get(topic) ?? []) {
+      for (const subscriber of subscribers) {
         const { due } = subscriber;
-        if (!due) reached.push(subscriber);
-        else if (!widened.has(due)) widened.set(due, widen(due, places));
+        if (due && !widened.has(due)) widened.set(due, widen(due, events));
         subscriber.due = due ? widened.get(due) : alone;
+        if (!isCrowd) this.few.push(subscriber);
+        else if (!due) this.crowd.push(subscriber);
       }
     }
-    for (const subscriber of reached) {
-      const { due } = subscriber;
-      if (!due) continue;
-      subscriber.due = undefined;
-      due.frame ??= Buffer.from(
-        `[${due.places.map((place) => events[place]).join()}]`,
-      );
-      subscriber.deliver(due.frame);
-    }
+    this.unsorted.clear();
+  }
+
+  private readonly flush = (): void => {
+    this.flushIsDue = false;
+    this.sort();
+    this.few.splice(0).forEach(deliverDue);
+    if (!this.sliceIsDue) this.serveSlice();
+  };
+
+  private readonly serveSlice = (): void => {
+    this.crowd.splice(0, SOCKETS_PER_SLICE).forEach(deliverDue);
+    this.sliceIsDue = this.crowd.length > 0;
+    if (this.sliceIsDue) setImmediate(this.serveSlice);
   };
 
   private apply(notice: Notice, subscriber: Subscriber): void {
