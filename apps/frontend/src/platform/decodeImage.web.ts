@@ -1,9 +1,11 @@
+import { offline } from "../stores/files/offline";
+
 const HEIF = /^image\/hei[cf]/;
 
 /** Only Safari reads HEIC, so this loads a decoder of 2 MB when one is picked. */
 async function decodeHeif(blob: Blob): Promise<ImageBitmap> {
   const { default: load } =
-    await import("libheif-js/libheif-wasm/libheif-bundle.mjs");
+    await import("libheif-js/libheif-wasm/libheif-bundle.mjs").catch(offline);
   const { HeifDecoder } = await load();
   const images = new HeifDecoder().decode(
     new Uint8Array(await blob.arrayBuffer()),

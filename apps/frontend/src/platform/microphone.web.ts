@@ -1,5 +1,6 @@
 import { Refusal } from "@bandstand/protocol";
 import type { Microphone } from "../stores/files/device";
+import { offline } from "../stores/files/offline";
 
 function refused(error: unknown): never {
   const isDenied =
@@ -16,20 +17,10 @@ function decibelsOf(analyser: AnalyserNode): number {
   return 10 * Math.log10(energy / samples.length);
 }
 
-/** Loaded first, so that nobody speaks a note that could not be kept. */
-async function loadEncoder() {
-  try {
-    const { provideAac, toVoiceNote } = await import("./transcode.web");
-    await provideAac();
-    return toVoiceNote;
-  } catch {
-    throw new Refusal("offline");
-  }
-}
-
 /** In a browser, expo-audio's recorder loses everything if the microphone is unplugged. */
 export async function openMicrophone(): Promise<Microphone> {
-  const toVoiceNote = await loadEncoder();
+  // Loaded first, so that nobody speaks a note that could not be kept.
+  const { toVoiceNote } = await import("./transcode.web").catch(offline);
   const stream = await navigator.mediaDevices
     .getUserMedia({ audio: true })
     .catch(refused);

@@ -43,7 +43,7 @@ async function pictureTrackOf(input: Input) {
 }
 
 /** AAC is what every phone plays, and not every browser encodes it. */
-export async function provideAac(): Promise<void> {
+async function provideAac(): Promise<void> {
   if (!(await canEncodeAudio("aac"))) registerAacEncoder();
 }
 

@@ -1,7 +1,8 @@
 import type { Codecs } from "../stores/files/device";
+import { offline } from "../stores/files/offline";
 import { blobOf } from "./blobFile.web";
 
-const load = () => import("./transcode.web");
+const load = () => import("./transcode.web").catch(offline);
 
 export const videoCodec: Pick<Codecs, "compressVideo" | "inspectVideo"> = {
   compressVideo: async (file, longSide, progress) =>

@@ -46,12 +46,10 @@ const UploadProgress = observer(function UploadProgress({
   }
   const isCompressing = current && !current.parts;
   const share = isCompressing ? current.progress : sent / Math.max(1, total);
-  const doing = isCompressing
-    ? "compressing"
-    : link.isOffline
-      ? "waiting"
-      : "uploading";
-  const status = t(doing, { share: formatPercent(share) });
+  const doing = isCompressing ? "compressing" : "uploading";
+  const status = t(link.isOffline ? "waiting" : doing, {
+    share: formatPercent(share),
+  });
 
   return (
     <Row gap={2} width={CARD.width} maxWidth="100%">

@@ -4,6 +4,7 @@ import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import { useState, type ReactNode } from "react";
 import { useProfile } from "../../contexts/profile";
 import { formatDuration, formatPercent, useTranslation } from "../../i18n";
+import { offline } from "../../stores/files/offline";
 import {
   Column,
   Icon,
@@ -47,7 +48,7 @@ export const VideoAttachment = observer(function VideoAttachment({
 
   async function play() {
     const uri = await files.sources.uriOf(file);
-    const { VideoPlayer } = await import("./VideoPlayer");
+    const { VideoPlayer } = await import("./VideoPlayer").catch(offline);
     setPlayer(<VideoPlayer uri={uri} onFailure={stop} />);
   }
 

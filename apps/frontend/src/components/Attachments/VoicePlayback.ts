@@ -1,5 +1,6 @@
 import type { AudioPlayer, AudioStatus } from "expo-audio";
 import { action, makeObservable, observable } from "mobx";
+import { offline } from "../../stores/files/offline";
 
 const SPEEDS = [1, 1.5, 2];
 const UPDATE_EVERY_MS = 100;
@@ -33,7 +34,7 @@ export class VoicePlayback {
     takeTurn(this);
     if (!this.player) {
       const uri = await this.locate();
-      const audio = await import("expo-audio");
+      const audio = await import("expo-audio").catch(offline);
       await audio.setAudioModeAsync({ playsInSilentMode: true });
       if (sounding !== this) return;
       this.player = audio.createAudioPlayer(uri, {

@@ -1,6 +1,9 @@
+import { pause } from "@bandstand/client";
 import {
   attachmentSchema,
   id,
+  isRefusal,
+  MIB,
   Refusal,
   splitFileName,
 } from "@bandstand/protocol";
@@ -18,6 +21,9 @@ import { chunksOf } from "./bytes";
 import type { LocalFile } from "./device";
 import { prepare } from "./prepare";
 
+const LONG_JOB_BYTES = 15 * MIB;
+const FETCH_DECODER_EVERY_MS = 2000;
+
 export const stagedSchema = attachmentSchema
   .omit({ ownerId: true, url: true, art: true, removed: true, key: true })
   .extend({
@@ -26,6 +32,7 @@ export const stagedSchema = attachmentSchema
     order: z.int(),
     /** Which copy is sent. Absent until it has been prepared. */
     sends: z.enum(["picked", "prepared"]).optional(),
+    discarded: z.literal(true).optional(),
     /** It was picked as a picture or a video, but goes as a plain file. */
     fallback: z.enum(["image", "video"]).optional(),
   });
@@ -73,11 +80,9 @@ export class StagedFile {
     return (this.readying ??= this.exclusively(async () => {
       if (picked) await this.keep(picked).finally(() => picked.release());
       const stored = await this.shelf.get(this.id);
-      if (!stored || this.discarding.signal.aborted) {
-        throw new Refusal("file_unreadable");
-      }
+      if (!stored) throw new Refusal("file_unreadable");
 
-      const info = stored.sends ? stored : await this.prepare(stored);
+      const info = stored.sends ? stored : await this.prepareInTurn(stored);
       const content = await this.open(this.pathOf(info), info.mime);
       const preview = info.hasPreview && (await this.open(this.previewPath));
       runInAction(() => {
@@ -89,9 +94,11 @@ export class StagedFile {
     }));
   }
 
-  discard(): Promise<void> {
+  async discard(): Promise<void> {
     this.discarding.abort();
-    return this.exclusively(async () => {
+    // Noted at once, so that a restart finishes the job and does not show it again.
+    await this.shelf.put(this.id, { ...this.info, discarded: true });
+    await this.exclusively(async () => {
       this.parts?.content.release();
       this.parts?.preview?.release();
       // The record goes last, so that no crash leaves bytes that nothing knows of.
@@ -109,9 +116,24 @@ export class StagedFile {
     }
   }
 
+  /** Ten photos decoded at once would fill a phone's memory. Long jobs queue apart. */
+  private async prepareInTurn(before: Staged): Promise<Staged> {
+    const { services, lifetime } = this.profile;
+    const queue = `preparing.${before.bytes > LONG_JOB_BYTES ? "long" : "short"}`;
+    try {
+      return await services.withLock(queue, () => this.prepare(before));
+    } catch (error) {
+      if (!isRefusal(error, "offline") || lifetime.hasEnded) throw error;
+      await pause(services.clock, FETCH_DECODER_EVERY_MS);
+      return this.prepareInTurn(before);
+    }
+  }
+
   private async prepare(before: Staged): Promise<Staged> {
     const file = await this.open(this.pathOf(before));
-    if (file.size !== before.bytes) throw new Refusal("file_unreadable");
+    if (file.size !== before.bytes || this.discarding.signal.aborted) {
+      throw new Refusal("file_unreadable");
+    }
 
     const made: LocalFile[] = [];
     try {

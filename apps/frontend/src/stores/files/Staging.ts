@@ -42,7 +42,14 @@ export class Staging {
   }
 
   async restore(): Promise<void> {
-    for (const info of await this.shelf.all()) this.hold(info);
+    const { profile, shelf } = this;
+    for (const info of await shelf.all()) {
+      if (!info.discarded) this.hold(info);
+      else
+        profile.lifetime.inBackground(
+          new StagedFile(profile, shelf, info).discard(),
+        );
+    }
   }
 
   get(id: string): StagedFile | undefined {

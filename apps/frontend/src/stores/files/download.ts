@@ -1,10 +1,7 @@
 import { readAnswer, type HttpTransport } from "@bandstand/client";
-import { noAnswer, Refusal } from "@bandstand/protocol";
+import { noAnswer } from "@bandstand/protocol";
+import { offline } from "./offline";
 import { watchForStall } from "./watchForStall";
-
-function offline(): never {
-  throw new Refusal("offline");
-}
 
 /** The bytes at an address, as they arrive. */
 export async function* download(

@@ -1,4 +1,5 @@
 import {
+  isRefusal,
   splitFileName,
   type AttachmentKind,
   type Chunks,
@@ -119,13 +120,18 @@ async function choose({ name, file }: PickedFile, work: Work): Promise<Choice> {
     file,
     fallback,
   });
+  const asPlain = (fallback: Fallback) => (error: unknown) => {
+    // A decoder that could not be fetched says nothing about the file.
+    if (isRefusal(error, "offline")) throw error;
+    return plain(fallback);
+  };
   const { mime } = await typeOf(file);
   if (PHOTOS.test(mime) || GRAPHICS.test(mime)) {
     const found = await survey(file, mime);
-    return chooseImage(file, mime, found, work).catch(() => plain("image"));
+    return chooseImage(file, mime, found, work).catch(asPlain("image"));
   }
   if (mime.startsWith("video/")) {
-    return chooseVideo(file, mime, work).catch(() => plain("video"));
+    return chooseVideo(file, mime, work).catch(asPlain("video"));
   }
   const seemsImage = mime.startsWith("image/") || NAMED_AS_IMAGE.test(name);
   return plain(seemsImage ? "image" : undefined);

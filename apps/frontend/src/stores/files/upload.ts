@@ -3,7 +3,6 @@ import {
   artAsAttachment,
   attachmentSchema,
   mediaDetailsSchema,
-  Refusal,
   ROUTES,
   sealChunks,
   type Art,
@@ -17,6 +16,7 @@ import type { Profile } from "../Profile";
 import { chunksOf } from "./bytes";
 import type { LocalFile } from "./device";
 import { download } from "./download";
+import { offline } from "./offline";
 import type { StagedFile } from "./StagedFile";
 import { watchForStall } from "./watchForStall";
 
@@ -46,7 +46,7 @@ function post(
       : describeRequest(host, ROUTES.uploadPreview, { fileId: upload.id });
 
   return link.authorize(async (token) => {
-    if (signal.aborted) throw new Refusal("offline");
+    if (signal.aborted) offline();
     const watch = watchForStall(services.clock);
     signal.addEventListener("abort", watch.stop);
     const answer = await services.files
@@ -60,9 +60,8 @@ function post(
           if (part === "content") onProgress?.(fraction);
         },
       })
-      .catch(() => undefined)
+      .catch(offline)
       .finally(watch.stop);
-    if (!answer) throw new Refusal("offline");
     return readAnswer(attachmentSchema, answer.status, answer.body);
   });
 }

@@ -46,11 +46,10 @@ export class Delivery {
 
   private async tryFirst(): Promise<void> {
     const { outbox, lifetime, link, services } = this.profile;
-    const [first] = this.pending;
-    if (!first || lifetime.hasEnded) return;
-    // Read again, since another tab may have sent or discarded it meanwhile.
-    const item = await outbox.change(first.id, {});
-    if (!item || item.failure) return;
+    // Another tab may have sent, discarded or left behind an earlier message meanwhile.
+    await outbox.restore();
+    const [item] = this.pending;
+    if (!item || lifetime.hasEnded) return;
 
     try {
       const whole = await uploadAttachments(this.profile, item);

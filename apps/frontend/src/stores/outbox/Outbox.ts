@@ -41,7 +41,7 @@ export class Outbox {
       const stored = await this.shelf.all();
       runInAction(() => {
         const kept = new Set(stored.map(({ id }) => id));
-        for (const { id } of this.items) if (!kept.has(id)) void this.hide(id);
+        for (const { id } of this.items) if (!kept.has(id)) this.hide(id);
         this.show(stored);
       });
     });
@@ -91,7 +91,7 @@ export class Outbox {
     return this.exclusively(async () => {
       const stored = await this.shelf.get(id);
       if (stored) return this.put({ ...stored, ...changes });
-      await this.hide(id);
+      this.hide(id);
       return undefined;
     });
   }
@@ -120,12 +120,10 @@ export class Outbox {
 
   /** Takes a message out of the queue, and its files off the device. */
   forget(id: string): Promise<void> {
-    const filesGone = this.hide(id);
+    this.hide(id);
     return this.exclusively(async () => {
-      // Files that outlived their message would come back to the tray.
-      await filesGone;
       await this.shelf.remove(id);
-      await this.hide(id);
+      this.hide(id);
     });
   }
 
@@ -145,13 +143,13 @@ export class Outbox {
     for (const { conversationId } of items) this.deliver(conversationId);
   }
 
-  private async hide(id: string): Promise<void> {
-    const { files, services } = this.profile;
+  private hide(id: string): void {
+    const { files, lifetime } = this.profile;
     const item = this.items.find((each) => each.id === id);
     if (!item) return;
-    await runInAction(() => {
+    runInAction(() => {
       this.items = this.items.filter((each) => each !== item);
-      return files.staging.discard(item.fileIds).catch(services.reportError);
+      lifetime.inBackground(files.staging.discard(item.fileIds));
     });
   }
 
