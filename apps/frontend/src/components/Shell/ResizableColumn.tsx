@@ -2,8 +2,7 @@ import { useState, type ReactNode } from "react";
 import { Platform, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { clamp } from "react-native-reanimated";
-import { Column, useTheme } from "../../ui";
-import { keyProps } from "../../ui/base/pointer";
+import { Column, keyProps, useTheme } from "../../ui";
 
 const HANDLE_PT = 7;
 const KEY_STEP_PT = 16;

@@ -17,6 +17,8 @@ export function Tooltip({ text, beside }: { text: string; beside?: boolean }) {
     const control = tip?.parentElement;
     if (!tip || !control) return;
     const timer = setTimeout(() => {
+      // A control leaves the page a moment before its effects are cleaned up.
+      if (!tip.isConnected) return;
       tip.showPopover();
       const size = tip.getBoundingClientRect();
       const { x, y, width, height } = control.getBoundingClientRect();

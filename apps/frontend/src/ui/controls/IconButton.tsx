@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Column } from "../base/Box";
 import { Icon, type Glyph } from "../base/Icon";
 import { Tappable } from "../base/Tappable";
+import { BADGE_PT } from "../display/Badge";
 import { Spinner } from "../display/Progress";
 import { TARGET_PT } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
@@ -14,6 +15,8 @@ const SIZES = {
   md: { side: TARGET_PT, inset: 0, glyph: 22 },
   lg: { side: 52, inset: 0, glyph: 24 },
 };
+/** How far a badge reaches in from the corner. */
+const BADGE_REACH_PT = 24;
 const FAB_PT = 56;
 const FAB_MARGIN_PT = 16;
 /** The room to leave at the end of a list that scrolls under a Fab. */
@@ -48,6 +51,8 @@ export function IconButton({
   const ink = onMedia ? theme.colors.onMedia : painted.ink;
   const [busy, press] = useBusyPress(onPress, loading);
   const { side, inset, glyph } = SIZES[size];
+  // With larger text a badge grows outwards, and leaves the icon in view.
+  const corner = BADGE_REACH_PT - BADGE_PT * theme.textScale;
   return (
     <Tappable
       center
@@ -76,7 +81,7 @@ export function IconButton({
         <Icon glyph={icon} size={glyph} color={ink} weight={weight} />
       )}
       {badge !== undefined && (
-        <Column style={{ position: "absolute", top: 6, end: 6 }}>
+        <Column style={{ position: "absolute", top: corner, end: corner }}>
           {badge}
         </Column>
       )}

@@ -5,7 +5,7 @@ import type { Intent } from "../theme/theme";
 import { useTheme } from "../theme/useTheme";
 
 const MAX_COUNT = 99;
-const BADGE_PT = 18;
+export const BADGE_PT = 18;
 
 interface MarkProps {
   intent?: Intent;

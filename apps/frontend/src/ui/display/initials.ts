@@ -20,10 +20,14 @@ export function identityColor(id: string): string {
   return IDENTITY_COLORS[hash % IDENTITY_COLORS.length] ?? IDENTITY_COLORS[0];
 }
 
+const WORD_START = /^[\p{L}\p{N}\p{Extended_Pictographic}]/u;
+
+/** Skips asides such as "(demo)" and "&", unless the name has nothing else. */
 export function initialsOf(name: string, count: number): string {
-  return name
-    .trim()
-    .split(/\s+/, count)
+  const parts = name.trim().split(/\s+/);
+  const words = parts.filter((part) => WORD_START.test(part));
+  return (words.length > 0 ? words : parts)
+    .slice(0, count)
     .map(([first = ""]) => first.toUpperCase())
     .join("");
 }
