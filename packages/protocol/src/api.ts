@@ -20,6 +20,11 @@ import {
 import { boardCommands, boardEvents, boardRoutes } from "./boards";
 import { dmCommands, dmEvents, dmRoutes } from "./dms";
 import { callCommands, callEvents, callRoutes } from "./calls";
+import { liveCommands, liveEvents, liveRoutes } from "./live";
+import { studioCommands, studioEvents, studioRoutes } from "./studio";
+import { careCommands, careEvents, careRoutes } from "./care";
+import { planningCommands, planningEvents, planningRoutes } from "./planning";
+import { workCommands, workEvents, workRoutes } from "./work";
 
 /** Every HTTP route. */
 export const ROUTES = {
@@ -37,6 +42,11 @@ export const ROUTES = {
   ...boardRoutes,
   ...dmRoutes,
   ...callRoutes,
+  ...liveRoutes,
+  ...studioRoutes,
+  ...careRoutes,
+  ...planningRoutes,
+  ...workRoutes,
 };
 
 /** Everything that a client sends on the socket. */
@@ -51,6 +61,11 @@ const commands = [
   ...boardCommands,
   ...dmCommands,
   ...callCommands,
+  ...liveCommands,
+  ...studioCommands,
+  ...careCommands,
+  ...planningCommands,
+  ...workCommands,
 ];
 
 /** Everything that the backend sends on the socket. */
@@ -69,6 +84,11 @@ const events = [
   ...boardEvents,
   ...dmEvents,
   ...callEvents,
+  ...liveEvents,
+  ...studioEvents,
+  ...careEvents,
+  ...planningEvents,
+  ...workEvents,
 ];
 
 export type Routes = typeof ROUTES;

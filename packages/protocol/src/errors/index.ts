@@ -6,6 +6,11 @@ import { communityErrors } from "./community";
 import { boardErrors } from "./boards";
 import { dmErrors } from "./dms";
 import { callErrors } from "./calls";
+import { liveErrors } from "./live";
+import { studioErrors } from "./studio";
+import { careErrors } from "./care";
+import { planningErrors } from "./planning";
+import { workErrors } from "./work";
 
 export const ERRORS = {
   ...generalErrors,
@@ -16,6 +21,11 @@ export const ERRORS = {
   ...boardErrors,
   ...dmErrors,
   ...callErrors,
+  ...liveErrors,
+  ...studioErrors,
+  ...careErrors,
+  ...planningErrors,
+  ...workErrors,
 };
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -8,8 +8,12 @@ import community from "./community.json";
 import dms from "./dms.json";
 import friends from "./friends.json";
 import keys from "./keys.json";
+import live from "./live.json";
 import media from "./media.json";
+import planning from "./planning.json";
 import shell from "./shell.json";
+import studio from "./studio.json";
+import work from "./work.json";
 
 /** One namespace for each feature. */
 export const en = {
@@ -23,6 +27,10 @@ export const en = {
   dms,
   friends,
   keys,
+  live,
   media,
+  planning,
   shell,
+  studio,
+  work,
 };

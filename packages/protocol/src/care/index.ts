@@ -1,0 +1,3 @@
+export const careRoutes = {};
+export const careCommands = [] as const;
+export const careEvents = [] as const;

@@ -1,0 +1,3 @@
+export const liveRoutes = {};
+export const liveCommands = [] as const;
+export const liveEvents = [] as const;

@@ -1,0 +1,3 @@
+export const planningRoutes = {};
+export const planningCommands = [] as const;
+export const planningEvents = [] as const;

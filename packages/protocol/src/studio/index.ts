@@ -1,0 +1,3 @@
+export const studioRoutes = {};
+export const studioCommands = [] as const;
+export const studioEvents = [] as const;

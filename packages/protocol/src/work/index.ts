@@ -1,0 +1,3 @@
+export const workRoutes = {};
+export const workCommands = [] as const;
+export const workEvents = [] as const;
