@@ -14,10 +14,19 @@ export function findProgram(...names: string[]): string {
     .split(delimiter)
     .flatMap((folder) => names.map((name) => join(folder, name)))
     .find(existsSync);
-  if (!found) throw new Error(`These tests need ${names[0]} on PATH.`);
+  if (!found)
+    throw new Error(`These tests need ${names.join(" or ")} on PATH.`);
   return found;
 }
 
-export function findChromium(): string {
+/** For what the headless shell lacks, such as windows and notifications. */
+export function findWholeChromium(): string {
   return process.env.CHROMIUM ?? findProgram(...NAMES);
+}
+
+/** Prefers the headless shell, which opens a page for half the CPU time. */
+export function findChromium(): string {
+  return (
+    process.env.CHROMIUM ?? findProgram("chromium-headless-shell", ...NAMES)
+  );
 }
