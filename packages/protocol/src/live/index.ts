@@ -1,3 +1,7 @@
-export const liveRoutes = {};
+import { linkedEvents, linkedRoutes } from "./linked";
+
+export * from "./linked";
+
+export const liveRoutes = linkedRoutes;
 export const liveCommands = [] as const;
-export const liveEvents = [] as const;
+export const liveEvents = linkedEvents;

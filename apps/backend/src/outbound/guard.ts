@@ -1,0 +1,36 @@
+import { isIP } from "node:net";
+import ipaddr from "ipaddr.js";
+import type { App } from "../app";
+import { refuse } from "../failures";
+
+/** Outside this, an IPv6 address is local, or wraps an IPv4 address that may be. */
+const GLOBAL_IPV6 = ipaddr.parseCIDR("2000::/3");
+
+function isAllowed({ settings }: App, text: string): boolean {
+  const address = ipaddr.process(text);
+  const isIn = (network: typeof GLOBAL_IPV6): boolean =>
+    address.kind() === network[0].kind() && address.match(network);
+  const isPublic =
+    address.range() === "unicast" &&
+    (address.kind() === "ipv4" || isIn(GLOBAL_IPV6));
+  return isPublic || settings.OUTBOUND_ALLOW.some(isIn);
+}
+
+/**
+ * The IP addresses of a host that a user named, if all of them may be reached.
+ * Connect to these and never to the name, whose next answer may differ.
+ */
+export async function allowedAddresses(
+  app: App,
+  hostname: string,
+  field?: string,
+): Promise<[string, ...string[]]> {
+  const bare = hostname.replace(/^\[|\]$/g, "");
+  const unreachable = (): never => refuse("address_unreachable", field);
+  const [first = unreachable(), ...rest] = isIP(bare)
+    ? [bare]
+    : await app.services.resolver(bare).catch(unreachable);
+  return [first, ...rest].every((address) => isAllowed(app, address))
+    ? [first, ...rest]
+    : refuse("address_not_allowed", field);
+}

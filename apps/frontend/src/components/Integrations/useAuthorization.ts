@@ -1,0 +1,39 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
+import { useProfile } from "../../contexts/profile";
+import { t } from "../../i18n";
+import { grantAccess, RETURN_TO } from "../../platform/grantAccess";
+import { toast } from "../../ui";
+
+/** Android hands an answer over twice: to the browser session, and as a link. */
+const answered = new Set<string>();
+
+/** Gives the way to start an OAuth round trip, and finishes one that has come back. */
+export function useAuthorization(): (provider: string) => Promise<void> {
+  const { api } = useProfile();
+  const { state, code } = useLocalSearchParams<{
+    state?: string;
+    code?: string;
+  }>();
+
+  useEffect(() => {
+    if (!state || answered.has(state)) return;
+    answered.add(state);
+    const finish = async (): Promise<void> => {
+      if (!code) return toast.info(t("live:integrations.declined"));
+      const { name } = await api.finishAuthorization({ state, code });
+      toast.success(t("live:integrations.connected", { name }));
+    };
+    void finish()
+      .catch(toast.failure)
+      .then(() => router.setParams({ state: undefined, code: undefined }));
+  }, [api, state, code]);
+
+  return async (provider) => {
+    const { url } = await api.beginAuthorization({
+      provider,
+      returnTo: RETURN_TO,
+    });
+    await grantAccess(url);
+  };
+}
