@@ -11,8 +11,10 @@ import { forums } from "./forums";
 import { friends } from "./friends";
 import { invites } from "./invites";
 import { keys } from "./keys";
+import { linked } from "./linked";
 import { members } from "./members";
 import { messages } from "./messages";
+import { outbound } from "./outbound";
 import { pictures } from "./pictures";
 import { presence } from "./presence";
 import { reactions } from "./reactions";
@@ -43,4 +45,6 @@ export const FEATURES: Feature[] = [
   boards,
   discover,
   calls,
+  outbound,
+  linked,
 ];

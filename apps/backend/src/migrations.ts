@@ -10,6 +10,7 @@ import { createFriendTables } from "./friends/tables";
 import { createInviteTables } from "./invites/tables";
 import { createJobTables } from "./jobs/tables";
 import { createKeyTables } from "./keys/tables";
+import { createLinkedTables } from "./linked/tables";
 import { createMemberTables } from "./members/tables";
 import { createMessageTables } from "./messages/tables";
 import { createPictureTables } from "./pictures/tables";
@@ -38,4 +39,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "022-dms": createDmTables,
   "040-boards": createBoardTables,
   "041-discover": createDiscoverTables,
+  "060-linked": createLinkedTables,
 };

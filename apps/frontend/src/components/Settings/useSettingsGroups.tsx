@@ -3,11 +3,13 @@ import { FolderIcon } from "phosphor-react-native/src/icons/Folder";
 import { GlobeHemisphereWestIcon } from "phosphor-react-native/src/icons/GlobeHemisphereWest";
 import { KeyIcon } from "phosphor-react-native/src/icons/Key";
 import { PaletteIcon } from "phosphor-react-native/src/icons/Palette";
+import { PlugsIcon } from "phosphor-react-native/src/icons/Plugs";
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
+import { IntegrationsPage } from "../Integrations/IntegrationsPage";
 import { LinkedDevices } from "../Keys/LinkedDevices";
 import { RecoveryKeySettings } from "../Keys/RecoveryKeySettings";
 import { MyFilesPage } from "../MyFiles/MyFilesPage";
@@ -21,7 +23,7 @@ import { useLanguageChoice } from "./useLanguageChoice";
 
 /** The user's settings, a page to an entry. */
 export function useSettingsGroups(): SettingsGroup[] {
-  const { t } = useTranslation(["shell", "friends", "keys", "media"]);
+  const { t } = useTranslation(["shell", "friends", "keys", "live", "media"]);
   const device = useDevice();
   const profile = useProfile();
   const language = useLanguageChoice();
@@ -40,6 +42,12 @@ export function useSettingsGroups(): SettingsGroup[] {
           title: t("media:myFiles.title"),
           icon: FolderIcon,
           render: () => <MyFilesPage />,
+        },
+        {
+          id: "integrations",
+          title: t("live:integrations.title"),
+          icon: PlugsIcon,
+          render: () => <IntegrationsPage />,
         },
         {
           id: "devices",
