@@ -1,14 +1,11 @@
 import type { Channel } from "@bandstand/protocol";
 import { observer } from "mobx-react";
-import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import { IconButton, Screen } from "../../ui";
+import { Screen } from "../../ui";
 import { channelIcon } from "../Channels/channelIcons";
 import { PinsButton } from "../Pins/PinsButton";
-import { SearchButton } from "../Search/SearchButton";
-import { useShell } from "../Shell/useShell";
-import { ChatHeader } from "./ChatHeader";
+import { ChannelHeader } from "./ChannelHeader";
 import { ConversationPane } from "./ConversationPane";
 import { Intro } from "./Intro";
 import { useChannelRules } from "./useChannelRules";
@@ -21,47 +18,21 @@ export const ChannelView = observer(function ChannelView({
   channel: Channel;
 }) {
   const { t } = useTranslation("chat");
-  const shell = useShell();
   const rules = useChannelRules(server, channel);
   const { id, name, topic } = channel;
-  const icon = channelIcon(channel);
-
-  const actions = (
-    <>
-      <SearchButton server={server} channel={channel} />
-      <PinsButton
-        conversationId={id}
-        serverId={server.id}
-        mayPin={!!rules.may?.pin}
-      />
-      <IconButton
-        icon={UsersIcon}
-        label={t("channel.members")}
-        intent={shell.areMembersVisible ? "brand" : "neutral"}
-        aria-expanded={shell.areMembersVisible}
-        onPress={shell.toggleMembers}
-      />
-    </>
+  const header = (
+    <ChannelHeader server={server} channel={channel}>
+      <PinsButton conversationId={id} serverId={server.id} mayPin={!!rules.may?.pin} />
+    </ChannelHeader>
   );
   return (
-    <Screen
-      edges={["bottom"]}
-      header={
-        <ChatHeader
-          conversationId={id}
-          icon={icon}
-          title={name}
-          subtitle={topic}
-          actions={actions}
-        />
-      }
-    >
+    <Screen edges={["bottom"]} header={header}>
       <ConversationPane
         conversation={{ id, serverId: server.id }}
         placeholder={t("channel.placeholder", { name })}
         intro={
           <Intro
-            icon={icon}
+            icon={channelIcon(channel)}
             title={t("channel.welcome", { name })}
             description={topic || t("channel.start")}
           />

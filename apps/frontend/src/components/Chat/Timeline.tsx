@@ -18,7 +18,7 @@ const FOLLOW_WITHIN_SCREENS = 0.07;
 const ANCHORING = {
   data: true,
   size: true,
-  shouldRestorePosition: (entry: Entry) => entry.kind === "message",
+  shouldRestorePosition: (entry: Entry) => entry.kind === "message" && "seq" in entry.source,
 };
 
 const keyOf = (entry: Entry) => entry.id;

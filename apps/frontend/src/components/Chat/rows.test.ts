@@ -45,7 +45,7 @@ it("a notice or the unread line breaks a group", () => {
   ).toEqual(["older", "m1 group", "key", "m3 group", "m4", "m5 group", "left"]);
 });
 
-it("unsent messages follow the present, once each", () => {
+it("unsent messages come last, once each", () => {
   const messages = [said(1, "ada", 0)];
   const unsent = [
     { id: "m1", createdAt: at(0) },
@@ -58,8 +58,7 @@ it("unsent messages follow the present, once each", () => {
   ]);
   expect(outline({ messages, hasNewer: true }, { unsent })).toEqual([
     "intro",
-    "m1 day group",
-    "newer",
+    "m1 day group", "newer", "next group",
   ]);
 });
 

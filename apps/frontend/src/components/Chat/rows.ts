@@ -50,9 +50,7 @@ export function layOut(
   run: Run,
   { intro, notices = [], unsent, readerId, firstUnreadId }: Additions,
 ): Entry[] {
-  const waiting = run.hasNewer
-    ? []
-    : unsent.filter(({ id }) => !run.messages.some((held) => held.id === id));
+  const waiting = unsent.filter(({ id }) => !run.messages.some((held) => held.id === id));
   const entries: Entry[] = [
     run.hasOlder
       ? { kind: "older", id: "older" }
@@ -69,11 +67,10 @@ export function layOut(
   };
 
   let previous = { authorId: "", day: "", at: 0 };
-  for (const source of [...run.messages, ...waiting]) {
-    placeNoticesBefore("seq" in source ? source.seq : Infinity);
+  const place = (source: MessageEntry["source"], authorId: string) => {
     const date = new Date(source.createdAt);
     const current = {
-      authorId: "authorId" in source ? source.authorId : readerId,
+      authorId,
       day: date.toDateString(),
       at: date.getTime(),
     };
@@ -94,9 +91,12 @@ export function layOut(
         current.at - previous.at > GROUP_WITHIN_MS,
     });
     previous = current;
-  }
+};
+
+for (const held of run.messages) { placeNoticesBefore(held.seq); place(held, held.authorId); }
 
   placeNoticesBefore(Infinity);
   if (run.hasNewer) entries.push({ kind: "newer", id: "newer" });
-  return entries;
+  for (const item of waiting) place(item, readerId);
+return entries;
 }

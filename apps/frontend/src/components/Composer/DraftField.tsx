@@ -9,8 +9,7 @@ export const DraftField = observer(function DraftField({
   editor,
   placeholder,
   maxHeight,
-  paddingVertical,
-}: DraftFieldProps) {
+  paddingVertical, onLeave }: DraftFieldProps) {
   const theme = useTheme();
   const { colors } = theme;
   const input = useRef<ComponentRef<typeof MarkdownTextInput>>(null);
@@ -49,7 +48,7 @@ export const DraftField = observer(function DraftField({
       placeholderTextColor={colors.muted}
       cursorColor={colors.brand}
       keyboardAppearance={theme.dark ? "dark" : "light"}
-      parser={liveStyles}
+      parser={liveStyles} onBlur={onLeave}
       markdownStyle={markdownStyle}
       value={editor.text}
       onChangeText={(text) => editor.type(text)}

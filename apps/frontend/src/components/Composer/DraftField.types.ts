@@ -8,6 +8,8 @@ export interface DraftFieldProps {
   paddingVertical: number;
   /** A key on a PC's keyboard, pressed alone. Answers whether it was used. */
   onKey: (key: string) => boolean;
-  /** The id of the suggestion that Enter would take. */
+  /** The focus went somewhere other than a suggestion. */
+onLeave: () => void;
+/** The id of the suggestion that Enter would take. */
   activeSuggestionId?: string;
 }

@@ -54,8 +54,7 @@ export const DraftField = observer(function DraftField({
   placeholder,
   maxHeight,
   paddingVertical,
-  onKey,
-  activeSuggestionId,
+  onKey, onLeave, activeSuggestionId,
 }: DraftFieldProps) {
   const theme = useTheme();
   const { colors, wide } = theme;
@@ -125,7 +124,7 @@ export const DraftField = observer(function DraftField({
           onSelect={({ currentTarget: { selectionStart, selectionEnd } }) =>
             editor.select({ start: selectionStart, end: selectionEnd })
           }
-          onKeyDown={onKeyDown}
+          onKeyDown={onKeyDown} onBlur={({ relatedTarget }) => { if (relatedTarget?.role !== "option") onLeave(); }}
           onCompositionStart={() => setComposing(true)}
           onCompositionEnd={() => setComposing(false)}
           style={{

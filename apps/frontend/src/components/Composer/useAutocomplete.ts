@@ -9,7 +9,8 @@ export interface Autocomplete {
   /** The element id of the active suggestion. */
   activeId: string | undefined;
   take: (suggestion: Suggestion) => void;
-  /** Answers whether the key was used. */
+  dismiss: () => void;
+/** Answers whether the key was used. */
   pressKey: (key: string) => boolean;
 }
 
@@ -33,7 +34,8 @@ export function useAutocomplete(chat: Chat): Autocomplete {
     if (completion) editor.replace(completion, `${suggestion.text} `);
     suggestion.onTaken?.();
   };
-  const move = (step: number) =>
+  const dismiss = () => setChoice({ ...choice, isDismissed: true });
+const move = (step: number) =>
     setChoice({
       ...choice,
       index: (activeIndex + step + suggestions.length) % suggestions.length,
@@ -44,9 +46,9 @@ export function useAutocomplete(chat: Chat): Autocomplete {
     if (key === "Enter" || key === "Tab") take(active);
     else if (key === "ArrowDown") move(1);
     else if (key === "ArrowUp") move(-1);
-    else if (key === "Escape") setChoice({ ...choice, isDismissed: true });
+    else if (key === "Escape") dismiss();
     else return false;
     return true;
   };
-  return { suggestions, activeIndex, activeId: active && id, take, pressKey };
+  return { suggestions, activeIndex, activeId: active && id, take, dismiss, pressKey };
 }

@@ -1,9 +1,10 @@
 import type { Message } from "@bandstand/protocol";
 import { PushPinIcon } from "phosphor-react-native/src/icons/PushPin";
-import { formatMessageTime, useTranslation } from "../../i18n";
-import { Icon, Row, Text } from "../../ui";
+import { formatMessageTime, formatTime, useTranslation } from "../../i18n";
+import { Column, Icon, Row, SPACE_PT, Text, useTheme } from "../../ui";
 import { AuthorName } from "./Author";
 import { profileOpener } from "./AuthorButton";
+import { GUTTER_PT } from "./metrics";
 
 interface Props {
   message: Pick<Message, "authorId" | "serverId" | "createdAt" | "pinned">;
@@ -35,5 +36,17 @@ export function Byline({ message, opensProfile }: Props) {
         )}
       </Row>
     </Row>
+  );
+}
+
+/** The time of a row that has no byline, where its avatar would be. Large text does not fit there. */
+export function GutterTime({ at }: { at: string }) {
+  if (useTheme().largeText) return null;
+  return (
+    <Column align="center" ps={1} width={GUTTER_PT + 4 * SPACE_PT} style={{ position: "absolute", top: 7, pointerEvents: "none" }}>
+      <Text variant="caption" size={11} tone="muted" selectable={false}>
+        {formatTime(at)}
+      </Text>
+    </Column>
   );
 }

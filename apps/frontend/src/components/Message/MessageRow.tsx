@@ -11,7 +11,7 @@ import type { Chat } from "../Chat/Chat.types";
 import type { MessageEntry } from "../Chat/rows";
 import { AuthorButton } from "./AuthorButton";
 import { Body } from "./bodyParts";
-import { Byline } from "./Byline";
+import { Byline, GutterTime } from "./Byline";
 import { DeliveryStatus } from "./DeliveryStatus";
 import { openMessageMenu, openUnsentMenu } from "./menus";
 import { GUTTER_PT } from "./metrics";
@@ -86,7 +86,7 @@ export const MessageRow = observer(function MessageRow({
       )}
       <RowFrame
         onMenu={openMenu}
-        toolbar={isHeld && <Toolbar chat={chat} held={source} />}
+        toolbar={(rowWidth) => isHeld && <>{!hasByline && <GutterTime at={createdAt} />}<Toolbar chat={chat} held={source} rowWidth={rowWidth} /></>}
       >
         <RowWash
           chat={chat}

@@ -16,11 +16,12 @@ function wantsBrowserMenu({ target }: MouseEvent): boolean {
 
 /** A finger holds for the menu. A mouse gets a toolbar and a right click, and can select text. */
 export function RowFrame({ onMenu, toolbar, children }: RowFrameProps) {
-  const { colors } = useTheme();
+  const { colors, wide } = useTheme();
   const [isTouched, setTouched] = useState(false);
   const [isHovered, setHovered] = useState(false);
   const [isFocused, setFocused] = useState(false);
-  const isActive = isHovered || isFocused;
+  const [width, setWidth] = useState(0);
+const isActive = isHovered || isFocused;
 
   return (
     <div
@@ -31,12 +32,13 @@ export function RowFrame({ onMenu, toolbar, children }: RowFrameProps) {
         userSelect: isTouched ? "none" : "text",
         WebkitUserSelect: isTouched ? "none" : "text",
       }}
-      onPointerEnter={({ pointerType }) => {
+      onPointerEnter={({ pointerType, currentTarget }) => {
+setWidth(currentTarget.clientWidth);
         setTouched(pointerType !== "mouse");
         setHovered(pointerType === "mouse");
       }}
       onPointerLeave={() => setHovered(false)}
-      onFocus={({ target }) => setFocused(target.matches(":focus-visible"))}
+      onFocus={({ target, currentTarget }) => {setWidth(currentTarget.clientWidth); setFocused(target.matches(":focus-visible"));}}
       onBlur={({ currentTarget, relatedTarget }) => {
         if (!currentTarget.contains(relatedTarget)) setFocused(false);
       }}
@@ -61,7 +63,7 @@ export function RowFrame({ onMenu, toolbar, children }: RowFrameProps) {
       >
         {children}
       </Pressable>
-      {isActive && toolbar}
+      {isActive && wide && toolbar?.(width)}
     </div>
   );
 }

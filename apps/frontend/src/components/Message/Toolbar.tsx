@@ -18,6 +18,8 @@ import { TOOLBAR_ACTIONS, type Subject } from "./messageActions";
 import { reactionPickerPage } from "./reactionPickerPage";
 
 const QUICK_REACTIONS = 3;
+/** In a narrower row, quick reactions would cover most of the first line. */
+const ROOMY_ROW_PT = 560;
 /** The list clips each row, so this must fit in the shortest. A finger gets the menu instead. */
 const BUTTON_PT = { width: 34, height: 26 };
 
@@ -36,9 +38,10 @@ function Tool({ label, ...rest }: TappableProps) {
 }
 
 /** The commonest actions, on the row under the pointer. */
-export const Toolbar = observer(function Toolbar(subject: Subject) {
+export const Toolbar = observer(function Toolbar({ rowWidth, ...subject }: Subject & { rowWidth: number }) {
   const { t } = useTranslation("chat");
   const { chat, held } = subject;
+const isRoomy = rowWidth >= ROOMY_ROW_PT * useTheme().textScale;
   return (
     <Row
       level="floating"
@@ -48,7 +51,7 @@ export const Toolbar = observer(function Toolbar(subject: Subject) {
       style={{ position: "absolute", top: 0, end: 12 }}
     >
       {habitsOf(chat.profile)
-        .quickReactions.slice(0, QUICK_REACTIONS)
+        .quickReactions.slice(0, isRoomy ? QUICK_REACTIONS : 0)
         .map((emoji) => (
           <Tool
             key={emoji}
@@ -58,7 +61,7 @@ export const Toolbar = observer(function Toolbar(subject: Subject) {
             <Emoji emoji={emoji} size={15} />
           </Tool>
         ))}
-      <Divider vertical />
+      {isRoomy && <Divider vertical />}
       <Tool
         label={t("actions.react")}
         onPress={(anchor) => openSheet({ ...reactionPickerPage(held), anchor })}
