@@ -1,5 +1,5 @@
 import type { Message, Unread } from "@bandstand/protocol";
-import { action, computed, makeObservable, observable, reaction } from "mobx";
+import { action, computed, makeObservable, observable, observableRef, reaction, runInAction } from "mobx";
 import type { Conversation } from "../../stores/conversations/Conversation";
 import type { Profile } from "../../stores/Profile";
 import { firstAfter } from "./rows";
@@ -13,6 +13,8 @@ export class Bookmark {
   /** The line comes after the message with this seq. */
   afterSeq: number | undefined = undefined;
   count = 0;
+/** The mentions after the line that have yet to be jumped to. */
+mentionSeqs: number[] = [];
   isOnScreen = false;
   private hasSeenLine = false;
   private topRowId: string | undefined = undefined;
@@ -26,7 +28,7 @@ export class Bookmark {
   ) {
     makeObservable<this, "isHeld" | "hasSeenLine" | "topRowId">(this, {
       afterSeq: observable,
-      count: observable,
+      count: observable, mentionSeqs: observableRef,
       hasSeenLine: observable,
       isOnScreen: observable,
       isHeld: observable,
@@ -35,7 +37,7 @@ export class Bookmark {
       topRowId: observable,
       isLineAbove: computed,
       setTopRow: action,
-      noteScroll: action,
+      passLine: action,
       markUnread: action,
       clear: action,
     });
@@ -68,8 +70,9 @@ export class Bookmark {
           profile.link.inForeground &&
           viewport.isAtPresent,
       }),
-      ({ unread, rev, isReading }) => {
-        if (!unread) return;
+      ({ unread, rev, isReading }, before) => {
+if (!unread) return;
+if (before?.isReading) this.passLine();
         // The end of a cached history is not the end of the conversation.
         if (isReading && rev >= unread.rev) this.readAll();
         else this.placeLine(unread);
@@ -90,12 +93,19 @@ export class Bookmark {
     this.topRowId = rowId;
   }
 
-  /** Someone who scrolls on from the line needs no way back to it. */
-  noteScroll(): void {
+  /** Someone who scrolls or reads on from the line needs no way back to it. */
+  passLine(): void {
     if (!this.isLineAbove) this.hasSeenLine = true;
   }
 
-  markUnread(message: Message): Promise<void> {
+  async showNextMention(): Promise<void> {
+const [seq, ...rest] = this.mentionSeqs;
+if (seq === undefined) return;
+await this.viewport.showFirstAfter(seq - 1);
+runInAction(() => (this.mentionSeqs = rest));
+}
+
+markUnread(message: Message): Promise<void> {
     this.isHeld = true;
     return this.profile.unreads.markUnread(message).catch(
       action((error: unknown) => {
@@ -118,9 +128,12 @@ export class Bookmark {
     if (unread) unreads.readThrough(unread.conversationId, unread.rev);
   }
 
-  private placeLine({ readSeq, count }: Unread): void {
+  private placeLine({ readSeq, count, mentionSeqs }: Unread): void {
+// One more message must not take away the way back to hundreds.
+const isLater = readSeq > (this.afterSeq ?? Infinity);
+if (isLater && this.isLineAbove && !this.isHeld) return;
     if (readSeq !== this.afterSeq) this.hasSeenLine = false;
     this.afterSeq = readSeq;
-    this.count = count;
+    this.count = count; this.mentionSeqs = mentionSeqs;
   }
 }

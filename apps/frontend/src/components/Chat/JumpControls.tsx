@@ -2,9 +2,10 @@ import { LIMITS } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
+import { AtIcon } from "phosphor-react-native/src/icons/At";
 import { ChecksIcon } from "phosphor-react-native/src/icons/Checks";
 import { useDebounced } from "../../hooks/useDebounced";
-import { useTranslation } from "../../i18n";
+import { formatNumber, useTranslation } from "../../i18n";
 import {
   Badge,
   Column,
@@ -25,7 +26,7 @@ export const UnreadBar = observer(function UnreadBar({
 }) {
   const { t } = useTranslation("chat");
   const { fill, on } = useTheme().intents.brand;
-  const { afterSeq, count, isLineAbove } = bookmark;
+  const { afterSeq, count, mentionSeqs, isLineAbove } = bookmark;
   if (!isLineAbove || afterSeq === undefined) return null;
   return (
     <Row
@@ -56,7 +57,12 @@ export const UnreadBar = observer(function UnreadBar({
           )}
         </Text>
       </Tappable>
-      <Tappable
+      {mentionSeqs.length > 0 && (
+<Tappable row center gap={0.5} px={2} minWidth={TARGET_PT} radius="lg" ink={on} label={t("timeline.nextMention")} tooltip={t("timeline.nextMention")} onPress={() => bookmark.showNextMention()}>
+<Icon glyph={AtIcon} size={18} color={on} />
+<Text variant="label" color={on} selectable={false}>{formatNumber(mentionSeqs.length)}</Text>
+</Tappable>)}
+<Tappable
         center
         width={TARGET_PT}
         radius="lg"

@@ -1,7 +1,7 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { compareShallow } from "mobx";
 import { observer } from "mobx-react";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { useTheme } from "../../ui";
 import { MessageRow } from "../Message/MessageRow";
 import type { Chat } from "./Chat.types";
@@ -9,6 +9,7 @@ import { JumpToPresent, UnreadBar } from "./JumpControls";
 import { LIST_PROPS } from "./listProps";
 import { PagingEdge } from "./PagingEdge";
 import { layOut, type Entry, type TimelineNotice } from "./rows";
+import { useToday } from "./useTime";
 import { LANDING_SHARE } from "./Viewport";
 
 const TYPICAL_ROW_PT = 52;
@@ -37,7 +38,9 @@ export const Timeline = observer(function Timeline({
 }) {
   const { profile, conversation, viewport, bookmark } = chat;
   const { textScale } = useTheme();
-  const entries = layOut(conversation.history, {
+  // At midnight every "Today" becomes "Yesterday".
+const today = useToday();
+const entries = layOut(conversation.history, {
     intro,
     notices,
     unsent: profile.outbox.in(conversation.id),
@@ -54,7 +57,7 @@ export const Timeline = observer(function Timeline({
     return index < 0 ? undefined : { index, viewPosition: LANDING_SHARE };
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const state = list.current?.getState();
     if (!isPlaced || !state) return;
     viewport.attach(list.current);
@@ -73,7 +76,7 @@ export const Timeline = observer(function Timeline({
     <>
       <LegendList
         ref={list}
-        data={entries}
+        data={entries} extraData={today}
         itemsAreEqual={compareShallow}
         keyExtractor={keyOf}
         getItemType={typeOf}
@@ -81,7 +84,7 @@ export const Timeline = observer(function Timeline({
         recycleItems={false}
         renderItem={({ item }) => {
           if (item.kind === "message")
-            return <MessageRow chat={chat} {...item} />;
+            return <MessageRow key={today} chat={chat} {...item} />;
           if (item.kind === "notice") return <>{item.content}</>;
           return <PagingEdge chat={chat} edge={item.kind} />;
         }}
@@ -96,7 +99,7 @@ export const Timeline = observer(function Timeline({
         onEndReached={() => void viewport.page("newer")}
         onEndReachedThreshold={PAGE_WITHIN_SCREENS}
         onFirstVisibleItemChanged={({ key }) => bookmark.setTopRow(key)}
-        onUserScroll={() => bookmark.noteScroll()}
+        onUserScroll={() => bookmark.passLine()}
         onReady={() => setPlaced(true)}
         {...LIST_PROPS}
       />

@@ -1,6 +1,7 @@
 import { useCallback, useSyncExternalStore } from "react";
 
 const TICK_MS = 500;
+const DATE_CHECK_MS = 30_000;
 
 /** Draws again only when `read` gives something new, and rests once the moment has passed. */
 function useUntil<T>(moment: number, read: (leftMs: number) => T): T {
@@ -25,4 +26,13 @@ export function useIsBefore(moment: number): boolean {
 
 export function useSecondsUntil(moment: number): number {
   return useUntil(moment, (leftMs) => Math.ceil(leftMs / 1000));
+}
+
+function watchDate(check: () => void): () => void {
+  const timer = setInterval(check, DATE_CHECK_MS);
+  return () => clearInterval(timer);
+}
+
+export function useToday(): string {
+  return useSyncExternalStore(watchDate, () => new Date().toDateString());
 }

@@ -86,7 +86,7 @@ export const DraftField = observer(function DraftField({
     fontFamily,
     fontSize,
     lineHeight: `${lineHeight}px`,
-    padding: `${paddingVertical}px 0`,
+    padding: 0,
     whiteSpace: "pre-wrap",
     overflowWrap: "anywhere",
     unicodeBidi: "plaintext",
@@ -101,7 +101,7 @@ export const DraftField = observer(function DraftField({
       };
 
   return (
-    <div style={{ flex: 1, minWidth: 0, maxHeight, overflowY: "auto" }}>
+    <div style={{ flex: 1, minWidth: 0, maxHeight: maxHeight - 2 * paddingVertical, marginBlock: paddingVertical, overflowY: "auto" }}>
       <div style={{ position: "relative" }}>
         <div aria-hidden style={{ ...layout, ...copy }}>
           {text ? paint(text, theme) : placeholder}

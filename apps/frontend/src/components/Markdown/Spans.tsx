@@ -13,6 +13,7 @@ import { isolate, plainTextOf } from "./reading";
 
 const PILL = { borderRadius: 4, paddingHorizontal: 3 };
 const PILL_ALPHA = 0.15;
+const COVER_ALPHA = 0.28;
 
 interface Props {
   spans: Span[];
@@ -84,7 +85,7 @@ function Spoiler(props: Props) {
       role="button"
       aria-label={t("markdown.revealSpoiler")}
       onPress={() => setRevealed(true)}
-      style={[PILL, { backgroundColor: colors.outline }]}
+      style={[PILL, { backgroundColor: withAlpha(colors.text, COVER_ALPHA) }]}
     >
       {blanks}
     </Text>

@@ -35,15 +35,13 @@ export const ThreadCard = observer(function ThreadCard(subject: Subject) {
             {thread.title}
           </Text>
         )}
-        <Text variant="label" tone="brand">
-          {replies}
+        <Row wrap align="baseline" style={{ columnGap: 8 }}><Text variant="label" tone="brand">
+          {replies}</Text>
           {thread && threadSize > 0 && (
             <Text
               variant="caption"
               tone="muted"
-            >{`  ${formatMessageTime(thread.lastActivityAt)}`}</Text>
-          )}
-        </Text>
+            >{formatMessageTime(thread.lastActivityAt)}</Text>)}</Row>
       </Column>
       {mentions > 0 ? <Badge count={mentions} /> : count > 0 && <Dot />}
       <Icon glyph={CaretRightIcon} size={14} tone="muted" />
