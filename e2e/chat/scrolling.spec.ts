@@ -124,16 +124,22 @@ test(
       conversationId: general.id,
       seq: messages[40].seq,
     });
-    await ada.request({ type: "message.edit", id: messages[300].id, body: `Bring rope, @${ben.login.username}` });
-const page = await openAs(ben, path);
+    await ada.request({
+      type: "message.edit",
+      id: messages[300].id,
+      body: `Bring rope, @${ben.login.username}`,
+    });
+    const page = await openAs(ben, path);
     await expect(messageRow(page, note(640))).toBeInViewport();
     await expect.poll(() => unreadCount(ben)).toBe(0);
 
     const bar = page.getByRole("button", { name: /new messages?$/ });
     await expect(bar).toHaveText("100+ new messages");
-    await page.getByRole("button", { name: "Jump to the next mention" }).click();
-await expect(messageRow(page, "Bring rope")).toBeInViewport();
-await bar.click();
+    await page
+      .getByRole("button", { name: "Jump to the next mention" })
+      .click();
+    await expect(messageRow(page, "Bring rope")).toBeInViewport();
+    await bar.click();
     await expect(page.getByText("New", { exact: true })).toBeInViewport();
     await expect(messageRow(page, note(41))).toBeInViewport();
     await expect(bar).toBeHidden();

@@ -1,5 +1,13 @@
 import type { Message, Unread } from "@bandstand/protocol";
-import { action, computed, makeObservable, observable, observableRef, reaction, runInAction } from "mobx";
+import {
+  action,
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+  reaction,
+  runInAction,
+} from "mobx";
 import type { Conversation } from "../../stores/conversations/Conversation";
 import type { Profile } from "../../stores/Profile";
 import { firstAfter } from "./rows";
@@ -13,8 +21,8 @@ export class Bookmark {
   /** The line comes after the message with this seq. */
   afterSeq: number | undefined = undefined;
   count = 0;
-/** The mentions after the line that have yet to be jumped to. */
-mentionSeqs: number[] = [];
+  /** The mentions after the line that have yet to be jumped to. */
+  mentionSeqs: number[] = [];
   isOnScreen = false;
   private hasSeenLine = false;
   private topRowId: string | undefined = undefined;
@@ -28,7 +36,8 @@ mentionSeqs: number[] = [];
   ) {
     makeObservable<this, "isHeld" | "hasSeenLine" | "topRowId">(this, {
       afterSeq: observable,
-      count: observable, mentionSeqs: observableRef,
+      count: observable,
+      mentionSeqs: observableRef,
       hasSeenLine: observable,
       isOnScreen: observable,
       isHeld: observable,
@@ -71,8 +80,8 @@ mentionSeqs: number[] = [];
           viewport.isAtPresent,
       }),
       ({ unread, rev, isReading }, before) => {
-if (!unread) return;
-if (before?.isReading) this.passLine();
+        if (!unread) return;
+        if (before?.isReading) this.passLine();
         // The end of a cached history is not the end of the conversation.
         if (isReading && rev >= unread.rev) this.readAll();
         else this.placeLine(unread);
@@ -99,13 +108,13 @@ if (before?.isReading) this.passLine();
   }
 
   async showNextMention(): Promise<void> {
-const [seq, ...rest] = this.mentionSeqs;
-if (seq === undefined) return;
-await this.viewport.showFirstAfter(seq - 1);
-runInAction(() => (this.mentionSeqs = rest));
-}
+    const [seq, ...rest] = this.mentionSeqs;
+    if (seq === undefined) return;
+    await this.viewport.showFirstAfter(seq - 1);
+    runInAction(() => (this.mentionSeqs = rest));
+  }
 
-markUnread(message: Message): Promise<void> {
+  markUnread(message: Message): Promise<void> {
     this.isHeld = true;
     return this.profile.unreads.markUnread(message).catch(
       action((error: unknown) => {
@@ -129,11 +138,12 @@ markUnread(message: Message): Promise<void> {
   }
 
   private placeLine({ readSeq, count, mentionSeqs }: Unread): void {
-// One more message must not take away the way back to hundreds.
-const isLater = readSeq > (this.afterSeq ?? Infinity);
-if (isLater && this.isLineAbove && !this.isHeld) return;
+    // One more message must not take away the way back to hundreds.
+    const isLater = readSeq > (this.afterSeq ?? Infinity);
+    if (isLater && this.isLineAbove && !this.isHeld) return;
     if (readSeq !== this.afterSeq) this.hasSeenLine = false;
     this.afterSeq = readSeq;
-    this.count = count; this.mentionSeqs = mentionSeqs;
+    this.count = count;
+    this.mentionSeqs = mentionSeqs;
   }
 }

@@ -22,7 +22,11 @@ export const ChannelView = observer(function ChannelView({
   const { id, name, topic } = channel;
   const header = (
     <ChannelHeader server={server} channel={channel}>
-      <PinsButton conversationId={id} serverId={server.id} mayPin={!!rules.may?.pin} />
+      <PinsButton
+        conversationId={id}
+        serverId={server.id}
+        mayPin={!!rules.may?.pin}
+      />
     </ChannelHeader>
   );
   return (

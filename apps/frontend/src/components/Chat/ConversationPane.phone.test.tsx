@@ -13,14 +13,29 @@ import { ProfileScope } from "../Root/ProfileScope";
 import { ShellContext } from "../Shell/useShell";
 import { ConversationPane } from "./ConversationPane";
 
-jest.mock("@expensify/react-native-live-markdown/src/MarkdownTextInput", () => jest.requireActual("react-native").TextInput);
-jest.mock("expo-router", () => ({ useGlobalSearchParams: () => ({}), usePathname: () => "/" }));
+jest.mock(
+  "@expensify/react-native-live-markdown/src/MarkdownTextInput",
+  () => jest.requireActual("react-native").TextInput,
+);
+jest.mock("expo-router", () => ({
+  useGlobalSearchParams: () => ({}),
+  usePathname: () => "/",
+}));
 // Recording and playback have native modules, and tests, of their own.
-jest.mock("../Attachments/MessageAttachments", () => ({ MessageAttachments: () => null }));
-jest.mock("../Attachments/AttachmentTray", () => ({ AttachmentTray: () => null }));
-jest.mock("../Attachments/VoiceRecorder", () => ({ RecordButton: () => null, useVoiceRecording: () => ({}) }));
+jest.mock("../Attachments/MessageAttachments", () => ({
+  MessageAttachments: () => null,
+}));
+jest.mock("../Attachments/AttachmentTray", () => ({
+  AttachmentTray: () => null,
+}));
+jest.mock("../Attachments/VoiceRecorder", () => ({
+  RecordButton: () => null,
+  useVoiceRecording: () => ({}),
+}));
 // A body is looked up each time that its row is drawn, which makes this a count of redraws.
-jest.mock("../Markdown/parse", () => ({ parseBody: jest.fn(jest.requireActual("../Markdown/parse").parseBody) }));
+jest.mock("../Markdown/parse", () => ({
+  parseBody: jest.fn(jest.requireActual("../Markdown/parse").parseBody),
+}));
 
 // React Native's stand-in for the input lacks this method.
 TextInput.prototype.setSelection = jest.fn();
@@ -28,7 +43,12 @@ TextInput.prototype.setSelection = jest.fn();
 // Unused queries are kept for minutes, on timers that would hold the process open.
 jest.useFakeTimers({ advanceTimers: true });
 
-const person = (displayName) => ({ id: randomUUID(), username: displayName.toLowerCase(), displayName, avatarUrl: null });
+const person = (displayName) => ({
+  id: randomUUID(),
+  username: displayName.toLowerCase(),
+  displayName,
+  avatarUrl: null,
+});
 const [ada, ben] = [person("Ada"), person("Ben")];
 const channel = { id: randomUUID(), serverId: randomUUID() };
 
@@ -50,24 +70,50 @@ const fromBen = (seq, body) => ({
 let profile;
 afterEach(() => profile.lifetime.end());
 
-const hear = (event) => act(async () => runInAction(() => profile.events.emit([event])));
+const hear = (event) =>
+  act(async () => runInAction(() => profile.events.emit([event])));
 
 /** Ada's phone, in airplane mode, with these messages in memory. */
 async function open(messages) {
   const reportError = (error) => {
     throw error;
   };
-  const services = { storage, secrets: { get: async () => JSON.stringify({ accessToken: "a", refreshToken: "r" }) }, fetch: () => Promise.reject(new TypeError("No network")), withLock, randomBytes, reportError, clock: systemClock };
-  profile = new Profile(services, { id: randomUUID(), host: "https://host.test", user: ada });
-  runInAction(() => Object.assign(profile.link, { hasNetwork: false, state: "lost" }));
+  const services = {
+    storage,
+    secrets: {
+      get: async () => JSON.stringify({ accessToken: "a", refreshToken: "r" }),
+    },
+    fetch: () => Promise.reject(new TypeError("No network")),
+    withLock,
+    randomBytes,
+    reportError,
+    clock: systemClock,
+  };
+  profile = new Profile(services, {
+    id: randomUUID(),
+    host: "https://host.test",
+    user: ada,
+  });
+  runInAction(() =>
+    Object.assign(profile.link, { hasNetwork: false, state: "lost" }),
+  );
   profile.people.add({ users: [ben], members: [] });
-  profile.conversations.get(channel).startFrom({ messages, quoted: [], hasOlder: false, hasNewer: false, rev: messages.length });
+  profile.conversations.get(channel).startFrom({
+    messages,
+    quoted: [],
+    hasOlder: false,
+    hasNewer: false,
+    rev: messages.length,
+  });
 
   render(
     <KitProvider themeId="lamplight" textScale={1}>
       <ProfileScope profile={profile}>
         <ShellContext value={{ isCentreVisible: true }}>
-          <ConversationPane conversation={channel} placeholder="Message #general" />
+          <ConversationPane
+            conversation={channel}
+            placeholder="Message #general"
+          />
         </ShellContext>
       </ProfileScope>
     </KitProvider>,
@@ -88,12 +134,16 @@ it("a long press leads to a reply, which waits in sight while offline", async ()
   fireEvent.changeText(screen.getByLabelText("Message #general"), "On my way");
   fireEvent.press(screen.getByRole("button", { name: "Send" }));
   await screen.findByText("Pending, waiting for a connection");
-  expect(profile.outbox.items).toMatchObject([{ body: "On my way", replyToId: question.id }]);
+  expect(profile.outbox.items).toMatchObject([
+    { body: "On my way", replyToId: question.id },
+  ]);
   expect(screen.getByLabelText("Message #general")).toHaveDisplayValue("");
 });
 
 it("an event redraws only the row that it changes, and a new message is spoken", async () => {
-  const messages = ["One", "Two", "Three"].map((body, index) => fromBen(index + 1, body));
+  const messages = ["One", "Two", "Three"].map((body, index) =>
+    fromBen(index + 1, body),
+  );
   await open(messages);
   const redrawnBy = async (event) => {
     parseBody.mockClear();
@@ -104,8 +154,24 @@ it("an event redraws only the row that it changes, and a new message is spoken",
   expect(await redrawnBy({ type: "typing" })).toEqual([]);
   expect(screen.getByText("Ben is typing…")).toBeOnTheScreen();
   const reactions = [{ emoji: "👍", count: 1, userIds: [ben.id] }];
-  expect(await redrawnBy({ type: "reaction.update", messageId: messages[1].id, reactions, prevRev: 3, rev: 4 })).toEqual(["Two"]);
-  expect(await redrawnBy({ type: "message.new", message: fromBen(5, "Four"), prevRev: 4 })).toEqual(["Four"]);
+  expect(
+    await redrawnBy({
+      type: "reaction.update",
+      messageId: messages[1].id,
+      reactions,
+      prevRev: 3,
+      rev: 4,
+    }),
+  ).toEqual(["Two"]);
+  expect(
+    await redrawnBy({
+      type: "message.new",
+      message: fromBen(5, "Four"),
+      prevRev: 4,
+    }),
+  ).toEqual(["Four"]);
   expect(screen.getByText("Four")).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith("Ben: Four", { queue: true });
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith("Ben: Four", { queue: true });
 });

@@ -58,11 +58,25 @@ export const UnreadBar = observer(function UnreadBar({
         </Text>
       </Tappable>
       {mentionSeqs.length > 0 && (
-<Tappable row center gap={0.5} px={2} minWidth={TARGET_PT} radius="lg" ink={on} label={t("timeline.nextMention")} tooltip={t("timeline.nextMention")} onPress={() => bookmark.showNextMention()}>
-<Icon glyph={AtIcon} size={18} color={on} />
-<Text variant="label" color={on} selectable={false}>{formatNumber(mentionSeqs.length)}</Text>
-</Tappable>)}
-<Tappable
+        <Tappable
+          row
+          center
+          gap={0.5}
+          px={2}
+          minWidth={TARGET_PT}
+          radius="lg"
+          ink={on}
+          label={t("timeline.nextMention")}
+          tooltip={t("timeline.nextMention")}
+          onPress={() => bookmark.showNextMention()}
+        >
+          <Icon glyph={AtIcon} size={18} color={on} />
+          <Text variant="label" color={on} selectable={false}>
+            {formatNumber(mentionSeqs.length)}
+          </Text>
+        </Tappable>
+      )}
+      <Tappable
         center
         width={TARGET_PT}
         radius="lg"

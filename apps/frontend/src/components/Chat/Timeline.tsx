@@ -19,7 +19,8 @@ const FOLLOW_WITHIN_SCREENS = 0.07;
 const ANCHORING = {
   data: true,
   size: true,
-  shouldRestorePosition: (entry: Entry) => entry.kind === "message" && "seq" in entry.source,
+  shouldRestorePosition: (entry: Entry) =>
+    entry.kind === "message" && "seq" in entry.source,
 };
 
 const keyOf = (entry: Entry) => entry.id;
@@ -39,8 +40,8 @@ export const Timeline = observer(function Timeline({
   const { profile, conversation, viewport, bookmark } = chat;
   const { textScale } = useTheme();
   // At midnight every "Today" becomes "Yesterday".
-const today = useToday();
-const entries = layOut(conversation.history, {
+  const today = useToday();
+  const entries = layOut(conversation.history, {
     intro,
     notices,
     unsent: profile.outbox.in(conversation.id),
@@ -76,7 +77,8 @@ const entries = layOut(conversation.history, {
     <>
       <LegendList
         ref={list}
-        data={entries} extraData={today}
+        data={entries}
+        extraData={today}
         itemsAreEqual={compareShallow}
         keyExtractor={keyOf}
         getItemType={typeOf}

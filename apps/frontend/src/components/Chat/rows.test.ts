@@ -58,7 +58,9 @@ it("unsent messages come last, once each", () => {
   ]);
   expect(outline({ messages, hasNewer: true }, { unsent })).toEqual([
     "intro",
-    "m1 day group", "newer", "next group",
+    "m1 day group",
+    "newer",
+    "next group",
   ]);
 });
 

@@ -50,7 +50,9 @@ export function layOut(
   run: Run,
   { intro, notices = [], unsent, readerId, firstUnreadId }: Additions,
 ): Entry[] {
-  const waiting = unsent.filter(({ id }) => !run.messages.some((held) => held.id === id));
+  const waiting = unsent.filter(
+    ({ id }) => !run.messages.some((held) => held.id === id),
+  );
   const entries: Entry[] = [
     run.hasOlder
       ? { kind: "older", id: "older" }
@@ -91,12 +93,15 @@ export function layOut(
         current.at - previous.at > GROUP_WITHIN_MS,
     });
     previous = current;
-};
+  };
 
-for (const held of run.messages) { placeNoticesBefore(held.seq); place(held, held.authorId); }
+  for (const held of run.messages) {
+    placeNoticesBefore(held.seq);
+    place(held, held.authorId);
+  }
 
   placeNoticesBefore(Infinity);
   if (run.hasNewer) entries.push({ kind: "newer", id: "newer" });
   for (const item of waiting) place(item, readerId);
-return entries;
+  return entries;
 }

@@ -74,7 +74,8 @@ const Capsule = observer(function Capsule({ chat, placeholder }: Props) {
           placeholder={placeholder}
           maxHeight={TALLEST_PT}
           paddingVertical={(TARGET_PT - lineHeight) / 2}
-          activeSuggestionId={autocomplete.activeId} onLeave={autocomplete.dismiss}
+          activeSuggestionId={autocomplete.activeId}
+          onLeave={autocomplete.dismiss}
           onKey={(key) => autocomplete.pressKey(key) || pressKey(chat, key)}
         />
         <IconButton

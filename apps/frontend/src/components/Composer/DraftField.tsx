@@ -9,7 +9,9 @@ export const DraftField = observer(function DraftField({
   editor,
   placeholder,
   maxHeight,
-  paddingVertical, onLeave }: DraftFieldProps) {
+  paddingVertical,
+  onLeave,
+}: DraftFieldProps) {
   const theme = useTheme();
   const { colors } = theme;
   const input = useRef<ComponentRef<typeof MarkdownTextInput>>(null);
@@ -48,7 +50,8 @@ export const DraftField = observer(function DraftField({
       placeholderTextColor={colors.muted}
       cursorColor={colors.brand}
       keyboardAppearance={theme.dark ? "dark" : "light"}
-      parser={liveStyles} onBlur={onLeave}
+      parser={liveStyles}
+      onBlur={onLeave}
       markdownStyle={markdownStyle}
       value={editor.text}
       onChangeText={(text) => editor.type(text)}

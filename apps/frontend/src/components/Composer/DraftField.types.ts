@@ -9,7 +9,7 @@ export interface DraftFieldProps {
   /** A key on a PC's keyboard, pressed alone. Answers whether it was used. */
   onKey: (key: string) => boolean;
   /** The focus went somewhere other than a suggestion. */
-onLeave: () => void;
-/** The id of the suggestion that Enter would take. */
+  onLeave: () => void;
+  /** The id of the suggestion that Enter would take. */
   activeSuggestionId?: string;
 }

@@ -54,7 +54,9 @@ export const DraftField = observer(function DraftField({
   placeholder,
   maxHeight,
   paddingVertical,
-  onKey, onLeave, activeSuggestionId,
+  onKey,
+  onLeave,
+  activeSuggestionId,
 }: DraftFieldProps) {
   const theme = useTheme();
   const { colors, wide } = theme;
@@ -101,7 +103,15 @@ export const DraftField = observer(function DraftField({
       };
 
   return (
-    <div style={{ flex: 1, minWidth: 0, maxHeight: maxHeight - 2 * paddingVertical, marginBlock: paddingVertical, overflowY: "auto" }}>
+    <div
+      style={{
+        flex: 1,
+        minWidth: 0,
+        maxHeight: maxHeight - 2 * paddingVertical,
+        marginBlock: paddingVertical,
+        overflowY: "auto",
+      }}
+    >
       <div style={{ position: "relative" }}>
         <div aria-hidden style={{ ...layout, ...copy }}>
           {text ? paint(text, theme) : placeholder}
@@ -124,7 +134,10 @@ export const DraftField = observer(function DraftField({
           onSelect={({ currentTarget: { selectionStart, selectionEnd } }) =>
             editor.select({ start: selectionStart, end: selectionEnd })
           }
-          onKeyDown={onKeyDown} onBlur={({ relatedTarget }) => { if (relatedTarget?.role !== "option") onLeave(); }}
+          onKeyDown={onKeyDown}
+          onBlur={({ relatedTarget }) => {
+            if (relatedTarget?.role !== "option") onLeave();
+          }}
           onCompositionStart={() => setComposing(true)}
           onCompositionEnd={() => setComposing(false)}
           style={{

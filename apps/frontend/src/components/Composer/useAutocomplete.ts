@@ -10,7 +10,7 @@ export interface Autocomplete {
   activeId: string | undefined;
   take: (suggestion: Suggestion) => void;
   dismiss: () => void;
-/** Answers whether the key was used. */
+  /** Answers whether the key was used. */
   pressKey: (key: string) => boolean;
 }
 
@@ -35,7 +35,7 @@ export function useAutocomplete(chat: Chat): Autocomplete {
     suggestion.onTaken?.();
   };
   const dismiss = () => setChoice({ ...choice, isDismissed: true });
-const move = (step: number) =>
+  const move = (step: number) =>
     setChoice({
       ...choice,
       index: (activeIndex + step + suggestions.length) % suggestions.length,
@@ -50,5 +50,12 @@ const move = (step: number) =>
     else return false;
     return true;
   };
-  return { suggestions, activeIndex, activeId: active && id, take, dismiss, pressKey };
+  return {
+    suggestions,
+    activeIndex,
+    activeId: active && id,
+    take,
+    dismiss,
+    pressKey,
+  };
 }

@@ -43,7 +43,12 @@ export function Byline({ message, opensProfile }: Props) {
 export function GutterTime({ at }: { at: string }) {
   if (useTheme().largeText) return null;
   return (
-    <Column align="center" ps={1} width={GUTTER_PT + 4 * SPACE_PT} style={{ position: "absolute", top: 7, pointerEvents: "none" }}>
+    <Column
+      align="center"
+      ps={1}
+      width={GUTTER_PT + 4 * SPACE_PT}
+      style={{ position: "absolute", top: 7, pointerEvents: "none" }}
+    >
       <Text variant="caption" size={11} tone="muted" selectable={false}>
         {formatTime(at)}
       </Text>

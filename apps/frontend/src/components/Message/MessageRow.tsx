@@ -86,7 +86,14 @@ export const MessageRow = observer(function MessageRow({
       )}
       <RowFrame
         onMenu={openMenu}
-        toolbar={(rowWidth) => isHeld && <>{!hasByline && <GutterTime at={createdAt} />}<Toolbar chat={chat} held={source} rowWidth={rowWidth} /></>}
+        toolbar={(rowWidth) =>
+          isHeld && (
+            <>
+              {!hasByline && <GutterTime at={createdAt} />}
+              <Toolbar chat={chat} held={source} rowWidth={rowWidth} />
+            </>
+          )
+        }
       >
         <RowWash
           chat={chat}

@@ -21,7 +21,7 @@ export function RowFrame({ onMenu, toolbar, children }: RowFrameProps) {
   const [isHovered, setHovered] = useState(false);
   const [isFocused, setFocused] = useState(false);
   const [width, setWidth] = useState(0);
-const isActive = isHovered || isFocused;
+  const isActive = isHovered || isFocused;
 
   return (
     <div
@@ -33,12 +33,15 @@ const isActive = isHovered || isFocused;
         WebkitUserSelect: isTouched ? "none" : "text",
       }}
       onPointerEnter={({ pointerType, currentTarget }) => {
-setWidth(currentTarget.clientWidth);
+        setWidth(currentTarget.clientWidth);
         setTouched(pointerType !== "mouse");
         setHovered(pointerType === "mouse");
       }}
       onPointerLeave={() => setHovered(false)}
-      onFocus={({ target, currentTarget }) => {setWidth(currentTarget.clientWidth); setFocused(target.matches(":focus-visible"));}}
+      onFocus={({ target, currentTarget }) => {
+        setWidth(currentTarget.clientWidth);
+        setFocused(target.matches(":focus-visible"));
+      }}
       onBlur={({ currentTarget, relatedTarget }) => {
         if (!currentTarget.contains(relatedTarget)) setFocused(false);
       }}

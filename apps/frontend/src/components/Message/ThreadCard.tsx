@@ -2,7 +2,16 @@ import { observer } from "mobx-react";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { ChatsCircleIcon } from "phosphor-react-native/src/icons/ChatsCircle";
 import { formatMessageTime, useTranslation } from "../../i18n";
-import { Badge, Column, Dot, Icon, Tappable, TARGET_PT, Text } from "../../ui";
+import {
+  Badge,
+  Column,
+  Dot,
+  Icon,
+  Row,
+  Tappable,
+  TARGET_PT,
+  Text,
+} from "../../ui";
 import { openThread, type Subject } from "./messageActions";
 
 export const ThreadCard = observer(function ThreadCard(subject: Subject) {
@@ -35,13 +44,16 @@ export const ThreadCard = observer(function ThreadCard(subject: Subject) {
             {thread.title}
           </Text>
         )}
-        <Row wrap align="baseline" style={{ columnGap: 8 }}><Text variant="label" tone="brand">
-          {replies}</Text>
+        <Row wrap align="baseline" style={{ columnGap: 8 }}>
+          <Text variant="label" tone="brand">
+            {replies}
+          </Text>
           {thread && threadSize > 0 && (
-            <Text
-              variant="caption"
-              tone="muted"
-            >{formatMessageTime(thread.lastActivityAt)}</Text>)}</Row>
+            <Text variant="caption" tone="muted">
+              {formatMessageTime(thread.lastActivityAt)}
+            </Text>
+          )}
+        </Row>
       </Column>
       {mentions > 0 ? <Badge count={mentions} /> : count > 0 && <Dot />}
       <Icon glyph={CaretRightIcon} size={14} tone="muted" />

@@ -38,10 +38,13 @@ function Tool({ label, ...rest }: TappableProps) {
 }
 
 /** The commonest actions, on the row under the pointer. */
-export const Toolbar = observer(function Toolbar({ rowWidth, ...subject }: Subject & { rowWidth: number }) {
+export const Toolbar = observer(function Toolbar({
+  rowWidth,
+  ...subject
+}: Subject & { rowWidth: number }) {
   const { t } = useTranslation("chat");
   const { chat, held } = subject;
-const isRoomy = rowWidth >= ROOMY_ROW_PT * useTheme().textScale;
+  const isRoomy = rowWidth >= ROOMY_ROW_PT * useTheme().textScale;
   return (
     <Row
       level="floating"
