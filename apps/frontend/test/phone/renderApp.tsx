@@ -36,6 +36,7 @@ afterEach(async () => {
 /**
  * Starts the whole phone app from a link, with no socket. `answers` has what
  * hosts reply, by "METHOD url"; anything else is out of reach.
+ * Import this before anything that loads the router, which must find its mocks in place.
  */
 export async function renderApp(
   link: string,

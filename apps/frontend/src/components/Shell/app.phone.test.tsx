@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import { ALL_PERMISSIONS, inviteAppLink } from "@bandstand/protocol";
 import { expect, jest, test } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { router } from "expo-router";
 import { BackHandler, Platform } from "react-native";
 import { renderApp } from "../../../test/phone/renderApp";
+import { goTo } from "./goTo";
 
 const CLUB = "https://club.example.test";
 const WORK = "https://work.example.test";
@@ -197,7 +197,7 @@ test("Back goes from the members to the chat to the list, and only one is ever s
   expect(spoken()).toEqual(["list"]);
 
   const [general] = device.active.servers.all[0].channels;
-  await act(async () => router.navigate(`${path}/${general.id}`));
+  await act(async () => goTo(`${path}/${general.id}`));
   await press("Members");
   expect(spoken()).toEqual(["members"]);
   await goBack();
