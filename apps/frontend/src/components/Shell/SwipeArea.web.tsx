@@ -49,7 +49,6 @@ export function SwipeArea({ gesture, children }: SwipeAreaProps) {
         gesture={gesture}
         touchAction="manipulation"
         userSelect="auto"
-        enableContextMenu
       >
         <Column flex>{children}</Column>
       </GestureDetector>
