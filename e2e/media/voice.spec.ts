@@ -1,11 +1,11 @@
 import { bytesOf } from "../../apps/backend/test/files";
-import { findChromium, QUIET_FLAGS } from "../support/chromium";
+import { findWholeChromium, QUIET_FLAGS } from "../support/chromium";
 import { expect, gather, test } from "../support/fixtures";
 import { button, FAKE_MICROPHONE_FLAG, sendTray, tray } from "../support/media";
 
 test.use({
   launchOptions: {
-    executablePath: findChromium(),
+    executablePath: findWholeChromium(),
     args: [...QUIET_FLAGS, FAKE_MICROPHONE_FLAG],
   },
 });
