@@ -23,6 +23,13 @@ export const callSettings = z
     TURN_URLS: addresses("turn"),
     /** coturn's `static-auth-secret`. */
     TURN_SECRET: z.string().optional(),
+    JANUS_URL: z.url({ protocol: /^wss?$/ }).optional(),
+    /** Janus's `api_secret`. */
+    JANUS_SECRET: z.string().optional(),
+  })
+  .refine(({ JANUS_URL, JANUS_SECRET }) => !JANUS_URL || JANUS_SECRET, {
+    path: ["JANUS_SECRET"],
+    error: "JANUS_URL needs it",
   })
   .refine(
     ({ TURN_URLS, TURN_SECRET }) => TURN_URLS.length === 0 || TURN_SECRET,
