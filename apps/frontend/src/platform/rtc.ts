@@ -1,7 +1,8 @@
 import { Refusal } from "@bandstand/protocol";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import * as native from "react-native-webrtc";
-import type { Rtc, ScreenCapture } from "../stores/rtc";
+import type { Rtc, ScreenCapture, VideoQuality } from "../stores/rtc";
+import { startBroadcast } from "./broadcast";
 import { captureFrom } from "./mediaDevices";
 
 // The library follows the web's API under types of its own. Stores use the web's.
@@ -13,7 +14,12 @@ function release(track: MediaStreamTrack): void {
   asNative(track).release();
 }
 
-async function openScreen(): Promise<ScreenCapture | undefined> {
+async function openScreen(
+  quality: VideoQuality,
+  signal?: AbortSignal,
+): Promise<ScreenCapture | undefined> {
+  if (Platform.OS === "ios" && !(await startBroadcast(quality, signal)))
+    return undefined;
   try {
     const stream = await native.mediaDevices.getDisplayMedia({});
     const [video] = (stream as unknown as MediaStream).getVideoTracks();

@@ -34,7 +34,11 @@ function play(track: MediaStreamTrack): Playback {
   audio.srcObject = new MediaStream([track]);
   document.body.append(audio);
   return {
-    setVolume: (volume) => (audio.volume = volume),
+    setVolume(volume) {
+      audio.volume = volume;
+      // Safari on phones ignores the volume.
+      audio.muted = volume === 0;
+    },
     async setSpeaker(deviceId = "") {
       // A browser that cannot choose lists no speakers, and has no `sinkId`.
       if (deviceId || audio.sinkId) await audio.setSinkId(deviceId);

@@ -1,7 +1,16 @@
 import { isRefusal } from "@bandstand/protocol";
+import { XIcon } from "phosphor-react-native/src/icons/X";
 import { useDevice } from "../../contexts/device";
 import { describeError, useTranslation } from "../../i18n";
-import { Button, Column, Notice, openSheet, Row, Text } from "../../ui";
+import {
+  Button,
+  Column,
+  IconButton,
+  Notice,
+  openSheet,
+  Row,
+  Text,
+} from "../../ui";
 
 const BROWSER_STEPS = ["open", "allow", "system"] as const;
 
@@ -11,6 +20,8 @@ interface Props {
   /** What follows from it here, such as "You're still in the call." */
   outcome: string;
   onRetry: () => unknown;
+  /** Where one can carry on without it. */
+  onDismiss?: () => void;
 }
 
 function BrowserSteps() {
@@ -30,7 +41,7 @@ function BrowserSteps() {
 }
 
 /** Says why a capture failed. A denial leads to settings; anything else can be tried again. */
-export function CapturePrompt({ error, outcome, onRetry }: Props) {
+export function CapturePrompt({ error, outcome, onRetry, onDismiss }: Props) {
   const { t } = useTranslation(["calls", "common"]);
   const { rtc } = useDevice().services;
   const isDenied = isRefusal(
@@ -57,20 +68,31 @@ export function CapturePrompt({ error, outcome, onRetry }: Props) {
     });
 
   return (
-    <Column level="surface" radius="lg">
-      <Notice
-        intent="warning"
-        title={describeError(error)}
-        text={outcome}
-        action={
-          isDenied
-            ? {
-                label: t("capture.openSettings"),
-                onPress: rtc.openSettings ?? showSteps,
-              }
-            : { label: t("common:retry"), onPress: () => onRetry() }
-        }
-      />
-    </Column>
+    <Row level="surface" radius="lg" align="start">
+      <Column flex>
+        {" "}
+        <Notice
+          intent="warning"
+          title={describeError(error)}
+          text={outcome}
+          action={
+            isDenied
+              ? {
+                  label: t("capture.openSettings"),
+                  onPress: rtc.openSettings ?? showSteps,
+                }
+              : { label: t("common:retry"), onPress: () => onRetry() }
+          }
+        />
+      </Column>
+      {onDismiss && (
+        <IconButton
+          icon={XIcon}
+          size="sm"
+          label={t("common:close")}
+          onPress={onDismiss}
+        />
+      )}
+    </Row>
   );
 }

@@ -1,0 +1,32 @@
+import { observer } from "mobx-react";
+import { useDevice } from "../../contexts/device";
+import { useProfile } from "../../contexts/profile";
+import { CallCompanion, CallStrip, DmCall, Ringing } from "./lazy";
+
+/** Above the panels: rings for any of the device's profiles, and the way back to a call. */
+export const CallLayer = observer(function CallLayer() {
+  const { session } = useProfile().calls;
+  const called = useDevice().profiles.find(({ calls }) => calls.incoming);
+  const call = called?.calls.incoming;
+  return (
+    <>
+      {call && <Ringing key={call.id} profile={called} call={call} />}
+      {session && <CallCompanion session={session} />}
+    </>
+  );
+});
+
+export const DockCall = observer(function DockCall() {
+  const { session } = useProfile().calls;
+  return session ? <CallStrip session={session} /> : null;
+});
+
+export const CallInDm = observer(function CallInDm({
+  roomId,
+}: {
+  roomId: string;
+}) {
+  const { calls } = useProfile();
+  const call = calls.sessionIn(roomId)?.call ?? calls.in(roomId);
+  return call ? <DmCall call={call} /> : null;
+});

@@ -1,0 +1,4 @@
+/** A browser brings its own picker. */
+export function BroadcastPicker() {
+  return null;
+}
