@@ -1,6 +1,7 @@
 import { createAccountTables } from "./accounts/tables";
 import { createArtTables } from "./art/tables";
 import { createBoardTables } from "./boards/tables";
+import { createCallTables } from "./calls/tables";
 import { createCommunityTables } from "./community/tables";
 import type { Migration } from "./db/migrate";
 import { createDiscoverTables } from "./discover/tables";
@@ -40,4 +41,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "040-boards": createBoardTables,
   "041-discover": createDiscoverTables,
   "060-linked": createLinkedTables,
+  "050-calls": createCallTables,
 };

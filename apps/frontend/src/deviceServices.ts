@@ -2,6 +2,7 @@ import { systemClock } from "@bandstand/client";
 import { getRandomValues } from "expo-crypto";
 import { fetch } from "expo/fetch";
 import { asyncStorage } from "./platform/asyncStorage";
+import { callServices } from "./platform/callServices";
 import { deviceName } from "./platform/deviceName";
 import { fileServices } from "./platform/fileServices";
 import { watchForeground } from "./platform/foreground";
@@ -25,6 +26,7 @@ export const deviceServices: Services = {
   secrets,
   files: fileServices,
   rtc,
+  calls: callServices,
   watchNetwork,
   watchForeground,
   withLock,

@@ -8,6 +8,7 @@ import type { ConversationRef } from "../src/stores/conversations/Conversation";
 import { Device } from "../src/stores/Device";
 import type { Profile } from "../src/stores/Profile";
 import type { Services } from "../src/stores/services";
+import { quietCalls } from "./calls";
 import { memoryFiles } from "./files";
 
 export function memoryStore() {
@@ -46,6 +47,7 @@ export class TestDevice {
   readonly secrets = memoryStore();
   readonly preferences = memoryStore();
   readonly files = memoryFiles();
+  readonly calls = quietCalls();
   readonly network = toggle(true);
   readonly foreground = toggle(true);
   /** What the user would be shown as a failure. A test that expects one takes it out. */
@@ -76,6 +78,7 @@ export class TestDevice {
       secrets: this.secrets,
       preferences: this.preferences,
       files: this.files,
+      calls: this.calls,
       watchNetwork: this.network.watch,
       watchForeground: this.foreground.watch,
       withLock(name, work) {

@@ -9,6 +9,7 @@ import {
   runInAction,
 } from "mobx";
 import { z } from "zod";
+import { CallStore } from "./calls/CallStore";
 import { ConversationStore } from "./conversations/ConversationStore";
 import { DraftStore } from "./conversations/DraftStore";
 import { TypingStore } from "./conversations/TypingStore";
@@ -58,6 +59,7 @@ export class Profile {
   readonly drafts: DraftStore;
   readonly files: FileStore;
   readonly outbox: Outbox;
+  readonly calls: CallStore;
 
   /** Absent until the cache or the host has given it. */
   account: Account | undefined = undefined;
@@ -103,6 +105,7 @@ export class Profile {
     this.drafts = new DraftStore(this);
     this.files = new FileStore(this);
     this.outbox = new Outbox(this);
+    this.calls = new CallStore(this);
   }
 
   get user(): User {
@@ -139,6 +142,7 @@ export class Profile {
         this.drafts.restore(),
         this.files.restore(),
         this.outbox.restore(),
+        this.calls.preferences.restore(),
       ]);
     } finally {
       runInAction(() => (this.isRestored = true));

@@ -4,6 +4,7 @@ import type {
   RandomBytes,
   SocketTransport,
 } from "@bandstand/client";
+import type { CallServices } from "./calls/device";
 import type { FileServices } from "./files/device";
 import type { Rtc } from "./rtc";
 import type { Sodium } from "@bandstand/client/encryption";
@@ -34,6 +35,7 @@ export interface Services extends HttpTransport, SocketTransport {
   secrets: SecretStore;
   files: FileServices;
   rtc: Rtc;
+  calls: CallServices;
   watchNetwork: Watch;
   watchForeground: Watch;
   withLock: WithLock;

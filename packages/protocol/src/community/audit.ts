@@ -36,6 +36,9 @@ const auditAction = z.enum([
   "memberUnbanned",
   "timeoutSet",
   "timeoutEnded",
+  "voiceMuted",
+  "voiceUnmuted",
+  "voiceDisconnected",
   "messageDeleted",
   "reportDismissed",
 ]);

@@ -16,6 +16,8 @@ import {
   useIsWide,
   type Anchor,
 } from "../../ui";
+import { loadCallScreens } from "../Calls/lazy";
+import { Occupants } from "../Calls/Occupants";
 import { goTo } from "../Shell/goTo";
 import { channelIcon } from "./channelIcons";
 import { isPrivate } from "./privacy";
@@ -28,7 +30,9 @@ interface Props {
 }
 
 /** What hangs under a type of channel, such as the people in a voice room. */
-const BENEATH: Partial<Record<Channel["type"], ComponentType<Props>>> = {};
+const BENEATH: Partial<Record<Channel["type"], ComponentType<Props>>> = {
+  voice: Occupants,
+};
 
 export const ChannelRow = observer(function ChannelRow({
   server,
@@ -48,8 +52,14 @@ export const ChannelRow = observer(function ChannelRow({
   const mark = { size: 14, tone: "muted" } as const;
   const showMenu = (anchor: Anchor) =>
     openChannelMenu(profile, server, channel, anchor);
+  const wide = useIsWide();
   // For the keyboard, and for those who would not think to right-click.
-  const hasButton = useIsWide() && selected;
+  const hasButton = wide && selected;
+  const open = async () => {
+    if (wide || channel.type !== "voice")
+      goTo(paths.channel(server.id, channel.id));
+    else (await loadCallScreens()).openLobby(profile, { server, channel });
+  };
 
   return (
     <>
@@ -60,7 +70,7 @@ export const ChannelRow = observer(function ChannelRow({
           unread={unread}
           muted={muted}
           selected={selected}
-          onPress={() => goTo(paths.channel(server.id, channel.id))}
+          onPress={open}
           onMenu={showMenu}
         >
           {isPrivate(server.hierarchy, channel.overrides) && (

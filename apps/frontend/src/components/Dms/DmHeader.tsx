@@ -5,6 +5,8 @@ import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingG
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { IconButton, Notice, openSheet, useIsWide } from "../../ui";
+import { CallButtons } from "../Calls/CallButtons";
+import { CallInDm } from "../Calls/mounts";
 import { ChatHeader } from "../Chat/ChatHeader";
 import { openSafetyCodes } from "../Keys/openSafetyCodes";
 import { TRUST_LOOKS } from "../Keys/trustLooks";
@@ -27,6 +29,7 @@ const Actions = observer(function Actions({ dm }: { dm: DmConversation }) {
     });
   return (
     <>
+      {others.length > 0 && <CallButtons roomId={dm.id} />}
       {others.length > 0 && (
         <IconButton
           {...TRUST_LOOKS[trust]}
@@ -70,6 +73,7 @@ export const DmHeader = observer(function DmHeader({
         leading={<DmAvatar dm={dm} size={32} />}
         actions={keys.status === "linked" && <Actions dm={dm} />}
       />
+      <CallInDm roomId={dm.id} />
       {changed && (
         <Notice
           banner

@@ -4,6 +4,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import { Badge, Column, Icon, Row, Tappable, Text } from "../../ui";
+import { callNewsOf } from "../Calls/callNews";
 import { TRUST_LOOKS } from "../Keys/trustLooks";
 import { goTo } from "../Shell/goTo";
 import { DmAvatar } from "./DmAvatar";
@@ -22,6 +23,7 @@ export const DmRow = observer(function DmRow({
   const standsOut = selected || count > 0;
   const trust = profile.dms.trustIn(dm);
   const { icon, intent } = TRUST_LOOKS[trust];
+  const news = callNewsOf(profile, dm.id);
   return (
     <Column px={2}>
       <Tappable
@@ -52,8 +54,8 @@ export const DmRow = observer(function DmRow({
               tone={trust === "unverified" ? "muted" : intent}
               label={t(`lock.${trust}`)}
             />
-            <Text flex variant="caption" tone="muted" lines={1}>
-              {subtitleOf(profile, dm)}
+            <Text flex variant="caption" tone={news?.tone ?? "muted"} lines={1}>
+              {news?.text ?? subtitleOf(profile, dm)}
             </Text>
           </Row>
         </Column>

@@ -6,6 +6,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import { Button, EmptyState, Screen } from "../../ui";
+import { usePastCalls } from "../Calls/usePastCalls";
 import { ChatHeader } from "../Chat/ChatHeader";
 import { ConversationPane } from "../Chat/ConversationPane";
 import { Intro } from "../Chat/Intro";
@@ -40,9 +41,13 @@ const DmPane = observer(function DmPane({ dm }: { dm: DmConversation }) {
   const refusal = profile.dms.whyCannotSend(dm.id);
   const intro = useMemo(() => <DmIntro dm={dm} />, [dm]);
   const conversation = { id: dm.id };
-  const notices = profile.dms
-    .noticesIn(profile.conversations.get(conversation))
+  const held = profile.conversations.get(conversation);
+  const changes = profile.dms
+    .noticesIn(held)
     .map((notice) => ({ ...notice, content: <DmNoticeRow notice={notice} /> }));
+  const notices = [...changes, ...usePastCalls(held)].sort(
+    (a, b) => a.afterSeq - b.afterSeq,
+  );
   return (
     <ConversationPane
       conversation={conversation}

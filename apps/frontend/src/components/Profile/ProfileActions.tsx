@@ -7,6 +7,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import { Button, closeOverlays, Notice, Row } from "../../ui";
+import { CallPersonButton } from "../Calls/CallButtons";
 import { goToDmWith } from "../Friends/friendActions";
 import { goTo } from "../Shell/goTo";
 
@@ -54,6 +55,7 @@ export const ProfileActions = observer(function ProfileActions({
         label={t("actions.message")}
         onPress={() => goToDmWith(profile, user.id).then(closeOverlays)}
       />
+      <CallPersonButton {...QUIET} userId={user.id} />
       {!state && (
         <Button
           {...QUIET}

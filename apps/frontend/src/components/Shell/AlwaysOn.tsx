@@ -1,3 +1,4 @@
+import { CallLayer } from "../Calls/mounts";
 import { useQuickSwitcher } from "../QuickSwitcher/useQuickSwitcher";
 import { OfflineBanner, UpdateBanner } from "./Banners";
 import type { Place } from "./place";
@@ -9,6 +10,7 @@ export function AlwaysOn({ place }: { place: Place }) {
     <>
       <OfflineBanner />
       <UpdateBanner />
+      <CallLayer />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import { Column, IconButton, Row, Tabs, useIsWide } from "../../ui";
+import { DockCall } from "../Calls/mounts";
 import { InboxButton } from "../Inbox/InboxButton";
 import { destinationsOf } from "./destinations";
 import { goTo } from "./goTo";
@@ -41,6 +42,7 @@ export const Dock = observer(function Dock({ place }: { place: Place }) {
   const wide = useIsWide();
   return (
     <Column p={wide ? 1 : 2} gap={1}>
+      <DockCall />
       {!wide && (
         <Row gap={1}>
           <Column flex>
