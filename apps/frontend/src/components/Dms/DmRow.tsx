@@ -24,10 +24,15 @@ export const DmRow = observer(function DmRow({
   const trust = profile.dms.trustIn(dm);
   const { icon, intent } = TRUST_LOOKS[trust];
   const news = callNewsOf(profile, dm.id);
+  const title = titleOf(profile, dm);
+  const subtitle = news?.text ?? subtitleOf(profile, dm);
+  const unread = count > 0 && t("unread", { count });
+  const spoken = [title, unread, subtitle, t(`lock.${trust}`)];
   return (
     <Column px={2}>
       <Tappable
         role="link"
+        label={spoken.filter(Boolean).join(t("nameSeparator"))}
         row
         gap={3}
         px={2}
@@ -45,21 +50,20 @@ export const DmRow = observer(function DmRow({
             tone={standsOut ? "text" : "secondary"}
             weight={standsOut ? "semibold" : "medium"}
           >
-            {titleOf(profile, dm)}
+            {title}
           </Text>
           <Row gap={1}>
             <Icon
               glyph={icon}
               size={11}
               tone={trust === "unverified" ? "muted" : intent}
-              label={t(`lock.${trust}`)}
             />
             <Text flex variant="caption" tone={news?.tone ?? "muted"} lines={1}>
-              {news?.text ?? subtitleOf(profile, dm)}
+              {subtitle}
             </Text>
           </Row>
         </Column>
-        <Badge count={count} label={t("unread", { count })} />
+        <Badge count={count} />
       </Tappable>
     </Column>
   );

@@ -2,7 +2,7 @@ import { isRefusal } from "@bandstand/protocol";
 import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import { observer } from "mobx-react";
-import { LockIcon } from "phosphor-react-native/src/icons/Lock";
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { useDeferredValue, useState } from "react";
 import { useProfile } from "../../contexts/profile";
@@ -34,7 +34,11 @@ const DmSearchPage = observer(function DmSearchPage({
   });
   if (keys.status === "unlinked") {
     return (
-      <EmptyState compact icon={LockIcon} title={t("keys:locked.short")} />
+      <EmptyState
+        compact
+        icon={LockSimpleIcon}
+        title={t("keys:locked.short")}
+      />
     );
   }
 
@@ -50,7 +54,7 @@ const DmSearchPage = observer(function DmSearchPage({
   ) : (
     <EmptyState
       compact
-      icon={LockIcon}
+      icon={LockSimpleIcon}
       title={t("dms:search.idle")}
       description={t("dms:search.idleHint")}
     />
