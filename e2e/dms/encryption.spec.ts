@@ -1,0 +1,139 @@
+import { readdir, readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { befriend } from "@bandstand/dev-host";
+import {
+  chooseAction,
+  composer,
+  deleteMessage,
+  editMessage,
+  messageRow,
+  react,
+  reactionChip,
+  say,
+} from "../support/chat";
+import {
+  closeSheet,
+  homeRow,
+  keysMade,
+  openSafetyCode,
+  pointCameraAt,
+  sheet,
+} from "../support/dms";
+import { expect, signIn, test as base } from "../support/fixtures";
+import { attach, save } from "../support/media";
+import { button } from "../support/shell";
+import { Tap } from "./Tap";
+
+const test = base.extend<{ tap: Tap }>({
+  tap: async ({ host }, provide) => {
+    const tap = await Tap.before(host.url);
+    await provide(tap);
+    tap.close();
+  },
+});
+
+const MARKERS = {
+  body: "marker-in-a-body",
+  edit: "marker-in-an-edit",
+  reaction: "🎉",
+  fileName: "marker-in-a-name",
+  fileBytes: "marker-in-the-bytes",
+};
+
+async function everyFileIn(folder: string): Promise<[string, Buffer][]> {
+  const entries = await readdir(folder, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  const paths = entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+  return Promise.all(paths.map(async (path) => [path, await readFile(path)]));
+}
+
+test(
+  "the host holds only ciphertext, and both people see the same safety code",
+  { tag: ["@check-07", "@dms"] },
+  async ({ host, tap, newUser, newDevice }) => {
+    const [ada, ben] = await Promise.all([newUser("Ada"), newUser("Ben")]);
+    await befriend(ada, ben);
+    // A browser masks the frames that it sends, so the tap cannot search those.
+    const frames: Buffer[] = [];
+    const [adas, bens] = await Promise.all(
+      [ada, ben].map(async ({ login }) => {
+        const page = await newDevice({ baseURL: tap.url });
+        page.on("websocket", (socket) =>
+          socket.on("framesent", ({ payload }) =>
+            frames.push(Buffer.from(payload)),
+          ),
+        );
+        await page.goto("/");
+        await signIn(page, login);
+        return page;
+      }),
+    );
+    await keysMade(ben);
+
+    await button(adas, "New message").click();
+    await adas.getByRole("checkbox", { name: /Ben/ }).click();
+    await button(adas, "Start chat").click();
+    await say(adas, MARKERS.body);
+    await homeRow(bens, "Ada, 1 unread message").click();
+
+    await react(bens, MARKERS.body, MARKERS.reaction);
+    await expect(
+      reactionChip(messageRow(adas, MARKERS.body), MARKERS.reaction, 1),
+    ).toBeVisible();
+    await chooseAction(bens, MARKERS.body, "Reply");
+    await composer(bens).pressSequentially("a dr");
+    await expect(adas.getByText("Ben is typing")).toBeVisible();
+    await say(bens, "a draft");
+    await expect(
+      messageRow(adas, "a draft").getByLabel(/^In reply to/),
+    ).toContainText(MARKERS.body);
+    await editMessage(bens, "a draft", MARKERS.edit);
+    await expect(messageRow(adas, MARKERS.edit)).toBeVisible();
+
+    const name = `${MARKERS.fileName}.txt`;
+    await attach(adas, { [name]: Buffer.from(MARKERS.fileBytes) }, "Files");
+    await say(adas, "the file");
+    expect(String(await save(bens, name))).toBe(MARKERS.fileBytes);
+
+    const code = await openSafetyCode(adas);
+    expect(code).toMatch(/^(\d{5} ?){12}$/);
+    expect(await openSafetyCode(bens)).toBe(code);
+    await pointCameraAt(adas, bens.getByRole("img", { name: /^QR code/ }));
+    await button(adas, "Scan their code").click();
+    await expect(
+      sheet(adas).getByText("Verified", { exact: true }),
+    ).toBeVisible();
+    await closeSheet(adas);
+    await closeSheet(bens);
+
+    await button(bens, "Conversation details").click();
+    await sheet(bens).getByText("Search this conversation").click();
+    await sheet(bens).getByRole("searchbox").fill(MARKERS.edit);
+    await sheet(bens).getByRole("link", { name: MARKERS.edit }).click();
+    await expect(messageRow(bens, MARKERS.edit)).toBeVisible();
+
+    const files = await everyFileIn(host.dataDir);
+    const seen = [
+      ...files,
+      ["the log", Buffer.from(host.log)],
+      ["the wire", tap.bytes],
+      ["sent frames", Buffer.concat(frames)],
+    ] as const;
+    const placesOf = (text: string) =>
+      seen.filter(([, bytes]) => bytes.includes(text)).map(([place]) => place);
+    // What is not secret is found, so these are the right places to look.
+    expect(placesOf(ada.login.username)).toEqual(
+      expect.arrayContaining([expect.stringMatching(/-wal$/), "the wire"]),
+    );
+    expect(placesOf("dm.respond")).toContain("sent frames");
+    for (const marker of Object.values(MARKERS))
+      expect(placesOf(marker), marker).toEqual([]);
+
+    await deleteMessage(adas, MARKERS.body);
+    await expect(bens.getByText(MARKERS.body)).toHaveCount(0);
+  },
+);
