@@ -3,7 +3,11 @@ import { build } from "esbuild";
 
 await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: ["src/main.ts", "src/search/sqlite-worker.js"],
+  entryPoints: [
+    "src/main.ts",
+    "src/admin/admin.ts",
+    "src/search/sqlite-worker.js",
+  ],
   entryNames: "[name]",
   outdir: "dist",
   bundle: true,

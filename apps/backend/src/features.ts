@@ -1,4 +1,5 @@
 import { accounts } from "./accounts";
+import { admin } from "./admin";
 import type { Feature } from "./app";
 import { art } from "./art";
 import { boards } from "./boards";
@@ -25,6 +26,7 @@ import { unreads } from "./unreads";
 
 export const FEATURES: Feature[] = [
   accounts,
+  admin,
   pictures,
   servers,
   members,

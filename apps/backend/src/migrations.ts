@@ -1,4 +1,5 @@
 import { createAccountTables } from "./accounts/tables";
+import { createAdminTables } from "./admin/tables";
 import { createArtTables } from "./art/tables";
 import { createBoardTables } from "./boards/tables";
 import { createCallTables } from "./calls/tables";
@@ -34,6 +35,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   "009-unreads": createUnreadTables,
   "010-art": createArtTables,
   "011-files": createFileTables,
+  "080-admin": createAdminTables,
   "030-community": createCommunityTables,
   "020-friends": createFriendTables,
   "021-keys": createKeyTables,

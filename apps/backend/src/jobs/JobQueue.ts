@@ -9,9 +9,11 @@ import type { Services } from "../services";
 import { jobId, scheduleJob, type Jobs } from "./schedule";
 import type { JobRow } from "./tables";
 
-const LOOK_EVERY_MS = 10_000;
-/** Renewed at each look, so it lapses only when its node has died. */
-const CLAIM_MS = 3 * LOOK_EVERY_MS;
+/** How soon a job from another process, such as an operator's command, is noticed. */
+const LOOK_EVERY_MS = 2000;
+const RENEW_EVERY_MS = 10_000;
+/** It lapses only when its node has died. */
+const CLAIM_MS = 3 * RENEW_EVERY_MS;
 const MAX_RUNNING_PER_KIND = 16;
 const FIRST_BACKOFF_MS = 5000;
 const LONGEST_BACKOFF_MS = 60 * 60 * 1000;
@@ -141,7 +143,7 @@ export class JobQueue {
   private async renewClaims(): Promise<void> {
     const runAt = this.services.clock.now() + CLAIM_MS;
     for (const job of this.running.values()) {
-      if (runAt - job.runAt < LOOK_EVERY_MS) continue;
+      if (runAt - job.runAt < RENEW_EVERY_MS) continue;
       await this.write((tx) => this.update(tx, job, { runAt }));
       job.runAt = runAt;
     }
