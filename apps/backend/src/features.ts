@@ -16,6 +16,7 @@ import { linked } from "./linked";
 import { members } from "./members";
 import { messages } from "./messages";
 import { outbound } from "./outbound";
+import { pairing } from "./pairing";
 import { pictures } from "./pictures";
 import { presence } from "./presence";
 import { reactions } from "./reactions";
@@ -47,6 +48,7 @@ export const FEATURES: Feature[] = [
   boards,
   discover,
   calls,
+  pairing,
   outbound,
   linked,
 ];

@@ -15,6 +15,7 @@ import { createKeyTables } from "./keys/tables";
 import { createLinkedTables } from "./linked/tables";
 import { createMemberTables } from "./members/tables";
 import { createMessageTables } from "./messages/tables";
+import { createPairingTables } from "./pairing/tables";
 import { createPictureTables } from "./pictures/tables";
 import { createReactionTables } from "./reactions/tables";
 import { createServerTables } from "./servers/tables";
@@ -44,4 +45,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "041-discover": createDiscoverTables,
   "060-linked": createLinkedTables,
   "050-calls": createCallTables,
+  "070-pairing": createPairingTables,
 };
