@@ -1,9 +1,8 @@
-import { isIP } from "node:net";
 import { Refusal } from "@bandstand/protocol";
 import { Agent, fetch } from "undici";
 import type { App } from "../app";
 import { refuse } from "../failures";
-import { allowedAddresses } from "./guard";
+import { pinnedLookup } from "./guard";
 
 const ANSWER_WITHIN_MS = 15_000;
 const MAX_ANSWER_BYTES = 8 * 1024 * 1024;
@@ -95,19 +94,6 @@ function asRefusal(cause: unknown): never {
     : Object.assign(new Refusal("address_unreachable"), { cause });
 }
 
-function pinnedTo(addresses: string[]): Agent {
-  const found = addresses.map((address) => ({
-    address,
-    family: isIP(address),
-  }));
-  return new Agent({
-    connect: {
-      autoSelectFamily: true,
-      lookup: (_hostname, _options, answer) => answer(null, found),
-    },
-  });
-}
-
 /** Fetches an address that a user gave. Any status is an answer, and its body has arrived whole. */
 export function guardedFetch(
   app: App,
@@ -115,7 +101,7 @@ export function guardedFetch(
   request: OutboundRequest = {},
 ): Promise<Response> {
   const dial: Dial = async ({ hostname }) =>
-    pinnedTo(await allowedAddresses(app, hostname));
+    new Agent({ connect: await pinnedLookup(app, hostname) });
   return exchange(dial, address, request).catch(asRefusal);
 }
 

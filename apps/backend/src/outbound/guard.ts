@@ -1,4 +1,4 @@
-import { isIP } from "node:net";
+import { isIP, type LookupFunction } from "node:net";
 import ipaddr from "ipaddr.js";
 import type { App } from "../app";
 import { refuse } from "../failures";
@@ -16,6 +16,11 @@ function isAllowed({ settings }: App, text: string): boolean {
   return isPublic || settings.OUTBOUND_ALLOW.some(isIn);
 }
 
+/** An address writes an IPv6 host in brackets. */
+export function bareHost(hostname: string): string {
+  return hostname.replace(/^\[|\]$/g, "");
+}
+
 /**
  * The IP addresses of a host that a user named, if all of them may be reached.
  * Connect to these and never to the name, whose next answer may differ.
@@ -25,7 +30,7 @@ export async function allowedAddresses(
   hostname: string,
   field?: string,
 ): Promise<[string, ...string[]]> {
-  const bare = hostname.replace(/^\[|\]$/g, "");
+  const bare = bareHost(hostname);
   const unreachable = (): never => refuse("address_unreachable", field);
   const [first = unreachable(), ...rest] = isIP(bare)
     ? [bare]
@@ -33,4 +38,20 @@ export async function allowedAddresses(
   return [first, ...rest].every((address) => isAllowed(app, address))
     ? [first, ...rest]
     : refuse("address_not_allowed", field);
+}
+
+/** Socket options that lead to a host's allowed addresses, and nowhere else. */
+export async function pinnedLookup(
+  app: App,
+  hostname: string,
+): Promise<{ autoSelectFamily: true; lookup: LookupFunction }> {
+  const found = (await allowedAddresses(app, hostname)).map((address) => ({
+    address,
+    family: isIP(address),
+  }));
+  return {
+    autoSelectFamily: true,
+    lookup: (_hostname, _options, answer) =>
+      void setImmediate(() => answer(null, found)),
+  };
 }

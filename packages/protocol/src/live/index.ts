@@ -1,7 +1,10 @@
 import { linkedEvents, linkedRoutes } from "./linked";
+import { streamCommands, streamEvents, streamRoutes } from "./streams";
 
+export * from "./ingest";
 export * from "./linked";
+export * from "./streams";
 
-export const liveRoutes = linkedRoutes;
-export const liveCommands = [] as const;
-export const liveEvents = linkedEvents;
+export const liveRoutes = { ...linkedRoutes, ...streamRoutes };
+export const liveCommands = streamCommands;
+export const liveEvents = [...linkedEvents, ...streamEvents] as const;

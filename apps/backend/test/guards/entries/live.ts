@@ -5,4 +5,11 @@ export const guards: Guards = {
   beginAuthorization: "user",
   finishAuthorization: "user",
   removeLinkedAccount: "user",
+  saveIngest: "user",
+  getStreamSupport: "user",
+  startStream: "user",
+  stopStream: "user",
+  "stream.offer": "user",
+  "stream.cover": "user",
+  "stream.reconnect": "user",
 };
