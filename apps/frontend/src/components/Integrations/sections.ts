@@ -1,5 +1,8 @@
 import type { ComponentType } from "react";
 import type { SectionProps } from "./section.types";
+import { StreamingSection } from "./StreamingSection";
 
 /** The Integrations page, from top to bottom. */
-export const SECTIONS: Record<string, ComponentType<SectionProps>> = {};
+export const SECTIONS: Record<string, ComponentType<SectionProps>> = {
+  streaming: StreamingSection,
+};

@@ -1,0 +1,1 @@
+export { GoLiveScreen as default } from "../../components/Live/GoLiveScreen";
