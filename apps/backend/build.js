@@ -7,6 +7,7 @@ await build({
     "src/main.ts",
     "src/admin/admin.ts",
     "src/search/sqlite-worker.js",
+    "src/streams/relay/relay.ts",
   ],
   entryNames: "[name]",
   outdir: "dist",

@@ -22,6 +22,7 @@ import { presence } from "./presence";
 import { reactions } from "./reactions";
 import { search } from "./search";
 import { servers } from "./servers";
+import { streams } from "./streams";
 import { threads } from "./threads";
 import { unreads } from "./unreads";
 
@@ -51,4 +52,5 @@ export const FEATURES: Feature[] = [
   pairing,
   outbound,
   linked,
+  streams,
 ];

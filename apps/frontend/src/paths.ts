@@ -9,6 +9,7 @@ export const paths = {
   signUp: "/sign-up",
   discover: "/discover",
   friends: "/friends",
+  goLive: "/live",
   settings: (page = ""): string => `/settings/${page}`,
   invite: (code: string, host?: string): string =>
     `/invite/${code}${host ? `?host=${encodeURIComponent(host)}` : ""}`,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { streamsSnapshotSchema } from "./live/streams";
 import { memberSchema } from "./members";
 import { statusSchema } from "./presence";
 import { refusalSchema } from "./refusal";
@@ -42,6 +43,7 @@ export const connectionEvents = [
     /** Only conversations with something unread. */
     unreads: z.array(unreadSchema),
     attention: attentionSchema,
+    streams: streamsSnapshotSchema.optional(),
   }),
   z.object({ type: z.literal("pong") }),
   /** Follows the events that the command caused. */

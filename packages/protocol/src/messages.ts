@@ -3,6 +3,7 @@ import { attachmentSchema } from "./attachments";
 import { sealedSchema } from "./envelopes";
 import { orElse } from "./errors";
 import { LIMITS } from "./limits";
+import { streamCardSchema } from "./live/streams";
 import { peopleSchema } from "./members";
 import { emoji, reactionSchema } from "./reactions";
 import { noAnswer, route } from "./route";
@@ -58,6 +59,8 @@ export const messageSchema = z.object({
   mentions: z.array(z.string()),
   attachments: z.array(attachmentSchema),
   reactions: z.array(reactionSchema),
+  /** The live stream that it announces. */
+  stream: streamCardSchema.optional(),
   createdAt: instant,
   editedAt: instant.optional(),
   /** A tombstone, which keeps no content. History pages leave these out. */

@@ -19,6 +19,7 @@ import { KeyStore } from "./dms/KeyStore";
 import { FileStore } from "./files/FileStore";
 import { Lifetime } from "./Lifetime";
 import { Link, tokensKey } from "./Link";
+import { LiveStore } from "./live/LiveStore";
 import { Outbox } from "./outbox/Outbox";
 import { PeopleStore } from "./people/PeopleStore";
 import { PresenceStore } from "./people/PresenceStore";
@@ -59,6 +60,7 @@ export class Profile {
   readonly drafts: DraftStore;
   readonly files: FileStore;
   readonly outbox: Outbox;
+  readonly live: LiveStore;
   readonly calls: CallStore;
 
   /** Absent until the cache or the host has given it. */
@@ -105,6 +107,7 @@ export class Profile {
     this.drafts = new DraftStore(this);
     this.files = new FileStore(this);
     this.outbox = new Outbox(this);
+    this.live = new LiveStore(this);
     this.calls = new CallStore(this);
   }
 
@@ -142,6 +145,7 @@ export class Profile {
         this.drafts.restore(),
         this.files.restore(),
         this.outbox.restore(),
+        this.live.restore(),
         this.calls.preferences.restore(),
       ]);
     } finally {

@@ -5,6 +5,7 @@ import { formatMessageTime, useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import type { Hit } from "../../stores/dms/search/ConversationIndex";
 import { Avatar, closeOverlays, Column, Row, Tappable, Text } from "../../ui";
+import { useIsWatched } from "../Live/Discreet";
 import { Highlighted } from "../Search/Highlighted";
 import { goTo } from "../Shell/goTo";
 import { titleOf } from "./titles";
@@ -18,8 +19,9 @@ export const SearchHit = observer(function SearchHit({
   hit: Hit;
   showsPlace: boolean;
 }) {
-  const { t } = useTranslation("dms");
+  const { t } = useTranslation(["dms", "live"]);
   const profile = useProfile();
+  const isWatched = useIsWatched();
   const author = profile.people.get(hit.authorId);
   const name = author?.name ?? t("someone");
   const dm = profile.dms.get(hit.conversationId);
@@ -48,7 +50,11 @@ export const SearchHit = observer(function SearchHit({
           </Text>
         </Row>
         <Text variant="small">
-          <Highlighted text={shorten(hit.text, MOST_CHARACTERS)} />
+          {isWatched ? (
+            t("live:discreet.notice")
+          ) : (
+            <Highlighted text={shorten(hit.text, MOST_CHARACTERS)} />
+          )}
         </Text>
         {dm && showsPlace && (
           <Text variant="caption" tone="muted" lines={1}>

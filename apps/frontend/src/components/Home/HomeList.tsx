@@ -4,6 +4,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { Header, useIsWide } from "../../ui";
 import { DmList } from "../Dms/DmList";
+import { GoLiveRow, LiveNow } from "../Live/LiveNow";
 import { FirstServer } from "./FirstServer";
 
 /** What stands above the direct messages. */
@@ -12,7 +13,13 @@ const Sections = observer(function Sections() {
   // Wide screens have the centre for this.
   const wide = useIsWide();
   const isNew = servers.all.length === 0 && link.state !== "starting";
-  return <>{isNew && !wide && <FirstServer />}</>;
+  return (
+    <>
+      <GoLiveRow />
+      <LiveNow />
+      {isNew && !wide && <FirstServer />}
+    </>
+  );
 });
 
 /** The list panel outside servers. */

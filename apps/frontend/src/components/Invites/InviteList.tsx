@@ -15,6 +15,7 @@ import {
   ListRow,
   SkeletonRows,
 } from "../../ui";
+import { Discreet } from "../Live/Discreet";
 import { copyInvite } from "./copyInvite";
 import { describeTerms } from "./terms";
 
@@ -50,36 +51,38 @@ export const InviteList = observer(function InviteList({
   if (data.invites.length === 0)
     return <EmptyState compact icon={TicketIcon} title={t("invites.none")} />;
   return (
-    <ListGroup>
-      {data.invites.map((invite) => {
-        const { code, creatorId } = invite;
-        const name = people.get(creatorId, serverId)?.name;
-        const maker = name ? [t("invites.madeBy", { name })] : [];
-        return (
-          <ListRow
-            key={code}
-            title={code}
-            description={[describeTerms(invite), ...maker].join("\n")}
-            actions={
-              <>
-                <IconButton
-                  size="sm"
-                  icon={CopyIcon}
-                  label={t("invites.copyNamed", { code })}
-                  onPress={() => copyInvite(inviteLink(host, code))}
-                />
-                <IconButton
-                  size="sm"
-                  intent="danger"
-                  icon={TrashIcon}
-                  label={t("invites.revokeNamed", { code })}
-                  onPress={() => revoke(invite)}
-                />
-              </>
-            }
-          />
-        );
-      })}
-    </ListGroup>
+    <Discreet>
+      <ListGroup>
+        {data.invites.map((invite) => {
+          const { code, creatorId } = invite;
+          const name = people.get(creatorId, serverId)?.name;
+          const maker = name ? [t("invites.madeBy", { name })] : [];
+          return (
+            <ListRow
+              key={code}
+              title={code}
+              description={[describeTerms(invite), ...maker].join("\n")}
+              actions={
+                <>
+                  <IconButton
+                    size="sm"
+                    icon={CopyIcon}
+                    label={t("invites.copyNamed", { code })}
+                    onPress={() => copyInvite(inviteLink(host, code))}
+                  />
+                  <IconButton
+                    size="sm"
+                    intent="danger"
+                    icon={TrashIcon}
+                    label={t("invites.revokeNamed", { code })}
+                    onPress={() => revoke(invite)}
+                  />
+                </>
+              }
+            />
+          );
+        })}
+      </ListGroup>
+    </Discreet>
   );
 });

@@ -5,6 +5,7 @@ import { Platform, Share } from "react-native";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { Button, Column, QrCode, Row, Text } from "../../ui";
+import { Discreet } from "../Live/Discreet";
 import { copyInvite } from "./copyInvite";
 import { describeTerms } from "./terms";
 
@@ -17,20 +18,22 @@ export function InviteTicket({ invite }: { invite: Invite }) {
   const link = inviteLink(useProfile().host, code);
   return (
     <Column gap={4}>
-      <Column align="center" gap={3}>
-        <QrCode value={link} label={t("invites.qr")} size={QR_PT} />
-        <Column gap={1} width="100%">
-          <Text selectable tone="secondary" align="center">
-            {link.slice(0, -code.length)}
-            <Text weight="semibold" tone="brand">
-              {code}
+      <Discreet>
+        <Column align="center" gap={3}>
+          <QrCode value={link} label={t("invites.qr")} size={QR_PT} />
+          <Column gap={1} width="100%">
+            <Text selectable tone="secondary" align="center">
+              {link.slice(0, -code.length)}
+              <Text weight="semibold" tone="brand">
+                {code}
+              </Text>
             </Text>
-          </Text>
-          <Text variant="caption" tone="muted" align="center">
-            {describeTerms(invite)}
-          </Text>
+            <Text variant="caption" tone="muted" align="center">
+              {describeTerms(invite)}
+            </Text>
+          </Column>
         </Column>
-      </Column>
+      </Discreet>
       <Row wrap gap={2}>
         <Button
           grow

@@ -14,6 +14,7 @@ import {
   toast,
   type Sheet,
 } from "../../ui";
+import { Discreet } from "../Live/Discreet";
 import { CompareCode, Waiting } from "./CompareCode";
 
 /** On the new device: a QR code to be scanned, or a short code to compare. */
@@ -70,9 +71,11 @@ export const LinkOfferPage = observer(function LinkOfferPage({
   return (
     <>
       <Text tone="secondary">{t("offer.steps")}</Text>
-      <Column center>
-        <QrCode value={offer.qrText} label={t("offer.qr")} size={240} />
-      </Column>
+      <Discreet>
+        <Column center>
+          <QrCode value={offer.qrText} label={t("offer.qr")} size={240} />
+        </Column>
+      </Discreet>
       <Waiting text={t("offer.waiting")} />
     </>
   );

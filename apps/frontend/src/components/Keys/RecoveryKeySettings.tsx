@@ -13,6 +13,7 @@ import {
   Text,
   toast,
 } from "../../ui";
+import { Discreet } from "../Live/Discreet";
 import { CodeGrid } from "./CodeGrid";
 import { KeysPending } from "./KeysPending";
 import { LinkThisDevice } from "./LinkThisDevice";
@@ -32,7 +33,9 @@ function NewKeyPage({ recoveryKey, replaces, onSaved }: NewKeyProps) {
   return (
     <>
       <Text tone="secondary">{t("recovery.keepSafe")}</Text>
-      <CodeGrid label={t("recovery.label")} groups={recoveryKey.split("-")} />
+      <Discreet>
+        <CodeGrid label={t("recovery.label")} groups={recoveryKey.split("-")} />
+      </Discreet>
       {replaces && <Notice intent="warning" text={t("recovery.replaces")} />}
       <Column gap={2}>
         <Button

@@ -1,8 +1,10 @@
+import { observer } from "mobx-react";
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
 import { attempt, confirm, Text } from "../../ui";
+import { useIsWatched } from "../Live/Discreet";
 import { goTo } from "../Shell/goTo";
 
 interface Props {
@@ -31,8 +33,18 @@ async function follow(url: string, isMasked: boolean, host: string) {
   if (isWanted) await Linking.openURL(url);
 }
 
-export function LinkSpan({ url, isMasked, children }: Props) {
+export const LinkSpan = observer(function LinkSpan({
+  url,
+  isMasked,
+  children,
+}: Props) {
   const { host } = useProfile();
+  if (useIsWatched() && url.includes("/invite/"))
+    return (
+      <Text italic tone="muted">
+        {t("live:discreet.invite")}
+      </Text>
+    );
   return (
     <Text
       role="link"
@@ -48,4 +60,4 @@ export function LinkSpan({ url, isMasked, children }: Props) {
       {children}
     </Text>
   );
-}
+});

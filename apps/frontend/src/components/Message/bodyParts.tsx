@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import { MessageAttachments } from "../Attachments/MessageAttachments";
 import { UnreadablePart } from "../Dms/UnreadablePart";
+import { StreamPart } from "../Live/StreamSummary";
 import type { BodyProps } from "./Body.types";
 import { BodyText } from "./BodyText";
 
@@ -9,6 +10,7 @@ const BODY_PARTS: ComponentType<BodyProps>[] = [
   UnreadablePart,
   BodyText,
   MessageAttachments,
+  StreamPart,
 ];
 
 export function Body(props: BodyProps) {

@@ -1,4 +1,5 @@
 import { CallLayer } from "../Calls/mounts";
+import { LiveBanner } from "../Live/LiveBanner";
 import { useQuickSwitcher } from "../QuickSwitcher/useQuickSwitcher";
 import { OfflineBanner, UpdateBanner } from "./Banners";
 import type { Place } from "./place";
@@ -10,6 +11,7 @@ export function AlwaysOn({ place }: { place: Place }) {
     <>
       <OfflineBanner />
       <UpdateBanner />
+      <LiveBanner />
       <CallLayer />
     </>
   );
