@@ -147,7 +147,11 @@ export class Attendance {
   /** Every node visits every room, so the seats of one that died are cleared by the rest. */
   private async callRoll(): Promise<void> {
     for (const roomId of await this.rooms.openIds()) {
-      await this.rooms.change(roomId, (room) => this.callRollIn(room));
+      await this.rooms
+        .change(roomId, (room) => this.callRollIn(room))
+        .catch((err: unknown) =>
+          this.app.log.error({ err, roomId }, "A room's roll call failed"),
+        );
     }
   }
 

@@ -11,7 +11,7 @@ import type { Scope } from "../db/Tx";
 import { refuse } from "../failures";
 import type { Audience } from "../realtime/topics";
 import type { Settings } from "../settings";
-import { setMedia, unseat, type Room, type Seat } from "./room";
+import { setMedia, unseat, type Room } from "./room";
 
 type Rights = Pick<Participant, "maySpeak" | "mayStream" | "silenced">;
 
@@ -92,7 +92,7 @@ export function showsAddressToStrangers(
 export async function review(
   scope: Scope,
   room: Room,
-  seats: Seat[] = room.seats,
+  seats = room.seats,
 ): Promise<void> {
   for (const seat of seats) {
     const access = await accessRoom(scope, seat.userId, room.call.roomId).catch(

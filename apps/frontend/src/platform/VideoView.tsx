@@ -7,9 +7,9 @@ import {
 } from "react-native-webrtc";
 import type { VideoViewProps } from "./VideoView.types";
 
-function lendStream(track: unknown, use: (url: string) => void) {
+function lendStream(track: unknown, show: (url: string) => void) {
   const stream = new MediaStream([track as MediaStreamTrack]);
-  use(stream.toURL());
+  show(stream.toURL());
   // The track is its owner's to release.
   return () => stream.release(false);
 }

@@ -1,13 +1,8 @@
 import { ExtensionStorage } from "@bacons/apple-targets";
 import { pause, systemClock } from "@bandstand/client";
 import Constants from "expo-constants";
-import { createRef, type ComponentType } from "react";
-import {
-  findNodeHandle,
-  NativeModules,
-  Platform,
-  type View,
-} from "react-native";
+import { createRef, type Component, type ComponentType } from "react";
+import { findNodeHandle, NativeModules, Platform } from "react-native";
 import { ScreenCapturePickerView } from "react-native-webrtc";
 import type { VideoQuality } from "../stores/rtc";
 
@@ -15,7 +10,7 @@ import type { VideoQuality } from "../stores/rtc";
 const START_WITHIN_MS = 30_000;
 const LOOK_EVERY_MS = 250;
 
-const picker = createRef<View>();
+const picker = createRef<Component>();
 const Picker = ScreenCapturePickerView as ComponentType<{ ref: typeof picker }>;
 
 /** Draws nothing. On iOS, the screen can be shared only while this is mounted. */

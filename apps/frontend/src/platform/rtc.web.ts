@@ -14,8 +14,12 @@ async function openScreen({
         height: { ideal: height, max: height },
         frameRate: { ideal: frameRate, max: frameRate },
       },
-      // Others must not hear themselves come back.
-      audio: { restrictOwnAudio: true } as MediaTrackConstraints,
+      // It is not a voice to be cleaned up, and others must not hear themselves in it.
+      audio: {
+        noiseSuppression: false,
+        autoGainControl: false,
+        restrictOwnAudio: true,
+      } as MediaTrackConstraints,
     });
     const [video] = stream.getVideoTracks();
     return video && { video, audio: stream.getAudioTracks()[0] };

@@ -91,7 +91,7 @@ export class Janus {
     const { JANUS_URL = refuse("voice_unavailable"), JANUS_SECRET } =
       this.app.settings;
     const line = await Line.open(JANUS_URL, JANUS_SECRET, (err) => {
-      if (err ?? this.guests.size > 0)
+      if (err !== undefined || this.guests.size > 0)
         this.app.log.error({ err }, "Janus cannot be reached");
       this.contact = undefined;
       this.guests.clear();

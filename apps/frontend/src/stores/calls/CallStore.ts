@@ -37,13 +37,12 @@ export class CallStore {
     });
 
     // A server's list is fetched again when its structure changes, since other rooms may be in view.
-    const listsDue = (): Map<string | undefined, unknown> =>
-      link.state === "ready"
-        ? new Map([
-            [undefined, true],
-            ...servers.all.map((s) => [s.id, s.loadedRev] as const),
-          ] as [string | undefined, unknown][])
-        : new Map();
+    const listsDue = () => {
+      const revs = new Map<string | undefined, number | undefined>();
+      if (link.state !== "ready") return revs;
+      for (const { id, loadedRev } of servers.all) revs.set(id, loadedRev);
+      return revs.set(undefined, 0);
+    };
     lifetime.onEnd(
       reaction(listsDue, (due, before) => {
         for (const [serverId, rev] of due) {

@@ -25,6 +25,9 @@ export class OpenCalls {
     for (const type of ["call.update", "call.end", "call.missed"] as const)
       events.on(type, (change) => this.hear(change));
     events.on("call.seated", ({ call }) => this.byRoom.set(call.roomId, call));
+    // Coming into a group, or leaving one, brings no news of its call.
+    for (const type of ["dm.update", "dm.remove"] as const)
+      events.on(type, () => this.refresh());
   }
 
   /** Of a server, or without one of the direct conversations. */

@@ -1,5 +1,10 @@
 import type { Cancel } from "@bandstand/client";
-import { SOURCES, type CallMedia, type Source } from "@bandstand/protocol";
+import {
+  isRefusal,
+  SOURCES,
+  type CallMedia,
+  type Source,
+} from "@bandstand/protocol";
 import {
   action,
   autorun,
@@ -41,6 +46,7 @@ export class OwnMedia {
   });
   readonly failures = observable.map<Device, unknown>([], { deep: false });
   private microphoneTry = 0;
+  private isCameraResting = false;
 
   constructor(
     private readonly profile: Profile,
@@ -57,9 +63,10 @@ export class OwnMedia {
       talking: false,
       ...wishes,
     };
-    makeObservable<this, "microphoneTry">(this, {
+    makeObservable<this, "microphoneTry" | "isCameraResting">(this, {
       wishes: observableRef,
       microphoneTry: observable,
+      isCameraResting: observable,
       shown: computedStruct,
       wish: action,
       flipCamera: action,
@@ -114,13 +121,12 @@ export class OwnMedia {
   }
 
   private keepDevices(): Cancel[] {
-    const { link, calls, services } = this.profile;
-    const { rtc } = services;
+    const {
+      calls,
+      services: { rtc },
+    } = this.profile;
     const chosen = () => calls.preferences.chosen;
     const mayStream = () => !!this.rights()?.mayStream;
-    const retryMicrophone = (): void => {
-      if (this.failures.has("microphone")) this.retry("microphone");
-    };
     return [
       whileSet(
         () =>
@@ -137,7 +143,7 @@ export class OwnMedia {
         () =>
           mayStream() &&
           this.wishes.camera &&
-          (link.inForeground || !services.calls.isPhone) && {
+          !this.isCameraResting && {
             deviceId: chosen().camera,
             facing: this.wishes.facing,
           },
@@ -155,14 +161,26 @@ export class OwnMedia {
             return { screen: capture?.video, screenAudio: capture?.audio };
           }),
       ),
-      // One may have been plugged in, or allowed in the system's settings.
-      rtc.watchDevices(retryMicrophone),
-      reaction(() => link.inForeground, retryMicrophone),
+      rtc.watchDevices(() => {
+        if (
+          isRefusal(this.failures.get("microphone"), "microphone_unavailable")
+        )
+          this.retry("microphone");
+      }),
     ];
   }
 
   private keepPrivate(): Cancel[] {
+    const { link, services } = this.profile;
     return [
+      // Only an open camera rests: Android's own permission prompt also puts the app off screen.
+      reaction(
+        () =>
+          services.calls.isPhone &&
+          !link.inForeground &&
+          (this.isCameraResting || this.tracks.has("camera")),
+        (rests) => (this.isCameraResting = rests),
+      ),
       autorun(() => {
         const microphone = this.tracks.get("microphone");
         if (microphone) microphone.enabled = this.isTransmitting;
