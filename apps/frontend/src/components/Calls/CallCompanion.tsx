@@ -2,13 +2,11 @@ import { useKeepAwake } from "expo-keep-awake";
 import { when } from "mobx";
 import { observer } from "mobx-react";
 import { useEffect } from "react";
-import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { useLatest } from "../../hooks/useLatest";
-import { t } from "../../i18n";
 import { BroadcastPicker } from "../../platform/broadcast";
 import type { CallSession } from "../../stores/calls/CallSession";
-import { Column, toast, useIsWide } from "../../ui";
+import { Column, useIsWide } from "../../ui";
 import { useShell } from "../Shell/useShell";
 import { CallBar } from "./CallStrip";
 import { openCallScreen } from "./openCallScreen";
@@ -24,25 +22,19 @@ export const CallCompanion = observer(function CallCompanion({
 }: {
   session: CallSession;
 }) {
-  const device = useDevice();
   const profile = useProfile();
   const wide = useIsWide();
   const isWide = useLatest(wide);
   const { isCentreVisible, isSideVisible } = useShell();
 
-  useEffect(() => {
-    const stop = when(
-      () => session.own !== undefined,
-      () => isWide.current || openCallScreen(session),
-    );
-    return () => {
-      stop();
-      // Under another profile nothing would show that the microphone is on.
-      if (device.active !== profile) session.leave();
-      const { parting = "left" } = session;
-      if (parting !== "left") toast.info(t(`calls:parting.${parting}`));
-    };
-  }, [device, profile, session, isWide]);
+  useEffect(
+    () =>
+      when(
+        () => session.own !== undefined,
+        () => isWide.current || openCallScreen(session),
+      ),
+    [session, isWide],
+  );
 
   const isDockAway = !wide && (isCentreVisible || isSideVisible);
   return (

@@ -3,11 +3,11 @@ import { observer } from "mobx-react";
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
 import { useTranslation } from "../../i18n";
 import { Avatar, Column, EmptyState, Row, Text, useTheme } from "../../ui";
+import { HANDFUL, lineUp } from "./lineUp";
 import { SoundMarks } from "./Marks";
 import { useWho } from "./useWho";
 
-const MOST_SHOWN = 12;
-const FACE_WIDTH_PT = 80;
+const FACE_WIDTH_PT = 104;
 
 const Face = observer(function Face({
   participant,
@@ -23,17 +23,26 @@ const Face = observer(function Face({
       role="listitem"
       align="center"
       gap={1.5}
-      width={FACE_WIDTH_PT * textScale}
+      width={FACE_WIDTH_PT * Math.sqrt(textScale)}
     >
-      <Avatar {...who} size={60} />
-      <Row gap={1} maxWidth="100%">
-        <SoundMarks participant={participant} tone="muted" />
-        <Column shrink>
-          <Text variant="small" align="center" lines={1}>
-            {who.name}
-          </Text>
-        </Column>
-      </Row>
+      <Column>
+        <Avatar {...who} size={60} />
+        {!participant.audio && (
+          <Row
+            level="floating"
+            bordered
+            radius="full"
+            gap={1}
+            p={1}
+            style={{ position: "absolute", end: -6, bottom: -2 }}
+          >
+            <SoundMarks participant={participant} tone="muted" />
+          </Row>
+        )}
+      </Column>
+      <Text variant="small" align="center" lines={2}>
+        {who.name}
+      </Text>
     </Column>
   );
 });
@@ -60,9 +69,11 @@ export function Company({
   return (
     <Column align="center" gap={4} py={4}>
       <Row role="list" wrap justify="center" align="start" gap={2}>
-        {participants.slice(0, MOST_SHOWN).map((participant) => (
-          <Face key={participant.userId} {...{ participant, serverId }} />
-        ))}
+        {lineUp(participants)
+          .slice(0, HANDFUL)
+          .map((participant) => (
+            <Face key={participant.userId} {...{ participant, serverId }} />
+          ))}
       </Row>
       <Text variant="title" align="center">
         {t("lobby.here", { count })}

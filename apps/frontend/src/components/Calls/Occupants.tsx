@@ -15,11 +15,9 @@ import {
   type Anchor,
 } from "../../ui";
 import { loadCallScreens } from "./lazy";
+import { HANDFUL, lineUp } from "./lineUp";
 import { MARK, SoundMarks } from "./Marks";
 import { useWho } from "./useWho";
-
-/** A town hall must not push the other channels out of reach. */
-const MOST_LISTED = 12;
 
 const Occupant = observer(function Occupant({
   call: { roomId, serverId },
@@ -79,7 +77,7 @@ export const Occupants = observer(function Occupants({
   const { calls } = useProfile();
   const call = calls.in(channel.id);
   if (!call) return null;
-  const more = call.participants.length - MOST_LISTED;
+  const more = call.participants.length - HANDFUL;
   const edge = calls.sessionIn(channel.id)
     ? intents.success.fill
     : colors.border;
@@ -90,9 +88,11 @@ export const Occupants = observer(function Occupants({
       ps={2}
       style={{ marginStart: 18, borderStartWidth: 2, borderColor: edge }}
     >
-      {call.participants.slice(0, MOST_LISTED).map((participant) => (
-        <Occupant key={participant.userId} {...{ call, participant }} />
-      ))}
+      {lineUp(call.participants)
+        .slice(0, HANDFUL)
+        .map((participant) => (
+          <Occupant key={participant.userId} {...{ call, participant }} />
+        ))}
       {more > 0 && (
         <Column p={2}>
           <Text variant="caption" tone="muted">

@@ -32,6 +32,8 @@ const RING_PT = 3;
 const LARGEST_AVATAR_PT = 112;
 /** Below this height a tile is a thumbnail, with no room for buttons or notes. */
 const ROOMY_FROM_PT = 110;
+/** In a lower tile, a centred avatar would run under the name. */
+const CLEAR_OF_TAG_FROM_PT = 150;
 const OVERLAY = [StyleSheet.absoluteFill, { pointerEvents: "none" }] as const;
 
 interface PortraitProps {
@@ -49,6 +51,7 @@ function Portrait({ who, size: { width, height }, note }: PortraitProps) {
       center
       gap={2}
       p={2}
+      pt={height < CLEAR_OF_TAG_FROM_PT ? 8 : 2}
       fill={withAlpha(identityColor(who.id), 0.45)}
     >
       <Column style={!!note && { opacity: 0.6 }}>

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import type { CallSession } from "../../stores/calls/CallSession";
 import { Column } from "../../ui";
 import { GAP_PT, tileSizeFor, type Size } from "./layout";
+import { lineUp } from "./lineUp";
 import { AwaitedTile, Tile } from "./Tile";
 
 const THUMBNAIL: Size = { width: 128, height: 72 };
@@ -24,7 +25,7 @@ const Arrangement = observer(function Arrangement({
   room: Size;
 }) {
   const { own, others, focus, call } = session;
-  const people = own ? [...others, own] : others;
+  const people = lineUp(own ? [...others, own] : others);
   const feeds = (["screen", "camera"] as const).flatMap((source) =>
     people
       .filter(({ screen }) => screen || source === "camera")

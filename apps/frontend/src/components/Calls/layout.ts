@@ -1,7 +1,6 @@
 export const GAP_PT = 8;
-const MIN_TILE_PT = { width: 150, height: 120 };
-/** A face does well in anything near this shape. */
-const EASY_RATIO = 1.2;
+const MIN_TILE_PT = { width: 140, height: 120 };
+/** Upright or on its side, no tile is longer than a screen. */
 const WIDEST_RATIO = 16 / 9;
 
 export interface Size {
@@ -12,26 +11,24 @@ export interface Size {
 const share = (length: number, parts: number): number =>
   Math.floor((length - GAP_PT * (parts - 1)) / parts);
 
+const trim = ({ width, height }: Size): Size => ({
+  width: Math.min(width, Math.floor(height * WIDEST_RATIO)),
+  height: Math.min(height, Math.floor(width * WIDEST_RATIO)),
+});
+
 /** The biggest tiles that fill the stage. Rather than shrink past reading, a crowd scrolls. */
 export function tileSizeFor(count: number, stage: Size): Size {
   const mostColumns = Math.floor(
     (stage.width + GAP_PT) / (MIN_TILE_PT.width + GAP_PT),
   );
-  const worth = ({ width, height }: Size): number =>
-    Math.min(width / EASY_RATIO, height);
-
-  let best = { width: stage.width, height: share(stage.height, count) };
-  for (let columns = 2; columns <= Math.min(count, mostColumns); columns++) {
-    const size = {
-      width: share(stage.width, columns),
-      height: share(stage.height, Math.ceil(count / columns)),
-    };
-    if (worth(size) > worth(best) || best.height < MIN_TILE_PT.height)
-      best = size;
-  }
-  const height = Math.max(best.height, MIN_TILE_PT.height);
-  return {
-    width: Math.min(best.width, Math.floor(height * WIDEST_RATIO)),
-    height: Math.min(height, Math.floor(best.width * WIDEST_RATIO)),
-  };
+  const sizeAt = (columns: number): Size => ({
+    width: share(stage.width, columns),
+    height: share(stage.height, Math.ceil(count / columns)),
+  });
+  const length = Math.max(1, Math.min(count, mostColumns));
+  const [best] = Array.from({ length }, (_, index) => sizeAt(index + 1))
+    .filter(({ height }) => height >= MIN_TILE_PT.height)
+    .map(trim)
+    .sort((a, b) => b.width * b.height - a.width * a.height);
+  return best ?? trim({ ...sizeAt(length), height: MIN_TILE_PT.height });
 }

@@ -1,12 +1,27 @@
 import { observer } from "mobx-react";
+import { useEffect } from "react";
 import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
+import { t } from "../../i18n";
+import { toast } from "../../ui";
 import { CallCompanion, CallStrip, DmCall, Ringing } from "./lazy";
 
 /** Above the panels: rings for any of the device's profiles, and the way back to a call. */
 export const CallLayer = observer(function CallLayer() {
-  const { session } = useProfile().calls;
-  const called = useDevice().profiles.find(({ calls }) => calls.incoming);
+  const device = useDevice();
+  const profile = useProfile();
+  const { session } = profile.calls;
+  useEffect(
+    () => () => {
+      // Under another profile nothing would show that the microphone is on.
+      if (device.active !== profile) session?.leave();
+      const parting = session?.parting ?? "left";
+      if (parting !== "left") toast.info(t(`calls:parting.${parting}`));
+    },
+    [device, profile, session],
+  );
+
+  const called = device.profiles.find(({ calls }) => calls.incoming);
   const call = called?.calls.incoming;
   return (
     <>

@@ -1,7 +1,12 @@
 import type { ComponentProps, ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { IconButton, Row, type Intent } from "../../ui";
 
 const PANEL_RADIUS_PT = 34;
+/** On a narrower phone, six large controls would not fit in a row. */
+const ROOMY_FROM_PT = 376;
+
+const useIsRoomy = (): boolean => useWindowDimensions().width >= ROOMY_FROM_PT;
 
 /** The floating panel under a picture. It wraps before it overflows. */
 export function RoundControls({
@@ -18,7 +23,7 @@ export function RoundControls({
       self="center"
       justify="center"
       wrap
-      gap={1.5}
+      gap={useIsRoomy() ? 1.5 : 1}
       p={2}
       level="floating"
       bordered
@@ -38,7 +43,7 @@ interface RoundControlProps extends ComponentProps<typeof IconButton> {
 export function RoundControl({ lit, ...rest }: RoundControlProps) {
   return (
     <IconButton
-      size="lg"
+      size={useIsRoomy() ? "lg" : "md"}
       weight="fill"
       {...(lit ? { look: "filled", intent: lit } : { look: "tinted" })}
       {...rest}
