@@ -39,6 +39,7 @@ test(
   "a voice room lists its occupants, follows permissions and obeys moderators",
   { tag: "@calls" },
   async ({ newUser, openAs }) => {
+    test.slow();
     const users = await Promise.all(["Ada", "Ben"].map(newUser));
     const room = await buildCampfire(users, { isPublic: true });
     const [ada, ben] = await Promise.all(

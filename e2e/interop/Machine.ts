@@ -49,6 +49,9 @@ export class Machine {
     return {
       here,
       there,
+      /** Lets the machine reach the tests' other addresses this way. */
+      makeDefault: () =>
+        run(...this.entry, "ip", "route", "replace", "default", "via", here),
       unplug: () => run("ip", "link", "set", name, "down"),
       plugIn: () => run("ip", "link", "set", name, "up"),
     };

@@ -1,5 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
-import { findChromium, QUIET_FLAGS } from "./chromium";
+import { findWholeChromium, QUIET_FLAGS } from "./chromium";
 
 /**
  * For `test.use`: a browser with a made-up camera, microphone and screen.
@@ -18,7 +18,7 @@ export function fakeDevices({
       : "--deny-permission-prompts",
     ...flags,
   ];
-  return { launchOptions: { executablePath: findChromium(), args } };
+  return { launchOptions: { executablePath: findWholeChromium(), args } };
 }
 
 /** Lets `statsOf` see the connections that the page makes from now on. */
