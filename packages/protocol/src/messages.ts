@@ -9,6 +9,7 @@ import { emoji, reactionSchema } from "./reactions";
 import { noAnswer, route } from "./route";
 import { fitsIn, tidyText } from "./text";
 import { id, instant, queryInteger } from "./values";
+import { workCardSchema } from "./work/items";
 
 /** Stands in `Message.mentions`, beside user and role ids. */
 export const EVERYONE = "everyone";
@@ -61,6 +62,8 @@ export const messageSchema = z.object({
   reactions: z.array(reactionSchema),
   /** The live stream that it announces. */
   stream: streamCardSchema.optional(),
+  /** The pull request, issue or task that it follows. */
+  work: workCardSchema.optional(),
   createdAt: instant,
   editedAt: instant.optional(),
   /** A tombstone, which keeps no content. History pages leave these out. */
