@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { orElse } from "./errors";
+import { inviteCode } from "./invites";
 import { LIMITS } from "./limits";
 import { noAnswer, noInput, route } from "./route";
 import { fitsIn, hasLength, line } from "./text";
@@ -35,6 +36,9 @@ export const currentPassword = typedPassword
 export const signUpForm = z.object({ email, password: newPassword });
 export const signInForm = z.object({ email, password: currentPassword });
 
+/** Proves one sign-in with the host's provider, once. */
+export const providerToken = z.string().min(1).max(200);
+
 const device = {
   deviceName: line(LIMITS.titleLength, "title_length").optional(),
 };
@@ -61,17 +65,20 @@ export const authRoutes = {
   register: route({
     method: "POST",
     path: "/auth/register",
-    summary: "Make an account: the first step of sign-up",
+    summary:
+      "The first step of sign-up, with an email and a password or a provider token",
     openTo: "anyone",
-    input: signUpForm.extend(device),
+    input: signUpForm
+      .extend({ providerToken, invite: inviteCode, ...device })
+      .partial(),
     answer: sessionSchema,
   }),
   login: route({
     method: "POST",
     path: "/auth/login",
-    summary: "Sign in",
+    summary: "Sign in, with an email and a password or a provider token",
     openTo: "anyone",
-    input: signInForm.extend(device),
+    input: signInForm.extend({ providerToken, ...device }).partial(),
     answer: sessionSchema,
   }),
   refresh: route({

@@ -47,13 +47,15 @@ export const accountSchema = userSchema.extend({
 });
 export type Account = z.infer<typeof accountSchema>;
 
+export const locale = z.string().regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/);
+
 export const accountChanges = z
   .object({
     username,
     displayName,
     avatarUrl: pictureUrl.nullable(),
     bio: paragraph(LIMITS.bioLength, "bio_length"),
-    locale: z.string().regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/),
+    locale,
     theme: z
       .string()
       .regex(/^[a-z-]{1,32}$/)

@@ -1,10 +1,14 @@
 import type { AdminCommand, Terminal } from "./command";
+import { planCodes, resetLink, signUpCodes } from "./issuing";
 import { dmReports, reinstate, suspend } from "./people";
 
 const COMMANDS = new Map<string, AdminCommand>([
   ["suspend", suspend],
   ["reinstate", reinstate],
   ["dm-reports", dmReports],
+  ["reset-link", resetLink],
+  ["sign-up-codes", signUpCodes],
+  ["plan-codes", planCodes],
 ]);
 
 function help(): string {

@@ -2,10 +2,18 @@ import type { App } from "../app";
 import { createBackend } from "../backend";
 import { closeServices, openServices } from "../configure";
 import { scheduleJob } from "../jobs/schedule";
+import type { SearchIndex } from "../search/SearchIndex";
 import { LocalBus, type Notice } from "../services/bus";
 import type { Settings } from "../settings";
 import type { Terminal } from "./command";
 import { runCommand } from "./commands";
+
+/** The running backend keeps the search index, and two must never do so at once. */
+const UNTOUCHED_INDEX: SearchIndex = {
+  catchUp: () => Promise.resolve(false),
+  find: () => Promise.reject(new Error("A command cannot search")),
+  close: () => Promise.resolve(),
+};
 
 interface Visit {
   app: App;
@@ -22,6 +30,7 @@ async function visit(settings: Settings): Promise<Visit> {
   bus.listen((published) => notices.push(...published));
   const services = await openServices(settings, {
     bus,
+    searchIndex: UNTOUCHED_INDEX,
     logStream: process.stderr,
   });
   const { app, close } = await createBackend(services, settings);

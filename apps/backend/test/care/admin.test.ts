@@ -15,7 +15,7 @@ async function startOperatedHost() {
 
   async function admin(...words: string[]) {
     const lines: string[] = [];
-    const settings = readSettings({ DATA_DIR });
+    const settings = readSettings({ DATA_DIR, LOG_LEVEL: "warn" });
     await runAdmin(words, { settings, print: (line) => lines.push(line) });
     return lines.join("\n");
   }
