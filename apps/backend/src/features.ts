@@ -1,24 +1,31 @@
 import { accounts } from "./accounts";
 import { admin } from "./admin";
+import { ai } from "./ai";
 import type { Feature } from "./app";
 import { art } from "./art";
 import { boards } from "./boards";
 import { calls } from "./calls";
 import { community } from "./community";
+import { deletion } from "./deletion";
 import { discover } from "./discover";
 import { dms } from "./dms";
+import { dataExport } from "./export";
 import { files } from "./files";
 import { forums } from "./forums";
 import { friends } from "./friends";
 import { invites } from "./invites";
 import { keys } from "./keys";
 import { linked } from "./linked";
+import { mail } from "./mail";
 import { members } from "./members";
 import { messages } from "./messages";
 import { outbound } from "./outbound";
 import { pairing } from "./pairing";
 import { pictures } from "./pictures";
+import { plans } from "./plans";
 import { presence } from "./presence";
+import { provider } from "./provider";
+import { push } from "./push";
 import { reactions } from "./reactions";
 import { search } from "./search";
 import { servers } from "./servers";
@@ -29,6 +36,13 @@ import { unreads } from "./unreads";
 export const FEATURES: Feature[] = [
   accounts,
   admin,
+  provider,
+  mail,
+  plans,
+  push,
+  ai,
+  dataExport,
+  deletion,
   pictures,
   servers,
   members,

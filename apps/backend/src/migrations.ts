@@ -1,3 +1,4 @@
+import { createCareTables } from "./accounts/care-tables";
 import { createAccountTables } from "./accounts/tables";
 import { createAdminTables } from "./admin/tables";
 import { createArtTables } from "./art/tables";
@@ -5,6 +6,7 @@ import { createBoardTables } from "./boards/tables";
 import { createCallTables } from "./calls/tables";
 import { createCommunityTables } from "./community/tables";
 import type { Migration } from "./db/migrate";
+import { createDeletionTables } from "./deletion/tables";
 import { createDiscoverTables } from "./discover/tables";
 import { createDmTables } from "./dms/tables";
 import { createFileTables } from "./files/tables";
@@ -17,6 +19,8 @@ import { createMemberTables } from "./members/tables";
 import { createMessageTables } from "./messages/tables";
 import { createPairingTables } from "./pairing/tables";
 import { createPictureTables } from "./pictures/tables";
+import { createPlanTables } from "./plans/tables";
+import { createPushTables } from "./push/tables";
 import { createReactionTables } from "./reactions/tables";
 import { createServerTables } from "./servers/tables";
 import { createThreadTables } from "./threads/tables";
@@ -37,6 +41,10 @@ export const MIGRATIONS: Record<string, Migration> = {
   "010-art": createArtTables,
   "011-files": createFileTables,
   "080-admin": createAdminTables,
+  "081-care": createCareTables,
+  "082-plans": createPlanTables,
+  "083-push": createPushTables,
+  "084-deletion": createDeletionTables,
   "030-community": createCommunityTables,
   "020-friends": createFriendTables,
   "021-keys": createKeyTables,

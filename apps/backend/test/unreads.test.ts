@@ -1,6 +1,13 @@
 import { expect, test } from "vitest";
 import { addHiddenChannel, changeMember } from "./arrange";
-import { DAY_MS, expectRefusal, ManualClock, startCommunity } from "./helpers";
+import { settledPushes } from "./care/helpers";
+import {
+  DAY_MS,
+  expectRefusal,
+  ManualClock,
+  ManualClock,
+  startCommunity,
+} from "./helpers";
 
 const unreadsOf = async (user) => (await user.connect()).unreads;
 const inboxOf = async (user) =>
@@ -106,7 +113,8 @@ test("a thread keeps its parent's count, and is listed only while it is active",
 });
 
 test("@everyone notifies nobody from inside code, or without the permission", async () => {
-  const { ada, ben, general } = await startCommunity();
+  const community = await startCommunity({ clock: new ManualClock() });
+  const { ada, ben, general } = community;
   const sent = [await ben.say(general, "@everyone")];
   for (const user of [ada, ben]) {
     sent.push(
@@ -117,6 +125,9 @@ test("@everyone notifies nobody from inside code, or without the permission", as
   expect(sent.flatMap(({ mentions }) => mentions)).toEqual([]);
   expect(await unreadsOf(ada)).toMatchObject([{ count: 3, mentionSeqs: [] }]);
   expect(await unreadsOf(ben)).toMatchObject([{ count: 2, mentionSeqs: [] }]);
+  expect(await settledPushes(community, ben)).toEqual([]);
+  await ada.request({ type: "ping" });
+  expect(ada.heard("push")).toEqual([]);
 });
 
 test("the inbox holds each message that means one once, newest first, and follows edits", async () => {

@@ -1,3 +1,4 @@
+export * from "./account";
 export * from "./echo-socket";
 export * from "./free-port";
 export * from "./logins";

@@ -6,6 +6,7 @@ import {
   readSettings,
 } from "@bandstand/backend";
 import { createApi } from "@bandstand/client";
+import { startAccountStandIns } from "./account";
 import { startBundler, warmUp } from "./bundler";
 import { stageDemo } from "./demo";
 import { DemoClock } from "./demo/DemoClock";
@@ -37,6 +38,8 @@ const clock = new DemoClock();
 const settings = readSettings({
   PUBLIC_URL: address,
   LOG_LEVEL: "warn",
+  // A provider knows its people by its address, so that stays the same.
+  ...(await startAccountStandIns(address, port + 1)),
   ...process.env,
   HOST: LOOPBACK,
   PORT: "0",

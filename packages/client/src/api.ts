@@ -76,7 +76,7 @@ export function createApi(
       const answer = await exchange(
         url,
         { method: route.method, headers, body: file ? asForm(file) : body },
-        file ? UPLOAD_WITHIN_MS : ANSWER_WITHIN_MS,
+        route.answerWithinMs ?? (file ? UPLOAD_WITHIN_MS : ANSWER_WITHIN_MS),
       );
       return readAnswer(route.answer, ...answer);
     };

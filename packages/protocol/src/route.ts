@@ -18,6 +18,8 @@ export interface Route {
   /** The body is multipart, with one field named `file`. */
   upload?: true;
   answer: z.ZodType;
+  /** How long a client waits, where that is longer than usual. */
+  answerWithinMs?: number;
 }
 
 export function route<const R extends Route>(declaration: R): R {

@@ -66,7 +66,7 @@ async function admit(
     .execute();
 }
 
-async function dismiss(
+export async function dismiss(
   tx: Tx,
   { conversationId, afterSeq: rev }: Roster,
   userId: string,

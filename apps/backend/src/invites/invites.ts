@@ -48,7 +48,7 @@ async function findInvite({ db }: Scope, code: string): Promise<InviteRow> {
   return invite ?? refuse("invite_unknown");
 }
 
-function checkStillWorks({ now }: Scope, invite: InviteRow): void {
+export function checkStillWorks({ now }: Scope, invite: InviteRow): void {
   if ((invite.expiresAt ?? Infinity) <= now) refuse("invite_expired");
   if (invite.uses >= (invite.maxUses ?? Infinity)) refuse("invite_used_up");
 }
