@@ -1,10 +1,10 @@
+import type { ErrorCode } from "@bandstand/protocol";
 import { pino } from "pino";
 import { authenticate, type Authenticate } from "./access/sessions";
 import type { App } from "./app";
 import { Background } from "./Background";
-import { migrate } from "./db/migrate";
 import { Writer } from "./db/Writer";
-import { explainFailures } from "./failures";
+import { explainFailures, type Explain } from "./failures";
 import { FEATURES } from "./features";
 import { Hooks } from "./hooks";
 import { Router } from "./http/Router";
@@ -18,6 +18,14 @@ import type { Services } from "./services";
 import { eventNotice } from "./services/bus";
 import { rateLimiter } from "./services/shared-state";
 import type { Settings } from "./settings";
+import { upgrade } from "./upkeep/upgrade";
+
+declare module "./hooks" {
+  interface HookTypes {
+    /** A request or command failed through no fault of its caller. */
+    failed: (code: ErrorCode) => void;
+  }
+}
 
 export interface Backend {
   app: App;
@@ -27,18 +35,30 @@ export interface Backend {
   close: () => Promise<void>;
 }
 
+function reporting(hooks: Hooks, explain: Explain): Explain {
+  return (error) => {
+    const refusal = explain(error);
+    if (refusal.status >= 500)
+      for (const hook of hooks.get("failed")) hook(refusal.code);
+    return refusal;
+  };
+}
+
+async function checkHealth({ db }: App): Promise<{ status: "ok" }> {
+  await db.selectFrom("jobs").select("id").limit(1).execute();
+  return { status: "ok" };
+}
+
 export async function createBackend(
   services: Services,
   settings: Settings,
 ): Promise<Backend> {
   const { database, bus, clock } = services;
-  await migrate(database.writer, MIGRATIONS);
-
   const log = pino({ level: settings.LOG_LEVEL }, services.logStream);
-  const explain = explainFailures(database, log);
   const signIn: Authenticate = (token) => authenticate(app, token);
   const background = new Background(log);
   const hooks = new Hooks();
+  const explain = reporting(hooks, explainFailures(database, log));
   const writer = new Writer(services, hooks, background.add);
   const jobs = new JobQueue(services, hooks, writer.write, log);
   const http = await createHttp(settings, log, explain);
@@ -66,8 +86,14 @@ export async function createBackend(
     limit: rateLimiter(services.state, settings.RATE_LIMIT_FACTOR),
     background: background.add,
   };
+  await upgrade(app, MIGRATIONS);
+
+  const { METRICS_HOST, METRICS_PORT } = settings;
+  const metrics = METRICS_PORT
+    ? (await import("./metrics")).createMetricsServer(app)
+    : undefined;
   const gateway = new Gateway(app, commands, signIn, explain);
-  app.route("health", () => ({ status: "ok" as const }));
+  app.route("health", () => checkHealth(app));
   for (const feature of FEATURES) await feature.register(app);
   const unhandled = [...router.unhandled, ...commands.unhandled];
   if (unhandled.length > 0) {
@@ -77,6 +103,7 @@ export async function createBackend(
   return {
     app,
     async listen() {
+      await metrics?.listen({ host: METRICS_HOST, port: METRICS_PORT });
       await jobs.start();
       gateway.start();
       const url = await http.listen({
@@ -90,6 +117,7 @@ export async function createBackend(
       await Promise.all([gateway.close(), closeHttp(http), jobs.stop()]);
       for (const shutDown of hooks.get("shutdown")) await shutDown();
       await background.finished();
+      await metrics?.close();
     },
   };
 }

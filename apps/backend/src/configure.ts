@@ -1,16 +1,12 @@
-import { mkdir } from "node:fs/promises";
-import { join, resolve } from "node:path";
-import { destination } from "pino";
+import { resolve } from "node:path";
 import { z } from "zod";
 import type { Feature } from "./app";
-import { openSqlite } from "./db/sqlite";
 import { FEATURES } from "./features";
-import { loadSecret } from "./Secrets";
 import type { Services } from "./services";
 import { LocalBus } from "./services/bus";
 import { systemClock } from "./services/clock";
-import { DiskFileStore } from "./services/DiskFileStore";
 import { LocalState } from "./services/LocalState";
+import { openDatabase, openFiles, openLog, openSecret } from "./services/open";
 import { coreSettings, type Settings } from "./settings";
 
 /** Checks the settings of every feature. An empty variable counts as unset. */
@@ -35,7 +31,8 @@ export function readSettings(
   // npm runs a script in its workspace, and says in INIT_CWD where it was typed.
   const from = given.INIT_CWD ?? ".";
   settings.DATA_DIR = resolve(from, settings.DATA_DIR);
-  settings.WEB_DIR &&= resolve(from, settings.WEB_DIR);
+  for (const path of ["WEB_DIR", "TLS_CERT_FILE", "TLS_KEY_FILE"] as const)
+    settings[path] &&= resolve(from, settings[path]);
   return settings;
 }
 
@@ -45,16 +42,12 @@ export async function openServices(
   given: Partial<Services> = {},
 ): Promise<Services> {
   const clock = given.clock ?? systemClock;
-  const inDataDir = async (name: string): Promise<string> => {
-    await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-    return join(settings.DATA_DIR, name);
-  };
   const openers: NonNullable<Feature["services"]> = {
     clock: () => clock,
-    logStream: () => destination({ sync: false }),
-    secret: async () => loadSecret(await inDataDir("secret")),
-    database: async () => openSqlite(await inDataDir("bandstand.db")),
-    files: async () => DiskFileStore.open(await inDataDir("files")),
+    logStream: openLog,
+    secret: openSecret,
+    database: openDatabase,
+    files: openFiles,
     bus: () => new LocalBus(),
     state: () => new LocalState(clock),
   };

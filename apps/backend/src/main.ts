@@ -1,6 +1,8 @@
 import { fileURLToPath } from "node:url";
 import { closeServices, createBackend, openServices, readSettings } from ".";
+import { insistOnEncryption } from "./http/encryption";
 
+const STOP_WITHIN_MS = 25_000;
 const PC_APP_DIR = fileURLToPath(
   new URL("../../frontend/dist", import.meta.url),
 );
@@ -10,11 +12,19 @@ async function serve(): Promise<void> {
     process.on("SIGINT", resolve).on("SIGTERM", resolve);
   });
   const settings = readSettings({ WEB_DIR: PC_APP_DIR, ...process.env });
+  insistOnEncryption(settings);
   const services = await openServices(settings);
   const backend = await createBackend(services, settings);
   await backend.listen();
 
   await stopAsked;
+  const { log } = backend.app;
+  log.info("Finishing the work in hand, then stopping");
+  // All that was confirmed is on disk, and an unfinished job runs again.
+  setTimeout(() => {
+    log.error("Some work did not finish in time");
+    process.exit(1);
+  }, STOP_WITHIN_MS).unref();
   await backend.close();
   await closeServices(services);
 }

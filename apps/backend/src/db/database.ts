@@ -23,5 +23,7 @@ export interface Database {
   faultOf: (error: unknown) => "disk_full" | "busy" | undefined;
   /** Erases what the engine's own log still holds of deleted rows. */
   scrub?: () => void;
+  /** Reads every page and reference, where the engine leaves that to us. */
+  findDamage?: () => string[];
   close: () => void | Promise<void>;
 }

@@ -31,7 +31,6 @@ class Compiler extends SqliteQueryCompiler {
 }
 
 class Adapter extends SqliteAdapter {
-   
   override get supportsTransactionalDdl(): boolean {
     return true;
   }

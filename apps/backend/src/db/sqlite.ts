@@ -37,6 +37,17 @@ function queriesOn(connection: Sqlite.Database, mayWrite: boolean): Db {
   return new Kysely({ dialect: sqliteDialect(run) });
 }
 
+function findDamage(connection: Sqlite.Database): string[] {
+  return connection
+    .prepare<[], string>(
+      `select integrity_check from pragma_integrity_check where integrity_check != 'ok'
+       union select format('Rows of %s refer to %s that are gone.', "table", parent)
+       from pragma_foreign_key_check`,
+    )
+    .pluck()
+    .all();
+}
+
 /** Opens a database file, or with ":memory:" one that lasts until it is closed. */
 export function openSqlite(path: string): Database {
   const writing = connect(path, false);
@@ -57,6 +68,7 @@ export function openSqlite(path: string): Database {
       return /^SQLITE_(?:BUSY|LOCKED)/.test(code) ? "busy" : undefined;
     },
     scrub: () => void writing.pragma("wal_checkpoint(truncate)"),
+    findDamage: () => findDamage(reading),
     close() {
       reading.close();
       writing.close();

@@ -9,7 +9,9 @@ import {
   type FastifyReply,
 } from "fastify";
 import type { Explain } from "../failures";
+import { isWithin } from "../networks";
 import type { Settings } from "../settings";
+import { followRenewals, readCertificate, refuseCleartext } from "./encryption";
 import { describeApi } from "./openapi";
 import { CONTENT_POLICY, isAppPage, serveWebApp } from "./web-app";
 
@@ -47,13 +49,19 @@ export async function createHttp(
   const fail = (error: FastifyError, _: unknown, reply: FastifyReply): void => {
     sendRefusal(reply, refusalOfFastify(error) ?? explain(error));
   };
+  const { TRUST_PROXY } = settings;
   // Fastify is given no logger: its lines hold whole addresses, with their codes and queries.
-  const http = fastify({
+  const http: FastifyInstance = fastify({
+    https: await readCertificate(settings),
+    trustProxy:
+      TRUST_PROXY.length > 0 && ((address) => isWithin(TRUST_PROXY, address)),
     bodyLimit: LIMITS.requestBytes,
     routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
     frameworkErrors: fail,
   });
   http.setErrorHandler(fail);
+  followRenewals(http, settings, log);
+  refuseCleartext(http, settings);
   // Many clients label every request as JSON, also one with no body.
   const parseJson = http.getDefaultJsonParser("error", "error");
   http.addContentTypeParser<string>(

@@ -1,6 +1,6 @@
-import { join } from "node:path";
 import type { Rate } from "@bandstand/protocol";
 import type { Feature } from "../app";
+import { pathsIn } from "../data-folder";
 import { Fts5Index } from "./Fts5Index";
 import { Indexer } from "./Indexer";
 import { searchMessages } from "./search";
@@ -9,7 +9,7 @@ const SEARCHES: Rate = { count: 5, periodMs: 1000, burst: 50 };
 
 export const search: Feature = {
   services: {
-    searchIndex: ({ DATA_DIR }) => new Fts5Index(join(DATA_DIR, "search.db")),
+    searchIndex: ({ DATA_DIR }) => new Fts5Index(pathsIn(DATA_DIR).searchIndex),
   },
   register(app) {
     const indexer = new Indexer(app);

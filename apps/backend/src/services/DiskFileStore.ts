@@ -34,7 +34,8 @@ async function syncFolder(path: string): Promise<void> {
 }
 
 export class DiskFileStore implements FileStore {
-  private constructor(private readonly root: string) {}
+  /** Enough for reading. To write, use `open`. */
+  constructor(private readonly root: string) {}
 
   /** Clears what a crash left half written, but not what a running backend is writing. */
   static async open(root: string): Promise<DiskFileStore> {

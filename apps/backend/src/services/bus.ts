@@ -2,13 +2,14 @@ import type { ServerEvent } from "@bandstand/protocol";
 import { topicsOf, type Audience } from "../realtime/topics";
 
 /** Something to do to every socket that is on any of the topics in `to`. */
-export type Notice = { to: readonly string[] } & (
+export type Notice = { to: readonly string[] } &
   /** In a crowd, one that `canWait` is held a moment for a write to share. */
-  | { kind: "event"; json: string; canWait?: boolean }
-  /** Leaves each topic that starts with one of `leave`, then joins those in `join`. */
-  | { kind: "move"; leave: readonly string[]; join: readonly string[] }
-  | { kind: "disconnect" }
-);
+  (
+    | { kind: "event"; json: string; canWait?: boolean }
+    /** Leaves each topic that starts with one of `leave`, then joins those in `join`. */
+    | { kind: "move"; leave: readonly string[]; join: readonly string[] }
+    | { kind: "disconnect" }
+  );
 
 /** Carries notices, in order, to every node of a host. */
 export interface Bus {

@@ -1,0 +1,17 @@
+import { mkdir } from "node:fs/promises";
+import { join } from "node:path";
+
+/** Where things are in a data folder. A backup is laid out the same way. */
+export function pathsIn(folder: string) {
+  return {
+    database: join(folder, "bandstand.db"),
+    searchIndex: join(folder, "search.db"),
+    secret: join(folder, "secret"),
+    files: join(folder, "files"),
+    beforeUpgrade: join(folder, "before-upgrade"),
+  };
+}
+
+export async function makePrivateFolder(folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+}

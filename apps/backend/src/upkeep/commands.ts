@@ -1,0 +1,11 @@
+import type { AdminCommand } from "../admin/command";
+import { backup } from "./backup";
+import { check } from "./check";
+import { markRestored, restore } from "./restore";
+
+export const UPKEEP_COMMANDS: [string, AdminCommand][] = [
+  ["backup", backup],
+  ["restore", restore],
+  ["mark-restored", markRestored],
+  ["check", check],
+];
