@@ -32,6 +32,7 @@ import { servers } from "./servers";
 import { streams } from "./streams";
 import { threads } from "./threads";
 import { unreads } from "./unreads";
+import { upkeep } from "./upkeep";
 
 export const FEATURES: Feature[] = [
   accounts,
@@ -43,6 +44,7 @@ export const FEATURES: Feature[] = [
   ai,
   dataExport,
   deletion,
+  upkeep,
   pictures,
   servers,
   members,

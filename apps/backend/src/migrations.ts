@@ -25,6 +25,7 @@ import { createReactionTables } from "./reactions/tables";
 import { createServerTables } from "./servers/tables";
 import { createThreadTables } from "./threads/tables";
 import { createUnreadTables } from "./unreads/tables";
+import { createUpkeepTables } from "./upkeep/tables";
 
 /** Run in the order of their numbers. A released one is never changed. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -40,6 +41,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   "009-unreads": createUnreadTables,
   "010-art": createArtTables,
   "011-files": createFileTables,
+  "110-upkeep": createUpkeepTables,
   "080-admin": createAdminTables,
   "081-care": createCareTables,
   "082-plans": createPlanTables,

@@ -1,4 +1,5 @@
 import {
+  PROTOCOL_VERSION,
   Refusal,
   SOCKET_PATH,
   type Command,
@@ -24,6 +25,8 @@ interface ConnectionOptions {
   onEvents: (events: ServerEvent[]) => void;
   /** The connection broke, or an attempt failed. */
   onLost: () => void;
+  /** The host no longer serves this version of the app. */
+  onOutdated?: () => void;
 }
 
 /** Keeps a signed-in socket open, coming back with backoff whenever it is lost. */
@@ -82,9 +85,17 @@ export class Connection {
       this.line = new Line(
         openSocket(this.host.replace(/^http/, "ws") + SOCKET_PATH),
         clock,
-        { type: "auth", token, status: this.options.status() },
+        {
+          type: "auth",
+          token,
+          protocol: PROTOCOL_VERSION,
+          status: this.options.status(),
+        },
         (events) => {
-          if (events[0]?.type === "ready") {
+          const [first] = events;
+          if (first?.type === "error" && first.code === "app_too_old")
+            this.options.onOutdated?.();
+          if (first?.type === "ready") {
             wasReady = true;
             this.state = "ready";
             this.failures = 0;

@@ -1,14 +1,20 @@
 import { z } from "zod";
 import { streamsSnapshotSchema } from "./live/streams";
+import { orElse } from "./errors";
 import { memberSchema } from "./members";
 import { statusSchema } from "./presence";
 import { refusalSchema } from "./refusal";
 import { serverSchema } from "./servers";
 import { attentionSchema, unreadSchema } from "./unreads";
 import { accountSchema } from "./users";
+import { instant } from "./values";
 
 export const API_PREFIX = "/api";
 export const SOCKET_PATH = `${API_PREFIX}/socket`;
+
+/** Goes up when an app must change to keep working. Adding fields, routes and events does not count. */
+export const PROTOCOL_VERSION = 1;
+const OLDEST_PROTOCOL_SERVED = 1;
 
 export const CLOSE_CODES = {
   /** The token is expired or unknown, or its session has ended. */
@@ -26,6 +32,10 @@ export const connectionCommands = [
   z.object({
     type: z.literal("auth"),
     token: z.string().max(500),
+    protocol: z
+      .int()
+      .min(OLDEST_PROTOCOL_SERVED, orElse("app_too_old"))
+      .optional(),
     /** Given here, so that an invisible user never shows for a moment. */
     status: statusSchema.default("online"),
   }),
@@ -44,6 +54,10 @@ export const connectionEvents = [
     unreads: z.array(unreadSchema),
     attention: attentionSchema,
     streams: streamsSnapshotSchema.optional(),
+    /** When this changes, what a device has stored may be ahead of the host. */
+    lastRestore: z
+      .object({ restoredAt: instant, backupAt: instant })
+      .optional(),
   }),
   z.object({ type: z.literal("pong") }),
   /** Follows the events that the command caused. */

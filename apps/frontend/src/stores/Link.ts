@@ -47,6 +47,8 @@ export class Link {
   hasNetwork = true;
   inForeground = true;
   state: "starting" | "ready" | "lost" = "starting";
+  /** The host has refused this version of the app. */
+  isOutdated = false;
   private readonly connection: Connection;
 
   constructor(
@@ -69,14 +71,17 @@ export class Link {
       // One action for the frame, so that a burst of events is drawn once.
       onEvents: action((events) => {
         this.state = "ready";
+        this.isOutdated = false;
         this.events.emit(events);
       }),
       onLost: action(() => (this.state = "lost")),
+      onOutdated: action(() => (this.isOutdated = true)),
     });
     makeObservable(this, {
       hasNetwork: observable,
       inForeground: observable,
       state: observable,
+      isOutdated: observable,
       isOffline: computed,
     });
   }

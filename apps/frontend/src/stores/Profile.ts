@@ -23,6 +23,7 @@ import { LiveStore } from "./live/LiveStore";
 import { Outbox } from "./outbox/Outbox";
 import { PeopleStore } from "./people/PeopleStore";
 import { PresenceStore } from "./people/PresenceStore";
+import { Rollback } from "./Rollback";
 import { ServerStore } from "./servers/ServerStore";
 import type { Services } from "./services";
 import { keepSnapshot } from "./snapshot";
@@ -48,6 +49,7 @@ export class Profile {
   readonly api: Api;
   readonly events: EventHub;
 
+  readonly rollback: Rollback;
   readonly people: PeopleStore;
   readonly presence: PresenceStore;
   readonly servers: ServerStore;
@@ -95,6 +97,7 @@ export class Profile {
     this.events.on("account.update", ({ account }) => this.setAccount(account));
 
     // Stores hear each event in this order.
+    this.rollback = new Rollback(this);
     this.people = new PeopleStore(this);
     this.presence = new PresenceStore(this);
     this.servers = new ServerStore(this);

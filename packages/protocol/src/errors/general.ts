@@ -11,6 +11,10 @@ export const generalErrors = {
   unauthorized: error(401, "Sign in again to continue."),
   forbidden: error(403, "You don't have permission to do that."),
   not_found: error(404, "That doesn't exist, or you can't see it."),
+  app_too_old: error(
+    426,
+    "This version of Bandstand is too old for this host. Update the app to carry on.",
+  ),
   rate_limited: error(429, "That's too fast. Wait a moment and try again."),
   internal: error(500, "Something went wrong on the host. Try again."),
   busy: error(503, "The host is busy. Try again in a moment."),

@@ -3,6 +3,7 @@ import { LiveBanner } from "../Live/LiveBanner";
 import { useQuickSwitcher } from "../QuickSwitcher/useQuickSwitcher";
 import { OfflineBanner, UpdateBanner } from "./Banners";
 import type { Place } from "./place";
+import { RollbackBanner } from "./RollbackBanner";
 
 /** Mounted above the panels for as long as a profile is active. */
 export function AlwaysOn({ place }: { place: Place }) {
@@ -12,6 +13,7 @@ export function AlwaysOn({ place }: { place: Place }) {
       <OfflineBanner />
       <UpdateBanner />
       <LiveBanner />
+      <RollbackBanner />
       <CallLayer />
     </>
   );

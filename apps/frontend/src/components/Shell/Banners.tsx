@@ -6,9 +6,11 @@ import { Notice, useTheme } from "../../ui";
 import { restartApp, useHasUpdate } from "./installedApp";
 
 export const OfflineBanner = observer(function OfflineBanner() {
-  const { t } = useTranslation(["shell", "common"]);
+  const { t } = useTranslation(["shell", "common", "errors"]);
   const { largeText, wide } = useTheme();
   const { link } = useProfile();
+  if (link.isOutdated)
+    return <Notice banner intent="warning" text={t("errors:app_too_old")} />;
   if (!link.isOffline) return null;
   return (
     <Notice
