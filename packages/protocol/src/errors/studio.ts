@@ -44,7 +44,12 @@ export const studioErrors = {
   studio_disk_full: error(507, "The desktop's disk is full."),
   studio_encoder_failed: error(500, "The desktop couldn't encode the video."),
   studio_failed: error(500, "The desktop couldn't do that."),
-  camera_replaced: error(409, "Another phone is now the studio's camera."),
+  studio_crashed: error(
+    500,
+    "The studio has stopped drawing. Close it and open it again.",
+  ),
+  pairing_qr_foreign: error(400, "That isn't the studio's QR code."),
+  obs_not_connected: error(503, "Connect to OBS in the studio on your PC."),
   obs_port: error(400, "A port is a number from 1 to 65535."),
   obs_password_wrong: error(403, "OBS didn't accept that password."),
   obs_unreachable: error(

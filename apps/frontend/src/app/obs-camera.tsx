@@ -1,0 +1,1 @@
+export { CameraPageScreen as default } from "../components/Studio/CameraPageScreen";

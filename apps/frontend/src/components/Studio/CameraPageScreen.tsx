@@ -1,0 +1,1 @@
+export { NoStudioScreen as CameraPageScreen } from "./NoStudioScreen";

@@ -1,0 +1,1 @@
+export { NoStudioScreen as StudioScreen } from "./NoStudioScreen";

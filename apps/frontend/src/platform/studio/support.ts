@@ -1,0 +1,2 @@
+/** The studio is part of the PC app. */
+export const canRunStudio = false as boolean;
