@@ -9,6 +9,10 @@ export const paths = {
   signUp: "/sign-up",
   discover: "/discover",
   friends: "/friends",
+  studio: "/studio",
+  streamDeck: "/remote/deck",
+  phoneCamera: "/remote/camera",
+  obsCamera: (token: string): string => `/obs-camera#${token}`,
   goLive: "/live",
   settings: (page = ""): string => `/settings/${page}`,
   invite: (code: string, host?: string): string =>

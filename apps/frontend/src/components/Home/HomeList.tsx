@@ -5,6 +5,7 @@ import { useTranslation } from "../../i18n";
 import { Header, useIsWide } from "../../ui";
 import { DmList } from "../Dms/DmList";
 import { GoLiveRow, LiveNow } from "../Live/LiveNow";
+import { StudioRows } from "../Studio/mounts";
 import { FirstServer } from "./FirstServer";
 
 /** What stands above the direct messages. */
@@ -16,6 +17,7 @@ const Sections = observer(function Sections() {
   return (
     <>
       <GoLiveRow />
+      <StudioRows />
       <LiveNow />
       {isNew && !wide && <FirstServer />}
     </>

@@ -1,6 +1,7 @@
 import { CallLayer } from "../Calls/mounts";
 import { LiveBanner } from "../Live/LiveBanner";
 import { useQuickSwitcher } from "../QuickSwitcher/useQuickSwitcher";
+import { StudioBanner } from "../Studio/mounts";
 import { OfflineBanner, UpdateBanner } from "./Banners";
 import type { Place } from "./place";
 import { RollbackBanner } from "./RollbackBanner";
@@ -12,6 +13,7 @@ export function AlwaysOn({ place }: { place: Place }) {
     <>
       <OfflineBanner />
       <UpdateBanner />
+      <StudioBanner />
       <LiveBanner />
       <RollbackBanner />
       <CallLayer />
