@@ -149,5 +149,5 @@ export async function resetPassword(
     return loadAccount(tx, userId);
   });
   sendMail(app, account, "passwordChanged");
-  return { email: account.email ?? "" };
+  return { userId: account.id };
 }

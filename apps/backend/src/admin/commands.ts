@@ -1,3 +1,4 @@
+import { UPKEEP_COMMANDS } from "../upkeep/commands";
 import type { AdminCommand, Terminal } from "./command";
 import { planCodes, resetLink, signUpCodes } from "./issuing";
 import { dmReports, reinstate, suspend } from "./people";
@@ -9,6 +10,7 @@ const COMMANDS = new Map<string, AdminCommand>([
   ["reset-link", resetLink],
   ["sign-up-codes", signUpCodes],
   ["plan-codes", planCodes],
+  ...UPKEEP_COMMANDS,
 ]);
 
 function help(): string {

@@ -39,12 +39,14 @@ export const ai: Feature = {
       return { text: await model.ask(instructions, body) };
     });
     app.route("summarise", async ({ userId, input }) => {
-      const access = await accessConversation(
-        app,
-        userId,
-        input.conversationId,
-      );
-      return summarise(app, await modelFor(app, userId, access), input);
+      const { conversationId } = input;
+      const access = await accessConversation(app, userId, conversationId);
+      const model = await modelFor(app, userId, access);
+      const { server, channel, conversation } = access;
+      const channelId =
+        conversation.kind === "thread" ? channel?.id : undefined;
+      const place = { conversationId, serverId: server?.id, channelId };
+      return { place, ...(await summarise(app, model, input)) };
     });
   },
 };

@@ -98,7 +98,7 @@ export async function summarise(
   scope: Scope,
   model: Model,
   { conversationId, afterSeq, locale }: CheckedInput<"summarise">,
-): Promise<AiSummary> {
+): Promise<Omit<AiSummary, "place">> {
   const all = await readAfter(scope, conversationId, afterSeq);
   if (all.length === 0) refuse("ai_nothing_to_read");
   const parts = intoParts(all);

@@ -82,6 +82,7 @@ export async function deliver(
     const push: Push = {
       id: randomUUID(),
       kind,
+      topic: `${kind}:${place?.conversationId ?? eventId ?? actorId ?? ""}`,
       place,
       eventId,
       title: fill(words.title, values),

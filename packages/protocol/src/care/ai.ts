@@ -3,6 +3,7 @@ import { inConversation, oneMessage } from "../messages";
 import { route } from "../route";
 import { locale } from "../users";
 import { id } from "../values";
+import { placeSchema } from "./push";
 
 /** The most that an operator may let their AI service take. */
 export const LONGEST_AI_WAIT_SEC = 170;
@@ -16,6 +17,7 @@ const summarySchema = z.object({
       sources: z.array(z.object({ id, authorName: z.string() })),
     }),
   ),
+  place: placeSchema,
   messageCount: z.int(),
   /** There were too many, so only the newest were read. */
   isPartial: z.boolean(),

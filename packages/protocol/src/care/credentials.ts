@@ -2,6 +2,7 @@ import { z } from "zod";
 import { currentPassword, email, newPassword } from "../auth";
 import { orElse } from "../errors";
 import { noAnswer, noInput, route } from "../route";
+import { id } from "../values";
 
 export const ACCOUNTS_PER_DEVICE = 5;
 
@@ -67,7 +68,7 @@ export const credentialRoutes = {
       token: z.string().max(200, orElse("reset_link_invalid")),
       newPassword,
     }),
-    answer: z.object({ email: z.string() }),
+    answer: z.object({ userId: id }),
   }),
   changePassword: route({
     method: "PUT",

@@ -13,17 +13,22 @@ export const PUSH_KINDS = [
 ] as const;
 export type PushKind = (typeof PUSH_KINDS)[number];
 
-export const pushSchema = z.object({
+export const placeSchema = messageSchema.pick({
+  conversationId: true,
+  serverId: true,
+  channelId: true,
+});
+
+const pushSchema = z.object({
   /** The same on every way by which it reaches a device. */
   id,
   kind: z.enum(PUSH_KINDS),
+  /** A newer push on the same topic takes the place of an older one. */
+  topic: z.string(),
   /** In the reader's language. */
   title: z.string(),
   body: z.string(),
-  place: messageSchema
-    .pick({ conversationId: true, serverId: true, channelId: true })
-    .extend({ messageId: id.optional() })
-    .optional(),
+  place: placeSchema.extend({ messageId: id.optional() }).optional(),
   eventId: id.optional(),
 });
 export type Push = z.infer<typeof pushSchema>;
