@@ -4,7 +4,7 @@ import { authenticate, type Authenticate } from "./access/sessions";
 import type { App } from "./app";
 import { Background } from "./Background";
 import { Writer } from "./db/Writer";
-import { explainFailures, type Explain } from "./failures";
+import { explainFailures, refuse, type Explain } from "./failures";
 import { FEATURES } from "./features";
 import { Hooks } from "./hooks";
 import { Router } from "./http/Router";
@@ -44,7 +44,8 @@ function reporting(hooks: Hooks, explain: Explain): Explain {
   };
 }
 
-async function checkHealth({ db }: App): Promise<{ status: "ok" }> {
+async function checkHealth({ db, services }: App): Promise<{ status: "ok" }> {
+  if (services.bus.isDown) refuse("busy");
   await db.selectFrom("jobs").select("id").limit(1).execute();
   return { status: "ok" };
 }
@@ -104,6 +105,7 @@ export async function createBackend(
     app,
     async listen() {
       await metrics?.listen({ host: METRICS_HOST, port: METRICS_PORT });
+      await bus.start?.(app.db, log);
       await jobs.start();
       gateway.start();
       const url = await http.listen({

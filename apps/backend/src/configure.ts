@@ -3,10 +3,15 @@ import { z } from "zod";
 import type { Feature } from "./app";
 import { FEATURES } from "./features";
 import type { Services } from "./services";
-import { LocalBus } from "./services/bus";
 import { systemClock } from "./services/clock";
-import { LocalState } from "./services/LocalState";
-import { openDatabase, openFiles, openLog, openSecret } from "./services/open";
+import {
+  openBus,
+  openDatabase,
+  openFiles,
+  openLog,
+  openSecret,
+  openState,
+} from "./services/open";
 import { coreSettings, type Settings } from "./settings";
 
 /** Checks the settings of every feature. An empty variable counts as unset. */
@@ -48,8 +53,8 @@ export async function openServices(
     secret: openSecret,
     database: openDatabase,
     files: openFiles,
-    bus: () => new LocalBus(),
-    state: () => new LocalState(clock),
+    bus: openBus,
+    state: () => openState(settings, clock),
   };
   for (const feature of FEATURES) Object.assign(openers, feature.services);
 

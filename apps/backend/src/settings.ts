@@ -24,6 +24,19 @@ const fields = z.object({
   TRUST_PROXY: networkList,
   METRICS_PORT: port.optional(),
   METRICS_HOST: z.string().default("127.0.0.1"),
+
+  DATABASE_URL: z.url({ protocol: /^postgres(?:ql)?$/ }).optional(),
+  REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
+  /** Takes the place of the data folder's secret, so that every node has the same. */
+  SECRET_KEY: z
+    .string()
+    .regex(/^[\w+/-]{43,}=*$/, "Give at least 32 random bytes, in base64")
+    .optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: webAddress.optional(),
+  S3_REGION: z.string().default("us-east-1"),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
 });
 
 type CoreSettings = z.output<typeof fields>;
@@ -32,6 +45,9 @@ type CoreSettings = z.output<typeof fields>;
 const NEEDS: [keyof CoreSettings, ...(keyof CoreSettings)[]][] = [
   ["TLS_CERT_FILE", "TLS_KEY_FILE"],
   ["TLS_KEY_FILE", "TLS_CERT_FILE"],
+  ["REDIS_URL", "DATABASE_URL", "SECRET_KEY", "S3_BUCKET"],
+  ["S3_BUCKET", "S3_ENDPOINT", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
+  ["S3_ENDPOINT", "S3_BUCKET"],
 ];
 
 export const coreSettings = fields.superRefine((settings, context) => {

@@ -15,6 +15,7 @@ import {
   type Services,
 } from "@bandstand/backend";
 import { MemoryFileStore } from "./memory-file-store";
+import { scratchDatabase } from "./scratch-database";
 
 const DOWN_FOR_MS = 20;
 
@@ -41,11 +42,20 @@ export interface MemoryBackend {
   stop: () => Promise<void>;
 }
 
-/** The real backend on loopback, with its database and files in memory. */
+/**
+ * The real backend on loopback, with its database and files in memory. With
+ * `TEST_POSTGRES_URL`, it gets a database of its own on that server instead.
+ */
 export async function startMemoryBackend(
   options: MemoryBackendOptions = {},
 ): Promise<MemoryBackend> {
+  const { TEST_POSTGRES_URL } = process.env;
+  const scratch =
+    TEST_POSTGRES_URL && !options.services?.database
+      ? await scratchDatabase(TEST_POSTGRES_URL)
+      : undefined;
   const settings = readSettings({
+    DATABASE_URL: scratch?.url,
     PORT: String(options.port ?? 0),
     WEB_DIR: options.webDir,
     LOG_LEVEL: options.logStream ? "debug" : "warn",
@@ -56,7 +66,7 @@ export async function startMemoryBackend(
   const services = await openServices(settings, {
     clock: options.clock,
     logStream: options.logStream ?? process.stderr,
-    database: openSqlite(":memory:"),
+    database: scratch ? undefined : openSqlite(":memory:"),
     files: new MemoryFileStore(),
     secret: randomBytes(32),
     ...options.services,
@@ -87,6 +97,7 @@ export async function startMemoryBackend(
     async stop() {
       await backend.close();
       await closeServices(services);
+      await scratch?.drop();
       await rm(settings.DATA_DIR, { recursive: true, force: true });
     },
   };

@@ -31,6 +31,8 @@ type Step = [Write, ...Write[]];
 interface Outcome {
   kept: Tx[];
   refused: Map<Write, Refusal>;
+  /** The commit's number on a bus between nodes. */
+  turn?: number;
 }
 
 function stepsOf(batch: Write[]): Step[] {
@@ -95,11 +97,13 @@ export class Writer {
   }
 
   private async commit(batch: Write[]): Promise<void> {
-    const { database } = this.services;
+    const { database, bus } = this.services;
     const outcome: Outcome = { kept: [], refused: new Map() };
     try {
       await database.writer.transaction().execute(async (db) => {
         for (const step of stepsOf(batch)) await this.run(db, step, outcome);
+        if (bus.stamp && outcome.kept.some((tx) => tx.notices.length > 0))
+          outcome.turn = await bus.stamp(db);
       });
     } catch (error) {
       if (batch.length === 1 || database.faultOf(error) === "busy") {
@@ -110,7 +114,7 @@ export class Writer {
       return;
     }
 
-    await this.announce(outcome.kept);
+    await this.announce(outcome);
     for (const write of batch) {
       const refusal = outcome.refused.get(write);
       if (refusal) write.reject(refusal);
@@ -140,9 +144,11 @@ export class Writer {
   }
 
   /** The writes are stored by now, so a failure here is logged and fails none of them. */
-  private async announce(kept: Tx[]): Promise<void> {
+  private async announce({ kept, turn }: Outcome): Promise<void> {
     const notices = kept.flatMap((tx) => tx.notices);
-    const published = this.attempt(() => this.services.bus.publish(notices));
+    const published = this.attempt(() =>
+      this.services.bus.publish(notices, turn),
+    );
     await Promise.allSettled([published]);
     for (const run of kept.flatMap((tx) => tx.followUps))
       void this.attempt(run);

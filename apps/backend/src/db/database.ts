@@ -16,11 +16,14 @@ export function toFlag(value: boolean): Flag {
 }
 
 export interface Database {
+  engine: "sqlite" | "postgres";
   reader: Db;
   /** Only for migrations and the queued writer. */
   writer: Db;
   /** Recognises the engine's errors that are no bug of ours. */
-  faultOf: (error: unknown) => "disk_full" | "busy" | undefined;
+  faultOf: (
+    error: unknown,
+  ) => "disk_full" | "busy" | "invalid_request" | undefined;
   /** Erases what the engine's own log still holds of deleted rows. */
   scrub?: () => void;
   /** Reads every page and reference, where the engine leaves that to us. */

@@ -1,6 +1,4 @@
 import {
-  OperatorNode,
-  PrimitiveValueListNode,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -10,22 +8,16 @@ import {
   type Dialect,
   type QueryResult,
 } from "kysely";
+import { listTestOf } from "./lists";
 
 class Compiler extends SqliteQueryCompiler {
   /** Binds an `in` list as one value, so that every length shares a prepared statement. */
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
-    const { leftOperand, operator, rightOperand } = node;
-    if (
-      !OperatorNode.is(operator) ||
-      !["in", "not in"].includes(operator.operator) ||
-      !PrimitiveValueListNode.is(rightOperand)
-    ) {
-      super.visitBinaryOperation(node);
-      return;
-    }
-    this.visitNode(leftOperand);
-    this.append(` ${operator.operator} (select value from json_each(`);
-    this.appendValue(JSON.stringify(rightOperand.values));
+    const test = listTestOf(node);
+    if (!test) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(` ${test.operator} (select value from json_each(`);
+    this.appendValue(JSON.stringify(test.values));
     this.append("))");
   }
 }

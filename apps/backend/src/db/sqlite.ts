@@ -60,6 +60,7 @@ export function openSqlite(path: string): Database {
   const reading = writing.memory ? writing : connect(path, true);
 
   return {
+    engine: "sqlite",
     reader: queriesOn(reading, false),
     writer: queriesOn(writing, true),
     faultOf(error) {

@@ -1,13 +1,8 @@
-import { searchTokens } from "@bandstand/protocol";
 import type { App } from "../app";
 import type { SearchHit, SearchIndex, SearchQuery } from "./SearchIndex";
-import {
-  forgetStale,
-  readChanges,
-  trackChanges,
-  type Indexable,
-} from "./sqlite-changes";
+import { forgetStale, readChanges, trackChanges } from "./sqlite-changes";
 import { SqliteThread } from "./SqliteThread";
+import { termsOf, tokensOf, type Indexable } from "./tokens";
 
 // The words arrive already split, so the `ascii` tokenizer only parts them at
 // spaces. With both kinds of secure delete and no WAL, deleted words leave the file.
@@ -20,43 +15,17 @@ const SET_UP = `
   insert into entries (entries, rank) values ('secure-delete', 1);
 `;
 
-// Where a message is and who wrote it are tokens too, which is far faster than
-// filtering the hits. No word can look like one: words hold no punctuation.
-const inServer = (id: string): string => `$${id}`;
-const inChannel = (id: string): string => `#${id}`;
-const byAuthor = (id: string): string => `@${id}`;
-
-function toEntries({
-  position,
-  id,
-  body,
-  authorId,
-  serverId,
-  channelId,
-}: Indexable): [number, string, string][] {
-  if (!serverId || !channelId) return [];
-  const tokens = searchTokens(body);
-  tokens.push(inServer(serverId), inChannel(channelId), byAuthor(authorId));
-  return [[position, tokens.join(" "), id]];
+function toEntries(message: Indexable): [number, string, string][] {
+  const words = tokensOf(message).join(" ");
+  return words ? [[message.position, words, message.id]] : [];
 }
 
 /** Tokens hold no quotes, so nothing that a user types is read as FTS5 syntax. */
-function toMatch({
-  phrases,
-  serverId,
-  channelId,
-  authorId,
-  hiddenChannelIds,
-}: SearchQuery): string {
-  const wanted = phrases.map((tokens) => tokens.join(" "));
-  wanted.push(channelId ? inChannel(channelId) : inServer(serverId));
-  if (authorId) wanted.push(byAuthor(authorId));
-
-  const all = wanted.map((phrase) => `"${phrase}"`).join(" AND ");
-  const hidden = hiddenChannelIds
-    .map((id) => `"${inChannel(id)}"`)
-    .join(" OR ");
-  return hidden && !channelId ? `(${all}) NOT (${hidden})` : all;
+function toMatch(query: SearchQuery): string {
+  const { wanted, unwanted } = termsOf(query);
+  const all = wanted.map((phrase) => `"${phrase.join(" ")}"`).join(" AND ");
+  const hidden = unwanted.map((token) => `"${token}"`).join(" OR ");
+  return hidden ? `(${all}) NOT (${hidden})` : all;
 }
 
 /** SQLite's full-text search, in a file of its own. Delete the file, and it is built again. */

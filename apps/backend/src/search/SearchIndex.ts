@@ -1,4 +1,5 @@
 import type { App } from "../app";
+import type { Db } from "../db/database";
 
 export interface SearchQuery {
   serverId: string;
@@ -23,8 +24,8 @@ export interface SearchIndex {
   /** Takes in a batch of what was sent, edited or deleted, and says whether more waits. Never called twice at once. */
   catchUp: (source: Pick<App, "db" | "write">) => Promise<boolean>;
   /** Newest first. */
-  find: (query: SearchQuery) => Promise<SearchHit[]>;
-  close: () => Promise<void>;
+  find: (query: SearchQuery, db: Db) => Promise<SearchHit[]>;
+  close?: () => Promise<void>;
 }
 
 declare module "../services" {

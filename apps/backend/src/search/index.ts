@@ -3,13 +3,17 @@ import type { Feature } from "../app";
 import { pathsIn } from "../data-folder";
 import { Fts5Index } from "./Fts5Index";
 import { Indexer } from "./Indexer";
+import { PostgresIndex } from "./PostgresIndex";
 import { searchMessages } from "./search";
 
 const SEARCHES: Rate = { count: 5, periodMs: 1000, burst: 50 };
 
 export const search: Feature = {
   services: {
-    searchIndex: ({ DATA_DIR }) => new Fts5Index(pathsIn(DATA_DIR).searchIndex),
+    searchIndex: ({ DATA_DIR, DATABASE_URL }) =>
+      DATABASE_URL
+        ? new PostgresIndex()
+        : new Fts5Index(pathsIn(DATA_DIR).searchIndex),
   },
   register(app) {
     const indexer = new Indexer(app);

@@ -32,7 +32,9 @@ export async function searchMessages(
     limit: HITS_PER_PAGE + 1,
   };
   const asksNothing = query.phrases.length === 0 && !authorId;
-  const hits = asksNothing ? [] : await app.services.searchIndex.find(query);
+  const hits = asksNothing
+    ? []
+    : await app.services.searchIndex.find(query, app.db);
 
   const page = hits.slice(0, HITS_PER_PAGE);
   const last = hits.length > page.length ? page.at(-1) : undefined;

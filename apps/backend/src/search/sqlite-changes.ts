@@ -1,23 +1,15 @@
 import { sql } from "kysely";
 import type { Db } from "../db/database";
+import type { Indexable } from "./tokens";
 
 const ROWS_PER_BATCH = 2000;
-
-/** A message to index, under its `rowid`. One that is deleted or direct has no `serverId`. */
-export interface Indexable {
-  position: number;
-  id: string;
-  body: string;
-  authorId: string;
-  serverId: string | null;
-  channelId: string | null;
-}
 
 interface Changes {
   /** Positions whose indexed words are out of date. */
   stale: number[];
   /** Give this to `forgetStale` once the index has the batch on disk. */
   lastNote: number | undefined;
+  /** A message's position is its `rowid`. */
   messages: Indexable[];
   /** The position up to which the index is complete after this batch. */
   cursor: number;

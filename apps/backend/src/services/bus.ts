@@ -1,4 +1,6 @@
 import type { ServerEvent } from "@bandstand/protocol";
+import type { FastifyBaseLogger } from "fastify";
+import type { Db } from "../db/database";
 import { topicsOf, type Audience } from "../realtime/topics";
 
 /** Something to do to every socket that is on any of the topics in `to`. */
@@ -14,9 +16,18 @@ export type Notice = { to: readonly string[] } &
 /** Carries notices, in order, to every node of a host. */
 export interface Bus {
   /** Resolves once this node's own listener has had them. */
-  publish: (notices: readonly Notice[]) => Promise<void>;
-  /** Gives a function that stops the listening. */
-  listen: (listener: (notices: readonly Notice[]) => void) => () => void;
+  publish: (notices: readonly Notice[], turn?: number) => Promise<void>;
+  /** `onGap` says that some may have been missed. Gives a function that stops the listening. */
+  listen: (
+    listener: (notices: readonly Notice[]) => void,
+    onGap?: () => void,
+  ) => () => void;
+
+  // Only a bus between nodes has these.
+  start?: (db: Db, log: FastifyBaseLogger) => Promise<void>;
+  /** Numbers a commit from inside it, for `publish`. */
+  stamp?: (db: Db) => Promise<number>;
+  readonly isDown?: boolean;
 }
 
 export function eventNotice(to: Audience, event: ServerEvent): Notice {

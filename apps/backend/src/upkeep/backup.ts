@@ -6,6 +6,7 @@ import type { Database } from "../db/database";
 import { DiskFileStore } from "../services/DiskFileStore";
 import type { FileStore } from "../services/file-store";
 import { openFiles, openSecret } from "../services/open";
+import type { Settings } from "../settings";
 import { copyDatabase, sealBackup, withSqlite } from "./backup-folder";
 import {
   copyFiles,
@@ -20,6 +21,13 @@ const MAX_ROUNDS = 10;
 /** npm says in INIT_CWD where a command was typed. */
 export const asTyped = (path: string): string =>
   resolve(process.env.INIT_CWD ?? ".", path);
+
+export function insistOnSqlite({ DATABASE_URL }: Settings): void {
+  if (!DATABASE_URL) return;
+  throw new Error(
+    "With DATABASE_URL set, use pg_dump and pg_restore: see docs/scaling.md.",
+  );
+}
 
 /**
  * A file can be deleted after the database is copied and before its own turn.
@@ -56,6 +64,7 @@ export const backup: AdminCommand = {
   takes: ["<folder>"],
   summary: "Copy the database, files and secret, even while the backend runs",
   async run({ settings, print }, typed) {
+    insistOnSqlite(settings);
     const folder = asTyped(typed);
     await withSqlite(pathsIn(settings.DATA_DIR).database, async (database) => {
       await makePrivateFolder(folder);

@@ -55,13 +55,12 @@ async function findProblems(
 export const check: AdminCommand = {
   takes: [],
   summary: "Look for damage and missing files, even while the backend runs",
-  async run({ settings, print }) {
+  async run({ settings, open, print }) {
     const inspect = async (database: Database): Promise<string[]> =>
       findProblems(database, await openFiles(settings), print);
-    const problems = await withSqlite(
-      pathsIn(settings.DATA_DIR).database,
-      inspect,
-    );
+    const problems = settings.DATABASE_URL
+      ? await inspect((await open()).services.database)
+      : await withSqlite(pathsIn(settings.DATA_DIR).database, inspect);
     if (problems.length > 0) throw new Error(problems.join("\n"));
     print("Nothing is wrong.");
   },

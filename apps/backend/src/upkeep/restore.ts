@@ -10,7 +10,7 @@ import { loadSecret } from "../Secrets";
 import { toInstant } from "../services/clock";
 import { DiskFileStore } from "../services/DiskFileStore";
 import { openFiles } from "../services/open";
-import { asTyped } from "./backup";
+import { asTyped, insistOnSqlite } from "./backup";
 import { dateOfBackup, saveSecret, withSqlite } from "./backup-folder";
 import { copyFiles, failForLosses, filesNeededBy } from "./stored-files";
 
@@ -40,6 +40,7 @@ export const restore: AdminCommand = {
   takes: ["<folder>"],
   summary: "Bring a backup back, into a data folder that holds no database",
   async run({ settings, print }, typed) {
+    insistOnSqlite(settings);
     const folder = asTyped(typed);
     const backupAt = await dateOfBackup(folder);
     const [saved, own] = [pathsIn(folder), pathsIn(settings.DATA_DIR)];

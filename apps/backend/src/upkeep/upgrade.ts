@@ -23,7 +23,9 @@ export async function upgrade(
   const pending = await pendingMigrations(database.writer, migrations);
   if (pending.length === 0) return;
   const isNew = pending.length === Object.keys(migrations).length;
-  if (isNew) return migrate(database.writer, migrations);
+  // PostgreSQL is backed up with its own tools.
+  if (isNew || database.engine !== "sqlite")
+    return migrate(database.writer, migrations);
 
   const folder = pathsIn(app.settings.DATA_DIR).beforeUpgrade;
   app.log.info({ folder, pending }, "Backing up, then upgrading the database");
