@@ -22,10 +22,11 @@ export class Publicity {
 
   show(card: StreamCard): void {
     if (!card.startedAt || isDeepStrictEqual(card, this.last)) return;
-    const isFirst = !this.last;
+    const { last } = this;
     this.last = card;
-    this.inTurn(() => this.tellFriends(card));
-    this.inTurn(() => (isFirst ? this.post(card) : this.update(card)));
+    if (card.state === "live" || last?.state === "live")
+      this.inTurn(() => this.tellFriends(card));
+    this.inTurn(() => (last ? this.update(card) : this.post(card)));
   }
 
   private inTurn(work: () => Promise<void>): void {

@@ -1,6 +1,7 @@
 import { Refusal } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { ArrowClockwiseIcon } from "phosphor-react-native/src/icons/ArrowClockwise";
+import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
 import { useProfile } from "../../contexts/profile";
 import { describeError, useTranslation } from "../../i18n";
 import type { StreamSource } from "../../stores/live/Publisher";
@@ -20,13 +21,20 @@ export const StreamTrouble = observer(function StreamTrouble({
   /** What Reconnect sends, if not what was being sent. */
   source?: StreamSource;
 }) {
-  const { t } = useTranslation("live");
-  const { live } = useProfile();
+  const { t } = useTranslation(["live", "common"]);
+  const { live, link } = useProfile();
   if (!live.stream) return null;
   const { problem, announceProblem, destinations } = live.stream;
   const check = { label: t("trouble.check"), onPress: openIntegrations };
   return (
     <>
+      {link.isOffline && (
+        <Notice
+          intent="neutral"
+          icon={WifiSlashIcon}
+          text={t("common:offline")}
+        />
+      )}
       {problem && (
         <Notice
           intent="warning"
@@ -68,6 +76,7 @@ export const StreamTrouble = observer(function StreamTrouble({
           look={problem ? "filled" : "tinted"}
           icon={ArrowClockwiseIcon}
           label={t("reconnect")}
+          disabled={link.isOffline}
           onPress={() => live.reconnect(source)}
         />
       )}

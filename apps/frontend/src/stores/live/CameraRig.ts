@@ -79,8 +79,17 @@ export class CameraRig implements StreamSource {
       ),
       reaction(
         () => this.isOnAir && !link.inForeground,
-        // Only a tap takes the cover down again.
-        (isAway) => (isAway ? live.setCovered(true) : check()),
+        (isAway) => {
+          // Only a tap takes it down again.
+          if (isAway) live.setCovered(true);
+        },
+      ),
+      // The user may be back from allowing the camera in the system's settings.
+      reaction(
+        () => link.inForeground,
+        (isBack) => {
+          if (isBack && !this.turns.isLocked()) check();
+        },
       ),
       // The relay covers too, but nothing private should leave the device at all.
       autorun(() => {
