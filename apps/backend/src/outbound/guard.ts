@@ -2,18 +2,17 @@ import { isIP, type LookupFunction } from "node:net";
 import ipaddr from "ipaddr.js";
 import type { App } from "../app";
 import { refuse } from "../failures";
+import { isWithin } from "../networks";
 
 /** Outside this, an IPv6 address is local, or wraps an IPv4 address that may be. */
 const GLOBAL_IPV6 = ipaddr.parseCIDR("2000::/3");
 
 function isAllowed({ settings }: App, text: string): boolean {
   const address = ipaddr.process(text);
-  const isIn = (network: typeof GLOBAL_IPV6): boolean =>
-    address.kind() === network[0].kind() && address.match(network);
   const isPublic =
     address.range() === "unicast" &&
-    (address.kind() === "ipv4" || isIn(GLOBAL_IPV6));
-  return isPublic || settings.OUTBOUND_ALLOW.some(isIn);
+    (address.kind() === "ipv4" || isWithin([GLOBAL_IPV6], text));
+  return isPublic || isWithin(settings.OUTBOUND_ALLOW, text);
 }
 
 /** An address writes an IPv6 host in brackets. */

@@ -3,6 +3,7 @@ import { Refusal, type LiveStream, type StreamCard } from "@bandstand/protocol";
 import type { App } from "../app";
 import { friendIdsOf } from "../friends/queries";
 import { changeMessage } from "../messages/change";
+import { notify } from "../push/notify";
 import { toUser } from "../realtime/topics";
 import { postCard } from "./card";
 
@@ -25,7 +26,7 @@ export class Publicity {
     const { last } = this;
     this.last = card;
     if (card.state === "live" || last?.state === "live")
-      this.inTurn(() => this.tellFriends(card));
+      this.inTurn(() => this.tellFriends(card, !last));
     this.inTurn(() => (last ? this.update(card) : this.post(card)));
   }
 
@@ -34,13 +35,15 @@ export class Publicity {
     this.app.background(this.queue);
   }
 
-  private async tellFriends(card: StreamCard): Promise<void> {
+  private async tellFriends(card: StreamCard, isNews: boolean): Promise<void> {
     const friendIds = await friendIdsOf(this.app, card.userId);
     await this.app.announce(friendIds.map(toUser), {
       type: "friend.live",
       userId: card.userId,
       stream: card.state === "live" ? card : null,
     });
+    if (isNews)
+      await notify(this.app, friendIds, { kind: "live", actorId: card.userId });
   }
 
   private async post(card: StreamCard): Promise<void> {

@@ -18,6 +18,7 @@ test("friends see a stream come and go, with its link, and nobody else does", as
 
   const card = { id, title: "Sunrise", links: [{ platform: "rtmp", url }] };
   expect((await ben.hears("friend.live")).stream).toMatchObject(card);
+  await ben.hears("push", ({ push }) => push.body === "Is live now");
   expect((await ben.connect()).streams).toMatchObject({ friends: [card] });
   await caughtUp(cleo);
   expect(cleo.heard("friend.live")).toEqual([]);

@@ -93,3 +93,9 @@ test("however long the words, the overlay keeps to its corner of the picture", (
   expect(right).toBeLessThan(690);
   expect(bottom).toBeLessThan(200);
 });
+
+test("loose tracks are put in one stream, for lip sync", () => {
+  expect(tameOffer("a=msid:- eye\r\na=ssrc:1 msid:- ear")).toBe(
+    "a=msid:live eye\r\na=ssrc:1 msid:live ear",
+  );
+});
