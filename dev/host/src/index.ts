@@ -7,3 +7,4 @@ export * from "./memory-backend";
 export * from "./memory-file-store";
 export * from "./ScriptedDms";
 export * from "./ScriptedUser";
+export * from "./streaming";

@@ -14,6 +14,7 @@ import { freePort } from "./free-port";
 import { openFrontDoor } from "./front-door";
 import { DEMO_LOGINS } from "./logins";
 import { nodeTransport } from "./ScriptedUser";
+import { RtmpSink, startPlatforms } from "./streaming";
 
 const LOOPBACK = "127.0.0.1";
 /** Where a phone's development build looks for its bundle. */
@@ -35,17 +36,19 @@ process.on("exit", () => bundler.kill());
 bundler.on("exit", (code) => code && process.exit(code));
 
 const clock = new DemoClock();
+const platforms = await startPlatforms({ openSink: () => RtmpSink.start() });
 const settings = readSettings({
   PUBLIC_URL: address,
   LOG_LEVEL: "warn",
   // A provider knows its people by its address, so that stays the same.
   ...(await startAccountStandIns(address, port + 1)),
+  ...platforms.settings,
   ...process.env,
   HOST: LOOPBACK,
   PORT: "0",
   DATA_DIR,
 });
-const services = await openServices(settings, { clock });
+const services = await openServices(settings, { clock, ...platforms.services });
 const backend = await createBackend(services, settings);
 const backendUrl = await backend.listen();
 
