@@ -15,6 +15,7 @@ import { groupBy } from "../collections";
 import type { Scope, Tx } from "../db/Tx";
 import { refuse } from "../failures";
 import { loadPeople } from "../members/people";
+import { loadWorkLinks } from "../work/link-queries";
 
 export const CARD_FACE = ["id", "title", "description", "assigneeId"] as const;
 
@@ -105,12 +106,17 @@ export async function describeBoard(
     .where("channelId", "=", board.channel.id)
     .orderBy("sortKey")
     .execute();
+  const links = await loadWorkLinks(scope, "channelId", board.channel.id);
   if (rev !== (await revOf(scope, board)))
     return describeBoard(scope, board, triesLeft - 1);
 
   const byColumn = groupBy(rows, (row) => row.column);
   const cards = columns.flatMap(({ id }) =>
-    (byColumn.get(id) ?? []).map((row, position) => ({ ...row, position })),
+    (byColumn.get(id) ?? []).map((row, position) => ({
+      ...row,
+      position,
+      work: links.get(row.id),
+    })),
   );
   const assigneeIds = rows.flatMap((row) => row.assigneeId ?? []);
   const people = await loadPeople(scope, assigneeIds, board.server.id);

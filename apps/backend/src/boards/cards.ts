@@ -9,6 +9,7 @@ import { enterChannel, findServerAccess } from "../access";
 import type { Tx } from "../db/Tx";
 import { refuse } from "../failures";
 import { refuseBlockedWords } from "../messages/house-rules";
+import { loadWorkLinks } from "../work/link-queries";
 import { CARD_FACE, type OpenBoard } from "./board";
 import { columnsWith } from "./columns";
 import { makeRoom } from "./order";
@@ -17,7 +18,7 @@ interface OneCard {
   cardId: string;
 }
 
-function findCard(
+export function findCard(
   { db }: Tx,
   { channel }: OpenBoard,
   cardId: string,
@@ -92,7 +93,8 @@ export async function editCard(
     .where("id", "=", id)
     .returning(CARD_FACE)
     .executeTakeFirstOrThrow();
-  return { kind: "cardEdited", card };
+  const work = (await loadWorkLinks(tx, "id", id)).get(id);
+  return { kind: "cardEdited", card: { ...card, work } };
 }
 
 export async function moveCard(

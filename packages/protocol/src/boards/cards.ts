@@ -5,6 +5,7 @@ import { route } from "../route";
 import { line, paragraph } from "../text";
 import { title } from "../threads";
 import { id } from "../values";
+import { workLinkSchema } from "../work/items";
 
 export const BOARD_LIMITS = {
   cards: 2000,
@@ -27,6 +28,7 @@ export const cardFaceSchema = z.object({
   title: z.string(),
   description: z.string(),
   assigneeId: id.nullable(),
+  work: workLinkSchema.optional(),
 });
 export type CardFace = z.infer<typeof cardFaceSchema>;
 
@@ -117,6 +119,12 @@ export const cardForm = z.object({
 });
 export type CardFields = z.infer<typeof cardForm>;
 
+const cardLinkSchema = z.object({
+  itemId: id.nullable(),
+  doneColumn: id.nullable().default(null),
+});
+export type CardLink = z.infer<typeof cardLinkSchema>;
+
 const onBoard = z.object({ channelId: id });
 const oneColumn = onBoard.extend({ columnId: id });
 const oneCard = onBoard.extend({ cardId: id });
@@ -183,6 +191,13 @@ export const cardRoutes = {
     path: "/channels/:channelId/cards/:cardId/position",
     summary: "Move a card within its column, or to another",
     input: oneCard.extend(cardTarget.shape),
+    answer: boardUpdateSchema,
+  }),
+  linkCard: route({
+    method: "PUT",
+    path: "/channels/:channelId/cards/:cardId/work",
+    summary: "Link a card to a work item of the same server, or to none",
+    input: oneCard.extend(cardLinkSchema.shape),
     answer: boardUpdateSchema,
   }),
   deleteCard: route({

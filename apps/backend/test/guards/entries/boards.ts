@@ -62,5 +62,6 @@ export const guards: Guards = {
   },
   editCard: { needs: ["send"], input: plus(aCard, { title: "Unpack" }) },
   moveCard: { needs: ["send"], input: aCard },
+  linkCard: { needs: ["send"], input: plus(aCard, { itemId: null }) },
   deleteCard: { needs: ["send"], input: aCard },
 };
