@@ -4,6 +4,7 @@ import { findCard } from "../../stores/boards/lanes";
 import type { LiveBoard } from "../../stores/boards/LiveBoard";
 import { Field, openSheet, Text } from "../../ui";
 import { PersonTag } from "../Lists/PersonTag";
+import { LinkedItemRow } from "./WorkLink";
 
 /** The whole of a card, for someone who cannot change it. */
 export function openCardDetails(board: LiveBoard, opened: CardFace): void {
@@ -33,6 +34,7 @@ export function openCardDetails(board: LiveBoard, opened: CardFace): void {
               <Text tone="muted">{t("boards:card.unassigned")}</Text>
             )}
           </Field>
+          <LinkedItemRow board={board} cardId={opened.id} />
         </>
       );
     },

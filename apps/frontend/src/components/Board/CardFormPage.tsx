@@ -21,6 +21,7 @@ import {
 } from "../../ui";
 import { memberChoicesPage } from "../Lists/MemberChoices";
 import { PersonTag } from "../Lists/PersonTag";
+import { LinkedItemRow } from "./WorkLink";
 
 const schema = cardForm.extend({ column: id });
 
@@ -135,6 +136,7 @@ const CardFormPage = observer(function CardFormPage({
         }))}
         {...form.field("column")}
       />
+      {card && <LinkedItemRow board={board} cardId={card.id} />}
       <SubmitButton
         form={form}
         label={t(card ? "common:save" : "common:add")}

@@ -10,6 +10,7 @@ import { CARD_GAP_PT, LANE_PADDING_PT } from "./BoardLayout";
 import { openCardMenu } from "./boardMenus";
 import { openCardDetails } from "./CardDetailsPage";
 import { openCardForm } from "./CardFormPage";
+import { LinkedState } from "./WorkLink";
 
 const LEFT_BEHIND_OPACITY = 0.35;
 
@@ -31,6 +32,7 @@ export const CardSummary = observer(function CardSummary({
           {card.description}
         </Text>
       )}
+      {card.work && <LinkedState work={card.work} />}
       {card.assigneeId && (
         <Column pt={1}>
           <PersonTag userId={card.assigneeId} serverId={board.serverId} />

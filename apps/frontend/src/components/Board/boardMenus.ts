@@ -3,6 +3,8 @@ import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft";
 import { ArrowLineUpIcon } from "phosphor-react-native/src/icons/ArrowLineUp";
 import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight";
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
+import { LinkIcon } from "phosphor-react-native/src/icons/Link";
+import { LinkBreakIcon } from "phosphor-react-native/src/icons/LinkBreak";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { heirOf, type CardFace } from "@bandstand/protocol";
@@ -10,8 +12,11 @@ import { t } from "../../i18n";
 import { findCard, type Lane } from "../../stores/boards/lanes";
 import type { LiveBoard } from "../../stores/boards/LiveBoard";
 import { confirm, openMenu, type Anchor } from "../../ui";
+import { glyphOf } from "../Work/looks";
+import { openWorkItem } from "../Work/openWorkItem";
 import { openCardForm } from "./CardFormPage";
 import { openColumnForm } from "./ColumnFormPage";
+import { openLinkPicker } from "./WorkLink";
 
 async function deleteCard(board: LiveBoard, card: CardFace): Promise<void> {
   const sure = await confirm({
@@ -33,6 +38,7 @@ export function openCardMenu(
   const place = findCard(lanes, cardId);
   if (!place) return;
   const { lane, card, position } = place;
+  const { work } = card;
   const moveTo = (to: number) => () => board.moveCard(cardId, lane.id, to);
 
   openMenu({
@@ -44,6 +50,22 @@ export function openCardMenu(
           label: t("boards:card.edit"),
           icon: PencilSimpleIcon,
           onPress: () => openCardForm(board, lane.id, card),
+        },
+        work && {
+          label: t("work:link.view", { reference: work.reference }),
+          icon: glyphOf(work),
+          onPress: () => openWorkItem(work),
+        },
+        {
+          label: t(work ? "work:link.change" : "work:link.add"),
+          icon: LinkIcon,
+          onPress: () => openLinkPicker(board, card),
+        },
+        work && {
+          label: t("work:link.remove", { reference: work.reference }),
+          icon: LinkBreakIcon,
+          onPress: () =>
+            board.linkCard(cardId, { itemId: null, doneColumn: null }),
         },
       ],
       [

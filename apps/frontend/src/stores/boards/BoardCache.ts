@@ -33,17 +33,14 @@ export class BoardCache {
   private readonly index: Shelf<Entry[]>;
   private readonly rows: Shelf<Row>;
 
-  constructor(
-    private readonly profile: Profile,
-    private readonly channel: Pick<Channel, "id" | "serverId">,
-  ) {
+  constructor(private readonly profile: Profile) {
     this.index = profile.shelf("boards", z.array(entrySchema));
     this.rows = profile.shelf("cards", rowSchema);
   }
 
-  read(): Promise<Lane[] | undefined> {
+  read(channelId: string): Promise<Lane[] | undefined> {
     return this.withIndex(async (entries) => {
-      const entry = entries.find((kept) => kept.channelId === this.channel.id);
+      const entry = entries.find((kept) => kept.channelId === channelId);
       if (!entry) return undefined;
 
       const cards: Row["cards"] = [];
@@ -57,10 +54,17 @@ export class BoardCache {
     });
   }
 
-  write(lanes: Lane[]): Promise<void> {
-    const { id: channelId, serverId } = this.channel;
+  write(
+    { id: channelId, serverId }: Pick<Channel, "id" | "serverId">,
+    lanes: Lane[],
+  ): Promise<void> {
     return this.withIndex(async (entries) => {
-      if (this.profile.lifetime.hasEnded) return;
+      // A board that closes because it was hidden would otherwise be saved once more.
+      if (
+        this.profile.lifetime.hasEnded ||
+        this.isHidden({ channelId, serverId })
+      )
+        return;
       const cards = lanes.flatMap((lane) =>
         lane.cards.map((card) => ({ ...card, column: lane.id })),
       );
@@ -68,30 +72,57 @@ export class BoardCache {
       while (cards.length > 0) {
         const key = `${channelId}/${rowKeys.length}`;
         rowKeys.push(key);
-        await this.rows.put(key, this.rowOf(cards.splice(0, CARDS_PER_ROW)));
+        await this.rows.put(
+          key,
+          this.rowOf(serverId, cards.splice(0, CARDS_PER_ROW)),
+        );
       }
 
       const columns = lanes.map(({ cards, ...column }) => column);
       const kept = [
         { channelId, serverId, columns, rowKeys },
-        ...entries.filter(
-          (entry) =>
-            entry.channelId !== channelId &&
-            this.profile.servers.get(entry.serverId),
-        ),
-      ].slice(0, BOARDS_KEPT);
-      await this.index.put(INDEX_KEY, kept);
-
-      const needed = new Set(kept.flatMap((entry) => entry.rowKeys));
-      const before = entries.flatMap((entry) => entry.rowKeys);
-      await this.rows.remove(...before.filter((key) => !needed.has(key)));
+        ...entries.filter((entry) => entry.channelId !== channelId),
+      ];
+      await this.replace(entries, kept.slice(0, BOARDS_KEPT));
     });
   }
 
-  private rowOf(cards: Row["cards"]): Row {
+  /** Drops those of a server's boards that the user can no longer view. */
+  dropHidden(serverId: string): Promise<void> {
+    return this.withIndex(async (entries) => {
+      const kept = entries.filter(
+        (entry) => entry.serverId !== serverId || !this.isHidden(entry),
+      );
+      if (kept.length < entries.length) await this.replace(entries, kept);
+    });
+  }
+
+  /** The servers that have a board stored. */
+  serverIds(): Promise<string[]> {
+    return this.withIndex((entries) =>
+      Promise.resolve(entries.map(({ serverId }) => serverId)),
+    );
+  }
+
+  private isHidden({
+    serverId,
+    channelId,
+  }: Pick<Entry, "serverId" | "channelId">): boolean {
+    const server = this.profile.servers.get(serverId);
+    return !server || (server.isLoaded && !server.channelOf(channelId));
+  }
+
+  private async replace(entries: Entry[], kept: Entry[]): Promise<void> {
+    await this.index.put(INDEX_KEY, kept);
+    const needed = new Set(kept.flatMap((entry) => entry.rowKeys));
+    const before = entries.flatMap((entry) => entry.rowKeys);
+    await this.rows.remove(...before.filter((key) => !needed.has(key)));
+  }
+
+  private rowOf(serverId: string, cards: Row["cards"]): Row {
     const assigneeIds = new Set(cards.flatMap((card) => card.assigneeId ?? []));
     const people = [...assigneeIds].flatMap(
-      (userId) => this.profile.people.peek(userId, this.channel.serverId) ?? [],
+      (userId) => this.profile.people.peek(userId, serverId) ?? [],
     );
     return {
       cards,

@@ -3,6 +3,7 @@ import type {
   BoardChange,
   BoardUpdate,
   CardFields,
+  CardLink,
   Channel,
 } from "@bandstand/protocol";
 import {
@@ -71,7 +72,7 @@ export class LiveBoard {
   open(): Cancel {
     const { events, link, services } = this.profile;
     const lifetime = new Lifetime(services);
-    const cache = new BoardCache(this.profile, this.channel);
+    const cache = new BoardCache(this.profile);
     const startOver = () => {
       this.rev = undefined;
       this.early.clear();
@@ -81,12 +82,15 @@ export class LiveBoard {
     lifetime.onEnd(events.on("ready", startOver));
     lifetime.onEnd(events.on("board.update", (update) => this.hear(update)));
     lifetime.inBackground(
-      cache.read().then(action((lanes) => (this.confirmed ??= lanes))),
+      cache
+        .read(this.channelId)
+        .then(action((lanes) => (this.confirmed ??= lanes))),
     );
     lifetime.keepSaved(
       () => this.confirmed,
       async (lanes) => {
-        if (lanes && this.rev !== undefined) await cache.write(lanes);
+        if (lanes && this.rev !== undefined)
+          await cache.write(this.channel, lanes);
       },
     );
     startOver();
@@ -151,6 +155,11 @@ export class LiveBoard {
   async editCard(cardId: string, changes: Partial<CardFields>): Promise<void> {
     const { channelId, profile } = this;
     this.take(await profile.api.editCard({ channelId, cardId, ...changes }));
+  }
+
+  async linkCard(cardId: string, link: CardLink): Promise<void> {
+    const { channelId, profile } = this;
+    this.take(await profile.api.linkCard({ channelId, cardId, ...link }));
   }
 
   async deleteCard(cardId: string): Promise<void> {

@@ -1,0 +1,1 @@
+export { WorkFeedScreen as default } from "../../../components/Work/WorkFeedScreen";
