@@ -33,6 +33,7 @@ import { streams } from "./streams";
 import { threads } from "./threads";
 import { unreads } from "./unreads";
 import { upkeep } from "./upkeep";
+import { work } from "./work";
 
 export const FEATURES: Feature[] = [
   accounts,
@@ -68,5 +69,6 @@ export const FEATURES: Feature[] = [
   pairing,
   outbound,
   linked,
+  work,
   streams,
 ];

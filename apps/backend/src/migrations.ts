@@ -26,6 +26,7 @@ import { createServerTables } from "./servers/tables";
 import { createThreadTables } from "./threads/tables";
 import { createUnreadTables } from "./unreads/tables";
 import { createUpkeepTables } from "./upkeep/tables";
+import { createWorkTables } from "./work/tables";
 
 /** Run in the order of their numbers. A released one is never changed. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -52,6 +53,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   "021-keys": createKeyTables,
   "022-dms": createDmTables,
   "040-boards": createBoardTables,
+  "100-work": createWorkTables,
   "041-discover": createDiscoverTables,
   "060-linked": createLinkedTables,
   "050-calls": createCallTables,

@@ -13,6 +13,7 @@ export const paths = {
   streamDeck: "/remote/deck",
   phoneCamera: "/remote/camera",
   obsCamera: (token: string): string => `/obs-camera#${token}`,
+  work: "/work",
   goLive: "/live",
   settings: (page = ""): string => `/settings/${page}`,
   invite: (code: string, host?: string): string =>

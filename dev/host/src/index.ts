@@ -8,3 +8,4 @@ export * from "./memory-file-store";
 export * from "./ScriptedDms";
 export * from "./ScriptedUser";
 export * from "./streaming";
+export * from "./work-tool";

@@ -10,6 +10,7 @@ import { startAccountStandIns } from "./account";
 import { startBundler, warmUp } from "./bundler";
 import { stageDemo } from "./demo";
 import { DemoClock } from "./demo/DemoClock";
+import { serveDemoRepository } from "./demo/work";
 import { freePort } from "./free-port";
 import { openFrontDoor } from "./front-door";
 import { DEMO_LOGINS } from "./logins";
@@ -69,6 +70,7 @@ await Promise.all([
   warmUp(bundlerUrl),
   isEmpty ? stageDemo(backendUrl, backend.app, clock) : Promise.resolve(),
 ]);
+await serveDemoRepository(backend.app);
 await openFrontDoor({ host: HOST, port, backendUrl, bundlerUrl });
 
 console.log(`

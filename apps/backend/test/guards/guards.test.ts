@@ -110,7 +110,7 @@ describe("refuses those who may not, tells them nothing and changes nothing", ()
 
   test.each(restricted)("%s", async (name, guard) => {
     const { needs, caller = "owner" } = guard;
-    const host = await startHost();
+    const host = await startHost({ settings: { OUTBOUND_ALLOW: "127.0.0.1" } });
     const { scene, member, outsider, withhold } = await setScene(host);
     const input = await guard.input(scene);
     const file = await guard.file?.();

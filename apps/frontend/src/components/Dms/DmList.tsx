@@ -22,6 +22,7 @@ import { SidebarRow } from "../Channels/SidebarRow";
 import { ListPending } from "../Friends/ListPending";
 import { KeyNotice } from "../Keys/KeyNotice";
 import { goTo } from "../Shell/goTo";
+import { WorkFeedRow } from "../Work/mounts";
 import { DmRow } from "./DmRow";
 import { dmSearchPage } from "./dmSearchPage";
 import { openNewMessage } from "./openNewMessage";
@@ -47,6 +48,7 @@ const Top = observer(function Top({
         >
           <Badge count={count} label={t("friends:requests", { count })} />
         </SidebarRow>
+        <WorkFeedRow />
       </Column>
       {children}
       <Row ps={4} pe={1}>

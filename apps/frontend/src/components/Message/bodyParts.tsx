@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 import { MessageAttachments } from "../Attachments/MessageAttachments";
 import { UnreadablePart } from "../Dms/UnreadablePart";
 import { StreamPart } from "../Live/StreamSummary";
+import { WorkPart } from "../Work/WorkPart";
 import type { BodyProps } from "./Body.types";
 import { BodyText } from "./BodyText";
 
@@ -9,6 +10,7 @@ import { BodyText } from "./BodyText";
 const BODY_PARTS: ComponentType<BodyProps>[] = [
   UnreadablePart,
   BodyText,
+  WorkPart,
   MessageAttachments,
   StreamPart,
 ];

@@ -2,6 +2,7 @@ import { CallLayer } from "../Calls/mounts";
 import { LiveBanner } from "../Live/LiveBanner";
 import { useQuickSwitcher } from "../QuickSwitcher/useQuickSwitcher";
 import { StudioBanner } from "../Studio/mounts";
+import { ExpiredToolBanner } from "../Work/mounts";
 import { OfflineBanner, UpdateBanner } from "./Banners";
 import type { Place } from "./place";
 import { RollbackBanner } from "./RollbackBanner";
@@ -14,6 +15,7 @@ export function AlwaysOn({ place }: { place: Place }) {
       <OfflineBanner />
       <UpdateBanner />
       <StudioBanner />
+      <ExpiredToolBanner />
       <LiveBanner />
       <RollbackBanner />
       <CallLayer />

@@ -46,6 +46,7 @@ export function titleOfArea(area: string): string {
   const titles: Record<string, string> = {
     discover: t("shell:areas.discover"),
     friends: t("shell:areas.friends"),
+    work: t("work:feed.title"),
     dms: t("shell:areas.dms"),
   };
   return titles[area] ?? t("shell:home.title");

@@ -13,6 +13,7 @@ import {
   observable,
   runInAction,
 } from "mobx";
+import { BoardCache } from "../boards/BoardCache";
 import type { Profile } from "../Profile";
 import type { Shelf } from "../storage/Shelf";
 import { JoinedServer } from "./JoinedServer";
@@ -24,9 +25,11 @@ export class ServerStore {
   });
   private readonly opened = new Set<JoinedServer>();
   private readonly shelf: Shelf<ServerDetail>;
+  private readonly boards: BoardCache;
 
   constructor(private readonly profile: Profile) {
     this.shelf = profile.shelf("servers", serverDetailSchema);
+    this.boards = new BoardCache(profile);
     makeObservable(this, { all: computed, replace: action, add: action });
 
     const { events } = profile;
@@ -34,6 +37,7 @@ export class ServerStore {
       this.replace(snapshot);
       // Threads come and go without moving the server's rev.
       for (const server of this.opened) void this.load(server);
+      profile.lifetime.inBackground(this.openThoseWithBoards());
     });
     events.on("server.add", ({ server, me }) => this.put(server, me));
     events.on("server.update", ({ server }) => this.update(server));
@@ -129,7 +133,16 @@ export class ServerStore {
     if (server) this.opened.delete(server);
     this.byId.delete(serverId);
     this.profile.conversations.keepOnly(serverId, []);
+    this.profile.lifetime.inBackground(this.boards.dropHidden(serverId));
     this.profile.lifetime.inBackground(this.shelf.remove(serverId));
+  }
+
+  /** Only a loaded server shows that one of its boards has been hidden. */
+  private async openThoseWithBoards(): Promise<void> {
+    for (const serverId of await this.boards.serverIds()) {
+      const server = this.get(serverId);
+      if (server) this.open(server);
+    }
   }
 
   private async restore(server: JoinedServer): Promise<void> {
@@ -147,6 +160,7 @@ export class ServerStore {
     server.setStructure(detail);
     if (server.loadedRev !== detail.rev) return;
     this.profile.conversations.keepOnly(server.id, server.channels);
+    this.profile.lifetime.inBackground(this.boards.dropHidden(server.id));
     this.profile.lifetime.inBackground(this.shelf.put(server.id, detail));
   }
 }
