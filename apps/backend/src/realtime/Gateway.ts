@@ -7,7 +7,7 @@ import { codeOf, refuse, type Explain } from "../failures";
 import { Client, type Switchboard } from "./Client";
 import type { Commands } from "./Commands";
 import { Hub } from "./Hub";
-import { Wire } from "./Wire";
+import { TRY_AGAIN_LATER, Wire } from "./Wire";
 
 /** Accepts sockets, connects them to the bus, and drops the dead ones. */
 export class Gateway {
@@ -36,7 +36,10 @@ export class Gateway {
 
   start(): void {
     const { app, hub } = this.board;
-    this.leaveBus = app.services.bus.listen(hub.receive);
+    // Whoever may have missed something connects again, and so catches up.
+    this.leaveBus = app.services.bus.listen(hub.receive, () => {
+      for (const { wire } of this.clients) wire.close(TRY_AGAIN_LATER);
+    });
     app.http.server.on("upgrade", (request, stream, head) => {
       this.server.handleUpgrade(request, stream, head, (wire) =>
         this.accept(wire, stream),
