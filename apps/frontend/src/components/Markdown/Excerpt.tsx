@@ -12,13 +12,14 @@ import { plainTextOf } from "./reading";
 const MOST_CHARACTERS = 240;
 
 type Excerpted = Audience &
-  Pick<ShownMessage, "body" | "deleted" | "unreadable" | "stream">;
+  Pick<ShownMessage, "body" | "deleted" | "unreadable" | "stream" | "work">;
 
 /** A message in a few plain words, with its spoilers still hidden. */
 export function excerptOf(profile: Profile, message: Excerpted): string {
   if (message.deleted) return t("chat:message.deleted");
   if (message.unreadable) return t(`dms:unreadable.${message.unreadable}`);
   if (message.stream) return message.stream.title;
+  if (message.work) return message.work.title;
   if (!message.body) return t("chat:message.attachment");
   const text = plainTextOf(parseBody(message.body), {
     spoiler: t("chat:markdown.hiddenSpoiler"),
