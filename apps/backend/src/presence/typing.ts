@@ -1,6 +1,7 @@
 import { TYPING_REPEAT_MS, type Rate } from "@bandstand/protocol";
 import { accessConversation } from "../access";
 import type { App } from "../app";
+import { eventNotice } from "../services/bus";
 
 /** Past a handful, a reader sees only "several people", so the rest would be traffic for nothing. */
 const PER_CONVERSATION: Rate = {
@@ -15,7 +16,7 @@ export async function announceTyping(
   userId: string,
   conversationId: string,
 ): Promise<void> {
-  const { state } = app.services;
+  const { state, bus } = app.services;
   const { audience } = await accessConversation(
     app,
     userId,
@@ -25,5 +26,10 @@ export async function announceTyping(
   if ((await state.spend(`typist:${userId}`, PER_TYPIST, 1)) > 0) return;
   if ((await state.spend(`typing:${conversationId}`, PER_CONVERSATION, 1)) > 0)
     return;
-  await app.announce(audience, { type: "typing", conversationId, userId });
+  const notice = eventNotice(audience, {
+    type: "typing",
+    conversationId,
+    userId,
+  });
+  await bus.publish([Object.assign(notice, { canWait: true })]);
 }

@@ -35,6 +35,7 @@ export class Client implements Peer, Subscriber {
   readonly id = randomUUID();
   readonly topics = new Set<string>();
   due: Bundle | undefined;
+  restsUntil = 0;
   userId = "";
   deviceId = "";
   firstStatus: Status = "online";

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { Hub } from "./Hub";
 
 const tick = () => new Promise((resolve) => process.nextTick(resolve));
@@ -50,6 +50,48 @@ test("a crowd is served in slices, which take in later events and hold up nobody
       [crowd[0], crowd[299], leaver].map(({ frames }) => frames.join()),
     )
     .toEqual(["[1],[2]", "[1,2]", "[1]"]);
+});
+
+function stopTheClock() {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  return vi.advanceTimersByTimeAsync;
+}
+
+test("a crowd gets about 25 writes a second each, however fast it talks", async () => {
+  const pass = stopTheClock();
+  const hub = new Hub();
+  const crowd = Array.from({ length: 300 }, () => listener(hub, "hall"));
+  const said = Array.from({ length: 500 }, (_, index) => index);
+  for (const number of said) {
+    hub.send(["hall"], String(number));
+    await pass(2);
+  }
+  await pass(50);
+  for (const { frames } of [crowd[0], crowd[150], crowd[299]]) {
+    expect(frames.flatMap((frame) => JSON.parse(frame))).toEqual(said);
+    expect(frames.length).toBeLessThanOrEqual(27);
+  }
+});
+
+test("in a crowd, what can wait shares the next write, or goes within a second", async () => {
+  const pass = stopTheClock();
+  const hub = new Hub();
+  const [inCrowd] = Array.from({ length: 300 }, () => listener(hub, "hall"));
+  const aside = listener(hub, "aside");
+  const heard = () => [inCrowd, aside].map(({ frames }) => frames.join());
+  hub.send(["hall", "aside"], "1", true);
+  await pass(100);
+  expect(heard()).toEqual(["", "[1]"]);
+
+  hub.send(["hall"], "2");
+  await pass(100);
+  expect(heard()).toEqual(["[1,2]", "[1]"]);
+  hub.send(["hall"], "3", true);
+  await pass(100);
+  hub.send(["hall"], "4", true);
+  await pass(900);
+  expect(heard()).toEqual(["[1,2],[3,4]", "[1]"]);
 });
 
 test("someone removed while their socket is connecting does not keep the topic", async () => {

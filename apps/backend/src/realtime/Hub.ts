@@ -2,11 +2,17 @@ import type { Notice } from "../services/bus";
 
 /** A topic with more subscribers than this is written to in slices of this size. */
 const SOCKETS_PER_SLICE = 100;
+/** In a crowd, a socket rests this long between writes: 25 a second is as fast as anyone reads. */
+const CROWD_REST_MS = 40;
+/** How long an event that can wait is held for a write to share. */
+const CROWD_WAIT_MS = 1000;
 
 export interface Subscriber {
   readonly topics: Set<string>;
   /** The hub's note of what it has yet to be sent. */
   due?: Bundle;
+  /** The hub's note of when its rest ends. */
+  restsUntil?: number;
   /** Takes a JSON array of events, which other subscribers share. */
   deliver: (frame: Buffer) => void;
   signOut: () => void;
@@ -15,17 +21,23 @@ export interface Subscriber {
 interface Event {
   order: number;
   json: string;
+  canWait: boolean;
 }
 
 /** Events that some subscribers are all due, in order. */
 export interface Bundle {
   events: Event[];
+  canWait: boolean;
   frame?: Buffer;
+}
+
+function bundleOf(events: Event[]): Bundle {
+  return { events, canWait: events.every(({ canWait }) => canWait) };
 }
 
 function widen(bundle: Bundle, events: Event[]): Bundle {
   const merged = new Set([...bundle.events, ...events]);
-  return { events: [...merged].sort((a, b) => a.order - b.order) };
+  return bundleOf([...merged].sort((a, b) => a.order - b.order));
 }
 
 function deliverDue(subscriber: Subscriber): void {
@@ -41,7 +53,7 @@ function deliverDue(subscriber: Subscriber): void {
  * more than all else, so one write carries all that a socket is due, and those
  * who are due the same events get the same bytes. A crowd is served a slice at
  * a time: it holds up nobody else, and what is said meanwhile joins the writes
- * that are still to come.
+ * that are still to come. However fast a crowd talks, its writes have a ceiling.
  */
 export class Hub {
   private readonly subscribers = new Map<string, Set<Subscriber>>();
@@ -49,6 +61,8 @@ export class Hub {
   private readonly unsorted = new Map<string, Event[]>();
   private readonly few: Subscriber[] = [];
   private readonly crowd: Subscriber[] = [];
+  private readonly unhurried: Subscriber[] = [];
+  private waitTimer: NodeJS.Timeout | undefined;
   private eventCount = 0;
   private flushIsDue = false;
   private sliceIsDue = false;
@@ -95,7 +109,7 @@ export class Hub {
   readonly receive = (notices: readonly Notice[]): void => {
     for (const notice of notices) {
       if (notice.kind === "event") {
-        this.send(notice.to, notice.json);
+        this.send(notice.to, notice.json, notice.canWait);
         continue;
       }
       for (const missed of this.admissions) missed.push(notice);
@@ -106,8 +120,8 @@ export class Hub {
     }
   };
 
-  send(topics: readonly string[], json: string): void {
-    const event = { order: this.eventCount++, json };
+  send(topics: readonly string[], json: string, canWait = false): void {
+    const event = { order: this.eventCount++, json, canWait };
     for (const topic of topics) {
       const events = this.unsorted.get(topic);
       if (!events) this.unsorted.set(topic, [event]);
@@ -129,18 +143,29 @@ export class Hub {
       const subscribers = this.subscribers.get(topic);
       if (!subscribers) continue;
       const isCrowd = subscribers.size > SOCKETS_PER_SLICE;
-      const alone: Bundle = { events };
+      const alone = bundleOf(events);
+      const line = alone.canWait ? this.unhurried : this.crowd;
       const widened = new Map<Bundle, Bundle>();
       for (const subscriber of subscribers) {
         const { due } = subscriber;
         if (due && !widened.has(due)) widened.set(due, widen(due, events));
         subscriber.due = due ? widened.get(due) : alone;
         if (!isCrowd) this.few.push(subscriber);
-        else if (!due) this.crowd.push(subscriber);
+        else if (!due || (due.canWait && !alone.canWait)) line.push(subscriber);
       }
     }
     this.unsorted.clear();
+    if (this.unhurried.length > 0)
+      this.waitTimer ??= setTimeout(this.endWait, CROWD_WAIT_MS).unref();
   }
+
+  private readonly endWait = (): void => {
+    this.waitTimer = undefined;
+    for (const subscriber of new Set(this.unhurried.splice(0))) {
+      if (subscriber.due?.canWait) this.crowd.push(subscriber);
+    }
+    this.flush();
+  };
 
   private readonly flush = (): void => {
     this.flushIsDue = false;
@@ -150,7 +175,17 @@ export class Hub {
   };
 
   private readonly serveSlice = (): void => {
-    this.crowd.splice(0, SOCKETS_PER_SLICE).forEach(deliverDue);
+    const now = Math.floor(performance.now());
+    const restMs = (this.crowd[0]?.restsUntil ?? now) - now;
+    if (restMs > 0) {
+      this.sliceIsDue = true;
+      setTimeout(this.serveSlice, restMs);
+      return;
+    }
+    for (const subscriber of this.crowd.splice(0, SOCKETS_PER_SLICE)) {
+      if (subscriber.due) subscriber.restsUntil = now + CROWD_REST_MS;
+      deliverDue(subscriber);
+    }
     this.sliceIsDue = this.crowd.length > 0;
     if (this.sliceIsDue) setImmediate(this.serveSlice);
   };
