@@ -70,7 +70,10 @@ async function tracesOf({ db }, people) {
 test("30 days on, no table, stored file or search entry holds anything of purged people", async () => {
   // The demo puts every feature to use, so a new table is covered as soon as it has a demo.
   const clock = new DemoClock();
-  const host = await startHost({ clock });
+  const host = await startHost({
+    clock,
+    settings: { OUTBOUND_ALLOW: "127.0.0.1" },
+  });
   const { ada, ...others } = await stageDemo(host.url, host.app, clock);
   const leaving = Object.values(others);
   await upload(others.ben);
