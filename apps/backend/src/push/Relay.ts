@@ -1,6 +1,6 @@
 import { createECDH } from "node:crypto";
 import type { Push, PushKind, TaggedPush } from "@bandstand/protocol";
-import webPush from "web-push";
+import { generateRequestDetails } from "web-push";
 import type { App } from "../app";
 import { guardedFetch } from "../outbound/fetch";
 
@@ -88,7 +88,7 @@ export class Relay {
 
     const { endpoint, p256dh, auth, accountId } = subscription;
     const tagged: TaggedPush = { ...push, accountId };
-    const { headers, body } = webPush.generateRequestDetails(
+    const { headers, body } = generateRequestDetails(
       { endpoint, keys: { p256dh, auth } },
       JSON.stringify(tagged),
       {
