@@ -5,6 +5,7 @@ import { orElse } from "./errors";
 import { LIMITS } from "./limits";
 import { streamCardSchema } from "./live/streams";
 import { peopleSchema } from "./members";
+import { newPollSchema, pollSchema } from "./planning/polls";
 import { emoji, reactionSchema } from "./reactions";
 import { noAnswer, route } from "./route";
 import { fitsIn, tidyText } from "./text";
@@ -58,6 +59,10 @@ export const messageSchema = z.object({
   threadSize: z.int().optional(),
   pinned: z.boolean(),
   mentions: z.array(z.string()),
+  /** Its question is the body. */
+  poll: pollSchema.optional(),
+  /** The event that it shows as a card. */
+  eventId: id.optional(),
   attachments: z.array(attachmentSchema),
   reactions: z.array(reactionSchema),
   /** The live stream that it announces. */
@@ -161,6 +166,8 @@ export const messageCommands = [
     body: messageBody,
     replyToId: id.nullish(),
     attachmentIds: z.array(id).max(LIMITS.attachmentsPerMessage).optional(),
+    poll: newPollSchema.optional(),
+    eventId: id.optional(),
   }),
   z.object({ type: z.literal("message.edit"), id, body: messageBody }),
 ] as const;
