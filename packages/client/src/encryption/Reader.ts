@@ -1,8 +1,12 @@
 import {
+  blankPoll,
+  countVotes,
   isRefusal,
   LIMITS,
   type EncryptedEnvelope,
   type Message,
+  type NewPoll,
+  type Poll,
   type Reaction,
 } from "@bandstand/protocol";
 import type { z } from "zod";
@@ -109,6 +113,18 @@ export class Reader {
     return [...byEmoji]
       .slice(0, LIMITS.reactionsPerMessage)
       .map(([emoji, userIds]) => ({ emoji, userIds, count: userIds.length }));
+  }
+
+  countPoll(message: Message, asked: NewPoll): Poll {
+    const votes = this.responsesTo(message, "vote");
+    const ballots = [...votes.values()].map((optionIds) => ({
+      optionIds,
+      count: 1,
+    }));
+    return {
+      ...countVotes(blankPoll(message.id, asked), ballots),
+      mine: votes.get(this.context.userId) ?? [],
+    };
   }
 
   /** Empty when the group has none, and undefined when this device cannot read it. */

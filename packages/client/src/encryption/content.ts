@@ -6,6 +6,7 @@ import {
   LIMITS,
   MAX_GROUP_SIZE,
   messageBody,
+  newPollSchema,
 } from "@bandstand/protocol";
 import { z } from "zod";
 
@@ -19,6 +20,7 @@ export const CONTENT = {
     mentions: z.array(id).max(MAX_GROUP_SIZE).optional(),
     replyToId: id.optional(),
     attachments: z.array(attachmentSchema).max(LIMITS.attachmentsPerMessage),
+    poll: newPollSchema.optional(),
   }),
   /** All of one person's reactions to a message. */
   reaction: z.array(emoji).max(LIMITS.reactionsPerMessage),

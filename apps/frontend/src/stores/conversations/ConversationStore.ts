@@ -1,5 +1,5 @@
 import type { Cancel } from "@bandstand/client";
-import type { Channel } from "@bandstand/protocol";
+import type { Channel, Message } from "@bandstand/protocol";
 import { runInAction } from "mobx";
 import { Lifetime } from "../Lifetime";
 import type { Profile } from "../Profile";
@@ -77,6 +77,16 @@ export class ConversationStore {
       for (const old of offScreen.slice(0, -MOST_KEPT_OFF_SCREEN))
         this.drop(old);
     };
+  }
+
+  /** The poll may be away from its timeline, as among the pins. */
+  async vote(shown: Message, optionIds: string[]): Promise<void> {
+    const { id: messageId, conversationId } = shown;
+    const { history } = this.entries.get(conversationId)?.conversation ?? {};
+    const stored =
+      history?.get(messageId)?.stored ??
+      (await this.profile.api.getMessage({ messageId }));
+    await this.courierFor(shown).vote(stored, optionIds);
   }
 
   isShown(conversationId: string): boolean {

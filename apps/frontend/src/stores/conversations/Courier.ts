@@ -17,6 +17,7 @@ export interface Courier {
   send: (unsent: Unsent) => Promise<void>;
   edit: (stored: Message, body: string) => Promise<void>;
   react: (stored: Message, emoji: string, added: boolean) => Promise<void>;
+  vote: (stored: Message, optionIds: string[]) => Promise<void>;
 }
 
 export function plainCourier(
@@ -24,9 +25,19 @@ export function plainCourier(
 ): Courier {
   return {
     open: (stored) => stored,
-    send: ({ id, conversationId, body, replyToId, attachments }) =>
-      request({ type: "message.send", id, conversationId, body, replyToId, attachmentIds: attachments.map((file) => file.id) }),
+    send: ({ id, conversationId, body, replyToId, attachments, poll }) =>
+      request({
+        type: "message.send",
+        id,
+        conversationId,
+        body,
+        replyToId,
+        poll,
+        attachmentIds: attachments.map((file) => file.id),
+      }),
     edit: ({ id }, body) => request({ type: "message.edit", id, body }),
+    vote: ({ id }, optionIds) =>
+      request({ type: "poll.vote", messageId: id, optionIds }),
     react: ({ id }, emoji, added) =>
       request({
         type: added ? "reaction.add" : "reaction.remove",

@@ -1,9 +1,10 @@
-import type { EventOf, Message, Reaction } from "@bandstand/protocol";
+import type { EventOf, Message, Poll, Reaction } from "@bandstand/protocol";
 
 export const CHANGE_TYPES = [
   "message.new",
   "message.update",
   "reaction.update",
+  "poll.update",
 ] as const;
 
 type ChangeEvent = EventOf<(typeof CHANGE_TYPES)[number]>;
@@ -36,6 +37,11 @@ function keepReader(
   });
 }
 
+/** Only a voter's own copy of an event says how they voted. */
+function keepVote(poll: Poll, before: Message | undefined): Poll {
+  return { ...poll, mine: poll.mine ?? before?.poll?.mine ?? [] };
+}
+
 export function describeChange(event: ChangeEvent, readerId: string): Change {
   const gave = (before: Message | undefined, emoji: string) =>
     before?.reactions.some(
@@ -59,6 +65,15 @@ export function describeChange(event: ChangeEvent, readerId: string): Change {
     };
   }
 
+  if (event.type === "poll.update") {
+    const { rev, poll } = event;
+    return {
+      ...event,
+      apply: (before) =>
+        before && { ...before, rev, poll: keepVote(poll, before) },
+    };
+  }
+
   const { message, prevRev } = event;
   return {
     conversationId: message.conversationId,
@@ -67,6 +82,7 @@ export function describeChange(event: ChangeEvent, readerId: string): Change {
     rev: message.rev,
     apply: (before) => ({
       ...message,
+      ...(message.poll && { poll: keepVote(message.poll, before) }),
       reactions: keepReader(message.reactions, readerId, (emoji) =>
         gave(before, emoji),
       ),

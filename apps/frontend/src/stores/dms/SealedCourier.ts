@@ -1,4 +1,6 @@
 import {
+  checkNewPoll,
+  checkVote,
   isRefusal,
   Refusal,
   type FileCipher,
@@ -68,10 +70,11 @@ export class SealedCourier implements Courier {
     (await this.profile.keys.load()).files;
 
   async send(unsent: Unsent): Promise<void> {
-    const { id, conversationId, body, replyToId, attachments } = unsent;
+    const { id, conversationId, body, replyToId, attachments, poll } = unsent;
+    if (poll) checkNewPoll(poll, this.profile.services.clock.now());
     const writer = await this.writerFor(conversationId);
     const mentions = await this.mentionsIn(conversationId, body);
-    const content = { body, mentions, replyToId, attachments };
+    const content = { body, mentions, replyToId, attachments, poll };
     await writer.send(conversationId, id, content);
   }
 
@@ -84,6 +87,15 @@ export class SealedCourier implements Courier {
   async react(stored: Message, emoji: string, added: boolean): Promise<void> {
     const writer = await this.writerFor(stored.conversationId);
     await writer.react(stored, emoji, added);
+  }
+
+  /** The host cannot read a sealed poll, so its rules are kept here. */
+  async vote(stored: Message, optionIds: string[]): Promise<void> {
+    const writer = await this.writerFor(stored.conversationId);
+    const { poll } = this.read(stored);
+    if (!poll) throw new Refusal("not_found");
+    checkVote(poll, optionIds, this.profile.services.clock.now());
+    await writer.vote(stored, optionIds);
   }
 
   private async writerFor(conversationId: string) {
@@ -122,6 +134,7 @@ export class SealedCourier implements Courier {
         removed: isRemoved(file.id),
       })),
       reactions: reader.reactionsTo(stored),
+      poll: content.poll && reader.countPoll(stored, content.poll),
     };
   }
 

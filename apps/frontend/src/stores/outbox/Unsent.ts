@@ -3,6 +3,7 @@ import {
   attachmentSchema,
   id,
   instant,
+  newPollSchema,
   refusalSchema,
 } from "@bandstand/protocol";
 import { z } from "zod";
@@ -19,6 +20,7 @@ export const unsentSchema = z.object({
   fileIds: z.array(id).default([]),
   /** A sticker or a library GIF. */
   art: artSchema.optional(),
+  poll: newPollSchema.optional(),
   /** Those of its files that the host has. A courier is given it only once it has all. */
   attachments: z.array(attachmentSchema).default([]),
   createdAt: instant,

@@ -1,0 +1,167 @@
+import {
+  checkNewPoll,
+  newPollSchema,
+  PLANNING_LIMITS,
+  pollQuestion,
+} from "@bandstand/protocol";
+import { instantOf, wallTimeOf } from "@bandstand/protocol/schedule";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import { useState } from "react";
+import { z } from "zod";
+import { t as translate, useTranslation } from "../../i18n";
+import type { Unsent } from "../../stores/outbox/Unsent";
+import {
+  Button,
+  Column,
+  IconButton,
+  ListGroup,
+  openSheet,
+  SubmitButton,
+  SwitchRow,
+  Text,
+  TextField,
+  useForm,
+  type Sheet,
+} from "../../ui";
+import type { Chat } from "../Chat/Chat.types";
+import { TimeField, wholeHourAfter } from "../Planning/TimeFields";
+import { ownZone } from "../Planning/when";
+
+const OPEN_FOR_HOURS = 24;
+const { min, max } = PLANNING_LIMITS.options;
+
+const schema = z.object({
+  question: pollQuestion,
+  options: z
+    .array(z.string())
+    .transform((texts) => texts.filter((text) => text.trim()))
+    .pipe(newPollSchema.shape.options),
+  multi: z.boolean(),
+  closes: z.boolean(),
+  closesAt: z.string(),
+});
+
+function OptionFields({
+  value,
+  onChange,
+  error,
+}: {
+  value: string[];
+  onChange: (texts: string[]) => void;
+  error: string | undefined;
+}) {
+  const { t } = useTranslation(["planning", "common"]);
+  return (
+    <Column gap={3}>
+      {value.map((text, index) => {
+        const name = t("poll.option", { number: index + 1 });
+        return (
+          <TextField
+            key={index}
+            label={name}
+            value={text}
+            autoFocus={index >= min && !text}
+            onChange={(typed) =>
+              onChange(value.map((old, at) => (at === index ? typed : old)))
+            }
+            trailing={
+              value.length > min && (
+                <IconButton
+                  size="sm"
+                  icon={XIcon}
+                  label={t("common:removeNamed", { name })}
+                  onPress={() =>
+                    onChange(value.filter((_, at) => at !== index))
+                  }
+                />
+              )
+            }
+          />
+        );
+      })}
+      {!!error && (
+        <Text variant="small" tone="danger" role="alert">
+          {error}
+        </Text>
+      )}
+      {value.length < max && (
+        <Button
+          look="tinted"
+          intent="neutral"
+          icon={PlusIcon}
+          label={t("poll.addOption")}
+          onPress={() => onChange([...value, ""])}
+        />
+      )}
+    </Column>
+  );
+}
+
+function PollFormPage({
+  chat,
+  unsent,
+  sheet,
+}: {
+  chat: Chat;
+  unsent: Unsent | undefined;
+  sheet: Sheet;
+}) {
+  const { t } = useTranslation("planning");
+  const [initial] = useState(() => {
+    const { options = ["", ""], multi = false, closesAt } = unsent?.poll ?? {};
+    return {
+      question: unsent?.body ?? "",
+      options,
+      multi,
+      closes: !!closesAt,
+      closesAt: closesAt
+        ? wallTimeOf(Date.parse(closesAt), ownZone())
+        : wholeHourAfter(OPEN_FOR_HOURS),
+    };
+  });
+  const form = useForm({
+    schema,
+    initial,
+    onSubmit: async ({ question, closes, closesAt, ...asked }) => {
+      const poll = {
+        ...asked,
+        closesAt: closes
+          ? instantOf(closesAt, ownZone(), "closesAt")
+          : undefined,
+      };
+      checkNewPoll(poll, chat.profile.services.clock.now());
+      await chat.editor.send({ body: question, poll });
+      if (unsent) await chat.profile.outbox.takeBack(unsent.id);
+      sheet.close();
+    },
+  });
+  return (
+    <>
+      <TextField
+        label={t("poll.question")}
+        autoFocus
+        {...form.field("question")}
+      />
+      <OptionFields {...form.field("options")} />
+      <ListGroup>
+        <SwitchRow title={t("poll.multi")} {...form.field("multi")} />
+        <SwitchRow title={t("poll.setClose")} {...form.field("closes")} />
+      </ListGroup>
+      {form.values.closes && (
+        <TimeField label={t("poll.closes")} {...form.field("closesAt")} />
+      )}
+      <SubmitButton form={form} label={t("poll.send")} />
+    </>
+  );
+}
+
+/** Asks a new question, or mends a poll that could not be sent. */
+export function openPollForm(chat: Chat, unsent?: Unsent): void {
+  openSheet({
+    title: translate("planning:poll.create"),
+    content: (sheet) => (
+      <PollFormPage chat={chat} unsent={unsent} sheet={sheet} />
+    ),
+  });
+}
