@@ -4,12 +4,14 @@ import { ai } from "./ai";
 import type { Feature } from "./app";
 import { art } from "./art";
 import { boards } from "./boards";
+import { calendar } from "./calendar";
 import { calls } from "./calls";
 import { community } from "./community";
 import { deletion } from "./deletion";
 import { discover } from "./discover";
 import { dms } from "./dms";
 import { dataExport } from "./export";
+import { events } from "./events";
 import { files } from "./files";
 import { forums } from "./forums";
 import { friends } from "./friends";
@@ -19,10 +21,12 @@ import { linked } from "./linked";
 import { mail } from "./mail";
 import { members } from "./members";
 import { messages } from "./messages";
+import { notes } from "./notes";
 import { outbound } from "./outbound";
 import { pairing } from "./pairing";
 import { pictures } from "./pictures";
 import { plans } from "./plans";
+import { polls } from "./polls";
 import { presence } from "./presence";
 import { provider } from "./provider";
 import { push } from "./push";
@@ -64,6 +68,10 @@ export const FEATURES: Feature[] = [
   dms,
   forums,
   boards,
+  events,
+  polls,
+  notes,
+  calendar,
   discover,
   calls,
   pairing,

@@ -3,12 +3,14 @@ import { createAccountTables } from "./accounts/tables";
 import { createAdminTables } from "./admin/tables";
 import { createArtTables } from "./art/tables";
 import { createBoardTables } from "./boards/tables";
+import { createCalendarTables } from "./calendar/tables";
 import { createCallTables } from "./calls/tables";
 import { createCommunityTables } from "./community/tables";
 import type { Migration } from "./db/migrate";
 import { createDeletionTables } from "./deletion/tables";
 import { createDiscoverTables } from "./discover/tables";
 import { createDmTables } from "./dms/tables";
+import { createEventTables } from "./events/tables";
 import { createFileTables } from "./files/tables";
 import { createFriendTables } from "./friends/tables";
 import { createInviteTables } from "./invites/tables";
@@ -18,6 +20,8 @@ import { createLinkedTables } from "./linked/tables";
 import { createMemberTables } from "./members/tables";
 import { createMessageTables } from "./messages/tables";
 import { createPairingTables } from "./pairing/tables";
+import { createNoteTables } from "./notes/tables";
+import { createPollTables } from "./polls/tables";
 import { createPictureTables } from "./pictures/tables";
 import { createPlanTables } from "./plans/tables";
 import { createPushTables } from "./push/tables";
@@ -54,6 +58,10 @@ export const MIGRATIONS: Record<string, Migration> = {
   "022-dms": createDmTables,
   "040-boards": createBoardTables,
   "100-work": createWorkTables,
+  "090-events": createEventTables,
+  "091-polls": createPollTables,
+  "092-notes": createNoteTables,
+  "093-calendar": createCalendarTables,
   "041-discover": createDiscoverTables,
   "060-linked": createLinkedTables,
   "050-calls": createCallTables,

@@ -14,6 +14,7 @@ export const paths = {
   phoneCamera: "/remote/camera",
   obsCamera: (token: string): string => `/obs-camera#${token}`,
   work: "/work",
+  calendar: "/calendar",
   goLive: "/live",
   settings: (page = ""): string => `/settings/${page}`,
   invite: (code: string, host?: string): string =>

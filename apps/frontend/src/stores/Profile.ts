@@ -24,6 +24,7 @@ import { Outbox } from "./outbox/Outbox";
 import { PeopleStore } from "./people/PeopleStore";
 import { PresenceStore } from "./people/PresenceStore";
 import { Rollback } from "./Rollback";
+import { CalendarStore } from "./planning/CalendarStore";
 import { ServerStore } from "./servers/ServerStore";
 import type { Services } from "./services";
 import { keepSnapshot } from "./snapshot";
@@ -58,6 +59,7 @@ export class Profile {
   readonly dms: DmStore;
   readonly conversations: ConversationStore;
   readonly unreads: UnreadStore;
+  readonly calendar: CalendarStore;
   readonly typing: TypingStore;
   readonly drafts: DraftStore;
   readonly files: FileStore;
@@ -106,6 +108,7 @@ export class Profile {
     this.dms = new DmStore(this);
     this.conversations = new ConversationStore(this);
     this.unreads = new UnreadStore(this);
+    this.calendar = new CalendarStore(this);
     this.typing = new TypingStore(this);
     this.drafts = new DraftStore(this);
     this.files = new FileStore(this);
@@ -144,6 +147,7 @@ export class Profile {
         this.presence.restore(),
         this.friends.list.restore(),
         this.dms.list.restore(),
+        this.calendar.list.restore(),
         this.conversations.restore(),
         this.drafts.restore(),
         this.files.restore(),

@@ -8,6 +8,7 @@ import type { Cast, Demo } from "./Demo";
 import type { DemoClock } from "./DemoClock";
 import { privateTalk } from "./dms";
 import { lastHike } from "./media";
+import { makePlans } from "./planning";
 import { found, ICONS } from "./servers";
 
 const MINUTES_PER_PART = 180;
@@ -20,6 +21,7 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
   privateTalk,
   hutTrip,
   trailTalk,
+  makePlans,
   lastHike,
   weekendTalk,
 ];

@@ -8,6 +8,7 @@ import { paths } from "../../paths";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { Badge } from "../../ui";
 import { useReports } from "../Moderation/useReports";
+import { PlanningShortcuts } from "../Planning/mounts";
 import { SidebarRow } from "./SidebarRow";
 
 interface Props {
@@ -48,6 +49,7 @@ const JoinsPaused = observer(function JoinsPaused({ server }: Props) {
 
 /** The rows above the channels. Each decides whether it shows. */
 const SHORTCUTS: Record<string, ComponentType<Props>> = {
+  PlanningShortcuts,
   Reports,
   JoinsPaused,
 };

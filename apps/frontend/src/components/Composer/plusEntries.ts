@@ -5,6 +5,7 @@ import { t } from "../../i18n";
 import type { MenuItem } from "../../ui";
 import { attachMenu } from "../Attachments/attachMenu";
 import type { Chat } from "../Chat/Chat.types";
+import { pollEntry } from "../Planning/mounts";
 
 function formatting({ editor }: Chat): MenuItem[] {
   return [
@@ -28,5 +29,9 @@ function formatting({ editor }: Chat): MenuItem[] {
 
 /** The groups of the composer's plus sheet. */
 export function plusEntries(chat: Chat): MenuItem[][] {
-  return [attachMenu(chat.profile, chat.conversation), formatting(chat)];
+  return [
+    attachMenu(chat.profile, chat.conversation),
+    [pollEntry(chat)],
+    formatting(chat),
+  ];
 }

@@ -21,6 +21,7 @@ import {
 import { SidebarRow } from "../Channels/SidebarRow";
 import { ListPending } from "../Friends/ListPending";
 import { KeyNotice } from "../Keys/KeyNotice";
+import { CalendarShortcut } from "../Planning/mounts";
 import { goTo } from "../Shell/goTo";
 import { WorkFeedRow } from "../Work/mounts";
 import { DmRow } from "./DmRow";
@@ -40,15 +41,18 @@ const Top = observer(function Top({
     <>
       <Column px={2} pt={2} gap={2}>
         <KeyNotice />
-        <SidebarRow
-          name={t("friends:title")}
-          icon={UsersIcon}
-          selected={pathname === paths.friends}
-          onPress={() => goTo(paths.friends)}
-        >
-          <Badge count={count} label={t("friends:requests", { count })} />
-        </SidebarRow>
-        <WorkFeedRow />
+        <Column>
+          <SidebarRow
+            name={t("friends:title")}
+            icon={UsersIcon}
+            selected={pathname === paths.friends}
+            onPress={() => goTo(paths.friends)}
+          >
+            <Badge count={count} label={t("friends:requests", { count })} />
+          </SidebarRow>
+          <CalendarShortcut />
+          <WorkFeedRow />
+        </Column>
       </Column>
       {children}
       <Row ps={4} pe={1}>

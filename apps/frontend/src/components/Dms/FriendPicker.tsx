@@ -25,6 +25,8 @@ interface Props {
   /** How many can be chosen. */
   room: number;
   hint: string;
+  /** Takes its place once no more can be chosen. */
+  fullHint?: string;
   exceptIds?: string[];
   /** Stays in view below the list. */
   footer: (chosenIds: string[]) => ReactNode;
@@ -33,6 +35,7 @@ interface Props {
 export const FriendPicker = observer(function FriendPicker({
   room,
   hint,
+  fullHint,
   exceptIds = [],
   footer,
 }: Props) {
@@ -74,7 +77,7 @@ export const FriendPicker = observer(function FriendPicker({
           onChange={setQuery}
         />
         <Text variant="small" tone={isFull ? "warning" : "muted"} role="status">
-          {isFull ? t("compose.full") : hint}
+          {isFull ? (fullHint ?? t("compose.full")) : hint}
         </Text>
       </Column>
       <FlashList

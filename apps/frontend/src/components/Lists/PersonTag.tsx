@@ -11,7 +11,7 @@ export const PersonTag = observer(function PersonTag({
   variant = "caption",
 }: {
   userId: string;
-  serverId: string;
+  serverId: string | undefined;
   variant?: "caption" | "body";
 }) {
   const { readable, textScale } = useTheme();

@@ -12,6 +12,9 @@ export function useLiveMessages(
   useServerEvent("message.update", ({ message }) => {
     if (shown.some(({ id }) => id === message.id)) refetch();
   });
+  useServerEvent("poll.update", ({ messageId }) => {
+    if (shown.some(({ id }) => id === messageId)) refetch();
+  });
   useServerEvent("post.remove", ({ threadId }) => {
     if (shown.some(({ conversationId }) => conversationId === threadId))
       refetch();

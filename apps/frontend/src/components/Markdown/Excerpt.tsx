@@ -12,7 +12,10 @@ import { plainTextOf } from "./reading";
 const MOST_CHARACTERS = 240;
 
 type Excerpted = Audience &
-  Pick<ShownMessage, "body" | "deleted" | "unreadable" | "stream" | "work">;
+  Pick<
+    ShownMessage,
+    "body" | "deleted" | "unreadable" | "stream" | "work" | "eventId"
+  >;
 
 /** A message in a few plain words, with its spoilers still hidden. */
 export function excerptOf(profile: Profile, message: Excerpted): string {
@@ -20,7 +23,10 @@ export function excerptOf(profile: Profile, message: Excerpted): string {
   if (message.unreadable) return t(`dms:unreadable.${message.unreadable}`);
   if (message.stream) return message.stream.title;
   if (message.work) return message.work.title;
-  if (!message.body) return t("chat:message.attachment");
+  if (!message.body)
+    return t(
+      message.eventId ? "planning:event.title" : "chat:message.attachment",
+    );
   const text = plainTextOf(parseBody(message.body), {
     spoiler: t("chat:markdown.hiddenSpoiler"),
     nameOf: (handle) => findMentioned(profile, message, handle)?.name,

@@ -8,6 +8,7 @@ import { describeError, useTranslation } from "../../i18n";
 import type { Unsent } from "../../stores/outbox/Unsent";
 import { Button, Column, Icon, Row, Text, type Glyph } from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
+import { editUnsent } from "../Planning/mounts";
 import { useIsBefore } from "../Chat/useTime";
 import { discardUnsent } from "./menus";
 
@@ -60,7 +61,7 @@ function Failure({
           <Button
             {...button}
             label={t("common:edit")}
-            onPress={() => chat.editor.takeBack(unsent)}
+            onPress={() => editUnsent(chat, unsent)}
           />
         )}
         <Button

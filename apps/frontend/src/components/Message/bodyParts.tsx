@@ -3,6 +3,8 @@ import { MessageAttachments } from "../Attachments/MessageAttachments";
 import { UnreadablePart } from "../Dms/UnreadablePart";
 import { StreamPart } from "../Live/StreamSummary";
 import { WorkPart } from "../Work/WorkPart";
+import { EventPart } from "../Planning/mounts";
+import { PollPart } from "../Polls/PollPart";
 import type { BodyProps } from "./Body.types";
 import { BodyText } from "./BodyText";
 
@@ -11,6 +13,8 @@ const BODY_PARTS: ComponentType<BodyProps>[] = [
   UnreadablePart,
   BodyText,
   WorkPart,
+  PollPart,
+  EventPart,
   MessageAttachments,
   StreamPart,
 ];

@@ -22,6 +22,7 @@ import type { Chat } from "../Chat/Chat.types";
 import { Emoji, spokenEmoji } from "../Emoji/Emoji";
 import { habitsOf } from "../Emoji/EmojiHabits";
 import { copyText } from "../Markdown/copyText";
+import { editUnsent } from "../Planning/mounts";
 import { Excerpt } from "../Markdown/Excerpt";
 import { AuthorAvatar } from "./Author";
 import { Byline } from "./Byline";
@@ -128,7 +129,7 @@ export function openUnsentMenu(
         hasText && {
           label: t("edit"),
           icon: PencilSimpleIcon,
-          onPress: () => chat.editor.takeBack(unsent),
+          onPress: () => editUnsent(chat, unsent),
         },
         hasText && {
           label: t("chat:actions.copyText"),

@@ -43,6 +43,12 @@ const PinsPage = observer(function PinsPage({
     ({ message }) => message.conversationId === conversationId && refetch(),
   );
 
+  useServerEvent(
+    "poll.update",
+    ({ messageId }) =>
+      data?.messages.some(({ id }) => id === messageId) && refetch(),
+  );
+
   // An earlier answer may hold words that have since been deleted.
   if (!isFetchedAfterMount) return <SkeletonRows count={3} avatar={36} />;
   if (isRefusal(error, "offline")) return <OfflineState compact />;

@@ -47,6 +47,7 @@ export function titleOfArea(area: string): string {
     discover: t("shell:areas.discover"),
     friends: t("shell:areas.friends"),
     work: t("work:feed.title"),
+    calendar: t("planning:calendar.title"),
     dms: t("shell:areas.dms"),
   };
   return titles[area] ?? t("shell:home.title");
