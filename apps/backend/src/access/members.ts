@@ -1,34 +1,69 @@
 import type { Member } from "@bandstand/protocol";
+import type { InferResult } from "kysely";
 import { groupBy } from "../collections";
 import type { Scope } from "../db/Tx";
 import { toInstant } from "../services/clock";
 
-/** Those of these people who are in the server. */
-export async function loadMembers(
-  { db }: Scope,
-  serverId: string,
-  userIds: readonly string[],
-): Promise<Member[]> {
-  const rows = await db
+type MemberRow = InferResult<ReturnType<typeof selectMembers>>[number];
+
+/** A row for each role that a member holds, or one with no role. */
+function selectMembers({ db }: Scope) {
+  return db
     .selectFrom("members as m")
     .leftJoin("memberRoles as r", (join) =>
       join
         .onRef("r.serverId", "=", "m.serverId")
         .onRef("r.userId", "=", "m.userId"),
     )
-    .select(["m.userId", "nickname", "timeoutUntil", "joinedAt", "roleId"])
+    .select([
+      "m.serverId",
+      "m.userId",
+      "nickname",
+      "timeoutUntil",
+      "joinedAt",
+      "roleId",
+    ]);
+}
+
+function toMember(rows: [MemberRow, ...MemberRow[]]): Member {
+  const [{ serverId, userId, nickname, timeoutUntil, joinedAt }] = rows;
+  return {
+    serverId,
+    userId,
+    roleIds: rows.flatMap(({ roleId }) => roleId ?? []).sort(),
+    nickname,
+    timeoutUntil: toInstant(timeoutUntil),
+    joinedAt: toInstant(joinedAt),
+  };
+}
+
+/** Those of these people who are in the server. */
+export async function loadMembers(
+  scope: Scope,
+  serverId: string,
+  userIds: readonly string[],
+): Promise<Member[]> {
+  const rows = await selectMembers(scope)
     .where("m.serverId", "=", serverId)
     .where("m.userId", "in", userIds)
     .execute();
-  return Array.from(
-    groupBy(rows, (row) => row.userId),
-    ([userId, held]) => ({
-      serverId,
-      userId,
-      roleIds: held.flatMap(({ roleId }) => roleId ?? []).sort(),
-      nickname: held[0].nickname,
-      timeoutUntil: toInstant(held[0].timeoutUntil),
-      joinedAt: toInstant(held[0].joinedAt),
-    }),
-  );
+  return Array.from(groupBy(rows, (row) => row.userId).values(), toMember);
+}
+
+/** Someone's place in each of their servers, in the order they joined. */
+export async function loadMemberships(
+  scope: Scope,
+  userId: string,
+): Promise<{ member: Member; serverRev: number }[]> {
+  const rows = await selectMembers(scope)
+    .innerJoin("servers", "servers.id", "m.serverId")
+    .select("servers.rev")
+    .where("m.userId", "=", userId)
+    .orderBy("joinedAt")
+    .orderBy("m.serverId")
+    .execute();
+  return Array.from(groupBy(rows, (row) => row.serverId).values(), (held) => ({
+    member: toMember(held),
+    serverRev: held[0].rev,
+  }));
 }

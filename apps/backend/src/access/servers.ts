@@ -7,13 +7,13 @@ import {
 } from "@bandstand/protocol";
 import type { Scope } from "../db/Tx";
 import { refuse } from "../failures";
-import { loadMembers } from "./members";
+import { loadMembers, loadMemberships } from "./members";
 import { RevCache } from "./RevCache";
 import { loadStructure, structures, type Structure } from "./structure";
 import { toChannel, toServer } from "./topics";
 
 const CACHED_MEMBERS = 50_000;
-const LOST_IN_TIMEOUT: Permission[] = ["send", "speak", "stream"];
+const LOST_IN_TIMEOUT: Permission[] = ["send", "pin", "speak", "stream"];
 
 export interface ServerAccess {
   server: Structure;
@@ -40,6 +40,19 @@ const REVS = [
 ] as const;
 const members = new RevCache<Member>(CACHED_MEMBERS);
 
+async function accessAs(
+  scope: Scope,
+  member: Member,
+  serverRev: number,
+): Promise<ServerAccess> {
+  const { serverId } = member;
+  const server =
+    structures.get(serverId, serverRev) ??
+    (await loadStructure(scope, serverId));
+  const permissions = permissionsOf(server, member);
+  return { server, member, permissions, audience: toServer(serverId) };
+}
+
 /** Costs no query while the server's revisions stand still. */
 export async function accessAt(
   scope: Scope,
@@ -55,11 +68,7 @@ export async function accessAt(
     if (!member) return undefined;
     members.keep(scope, key, rev, member);
   }
-  const server =
-    structures.get(serverId, serverRev) ??
-    (await loadStructure(scope, serverId));
-  const permissions = permissionsOf(server, member);
-  return { server, member, permissions, audience: toServer(serverId) };
+  return accessAs(scope, member, serverRev);
 }
 
 /** Gives nothing for a channel that is hidden from the member, or is another server's. */
@@ -139,18 +148,8 @@ export async function accessAllServers(
   scope: Scope,
   userId: string,
 ): Promise<ServerAccess[]> {
-  const joined = await scope.db
-    .selectFrom("members")
-    .innerJoin("servers", "servers.id", "members.serverId")
-    .select(REVS)
-    .where("userId", "=", userId)
-    .orderBy("joinedAt")
-    .orderBy("servers.id")
-    .execute();
   const all: ServerAccess[] = [];
-  for (const revs of joined) {
-    const access = await accessAt(scope, userId, revs);
-    if (access) all.push(access);
-  }
+  for (const { member, serverRev } of await loadMemberships(scope, userId))
+    all.push(await accessAs(scope, member, serverRev));
   return all;
 }

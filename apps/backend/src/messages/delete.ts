@@ -2,6 +2,7 @@ import { mayDeleteOthersMessages, type Message } from "@bandstand/protocol";
 import {
   accessMessageOrTombstone,
   loadPlace,
+  refuseIfTimedOut,
   type MessageAccess,
 } from "../access";
 import { groupBy } from "../collections";
@@ -108,6 +109,7 @@ export async function deleteMessageAs(
   // A direct conversation has no moderators.
   if (!isOwn && !(access.server && mayDeleteOthersMessages(access.permissions)))
     refuse("forbidden");
+  if (!isOwn) refuseIfTimedOut(tx, access.member);
   if (access.row.deletedAt !== null) return;
 
   if (!isOwn)

@@ -10,7 +10,7 @@ import {
   viewableChannels,
   type ServerAccess,
 } from "../access";
-import { groupBy, unique } from "../collections";
+import { unique } from "../collections";
 import type { Scope } from "../db/Tx";
 
 /** The `targetId`s that mean this member: themselves, their roles, and everyone in the server. */
@@ -22,7 +22,10 @@ export function targetsOf({ userId, roleIds, serverId }: Member): string[] {
  * How many mention rows are sure to hold this many messages, one of which can
  * name a reader in several ways. `distinct` would read them all instead.
  */
-export function rowsFor(messages: number, memberships: Member[]): number {
+export function rowsFor(
+  messages: number,
+  memberships: readonly Member[],
+): number {
   return (
     messages *
     Math.max(1, ...memberships.map((member) => targetsOf(member).length))
@@ -95,26 +98,30 @@ function countMessages(
 
 async function addMentionSeqs(
   { db }: Scope,
-  member: Member,
+  userId: string,
+  memberships: readonly Member[],
   unreads: Unread[],
 ): Promise<void> {
+  // What `targetsOf` gives, for whichever server each conversation is in.
+  const targets = sql<string>`(
+    select ${userId} union all select c."serverId" union all
+    select "roleId" from "memberRoles" as held where held."serverId" = c."serverId" and held."userId" = ${userId}
+  )`;
   const rows = await db
     .selectFrom("conversations as c")
     .leftJoin("reads as r", (join) =>
-      join
-        .onRef("r.conversationId", "=", "c.id")
-        .on("r.userId", "=", member.userId),
+      join.onRef("r.conversationId", "=", "c.id").on("r.userId", "=", userId),
     )
     .select((eb) => {
       const newest = eb
         .selectFrom("mentions")
         .select("mentions.seq")
         .whereRef("mentions.conversationId", "=", "c.id")
-        .where("targetId", "in", targetsOf(member))
+        .where("targetId", "in", targets)
         .where("mentions.seq", ">", eb.fn.coalesce("r.seq", eb.lit(0)))
-        .where("authorId", "!=", member.userId)
+        .where("authorId", "!=", userId)
         .orderBy("mentions.seq", "desc")
-        .limit(rowsFor(LIMITS.unreadCount, [member]));
+        .limit(rowsFor(LIMITS.unreadCount, memberships));
       const seqs = sql<
         string | null
       >`(select string_agg(cast(seq as text), ',') from ${newest} as newest)`;
@@ -154,14 +161,9 @@ export async function countUnreads(
     mentionSeqs: [],
     rev: row.rev,
   }));
-  const byServer = groupBy(
-    unreads.filter(({ count }) => count > 0),
-    (unread) => unread.serverId,
-  );
-  for (const member of memberships) {
-    const own = byServer.get(member.serverId);
-    if (own) await addMentionSeqs(scope, member, own);
-  }
+  const inServers = unreads.filter(({ count, serverId }) => count && serverId);
+  if (inServers.length > 0)
+    await addMentionSeqs(scope, userId, memberships, inServers);
   return unreads;
 }
 

@@ -33,8 +33,8 @@ export function useChannelRules(
     lockedReason,
     slowModeSec: manages || deleteOthers ? 0 : channel.slowModeSec,
     may: {
-      pin,
-      deleteOthers,
+      pin: pin && !isTimedOut,
+      deleteOthers: deleteOthers && !isTimedOut,
       startThreads: !lockedReason,
       mentionEveryone: manages,
     },
