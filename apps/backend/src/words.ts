@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { basename, join } from "node:path";
-import english from "../assets/words/en.json";
+import english from "../assets/words/en.json" with { type: "json" };
 import { ASSETS_DIR } from "./assets";
 
 export type Words = typeof english;
