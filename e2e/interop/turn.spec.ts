@@ -12,9 +12,10 @@ import { expect, signIn } from "../support/fixtures";
 import { OWN_ADDRESS } from "../support/network";
 import { statsOf, watchConnections } from "../support/webrtc";
 import { Machine } from "./Machine";
+import { tunnelTo } from "./tunnel";
 import { test, WITH_TURN } from "./voiceServers";
 
-test.use({ ...withTone(), hostSettings: { ...WITH_TURN, HOST: "0.0.0.0" } });
+test.use({ ...withTone(), hostSettings: WITH_TURN });
 
 let machine: Machine;
 test.beforeEach(async () => (machine = await Machine.start()));
@@ -37,7 +38,7 @@ test(
 
     const wifi = machine.link("wifi", "192.168.7");
     wifi.makeDefault();
-    const origin = host.url.replace("127.0.0.1", OWN_ADDRESS);
+    const { origin } = await tunnelTo(host, OWN_ADDRESS);
     const ben = await (await machine.launchBrowser(origin)).newPage(PC);
     await ben.goto(origin + path);
     await signIn(ben, users[1].login);

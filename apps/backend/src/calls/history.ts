@@ -2,6 +2,7 @@ import type { CallInfo, PastCall } from "@bandstand/protocol";
 import { accessConversation } from "../access";
 import type { Tables } from "../db/database";
 import type { Scope, Tx } from "../db/Tx";
+import { notify } from "../push/notify";
 import { toUser } from "../realtime/topics";
 import { toInstant } from "../services/clock";
 
@@ -9,9 +10,10 @@ const PAST_CALLS_LISTED = 200;
 
 /** Records a call in a direct conversation. Everyone has missed it until they join or decline. */
 export async function startCall(
-  { db, now }: Tx,
+  tx: Tx,
   call: Pick<CallInfo, "id" | "roomId" | "starterId">,
 ): Promise<void> {
+  const { db, now } = tx;
   const { rev: afterSeq } = await db
     .updateTable("conversations")
     .set({ activeAt: now })
@@ -32,6 +34,12 @@ export async function startCall(
     .insertInto("callMembers")
     .values(members.map((member) => ({ ...member, ...unanswered })))
     .execute();
+
+  const userIds = members.map(({ userId }) => userId);
+  const place = { conversationId: call.roomId };
+  tx.afterCommit(() =>
+    notify(tx, userIds, { kind: "call", actorId: call.starterId, place }),
+  );
 }
 
 /** A direct call that has not ended, as far as its record tells. That is how one outlives a restart. */

@@ -41,7 +41,8 @@ export class Mesh implements Transport {
     if (seatId === this.seating.seatId) return "connected";
     const peer = this.peers.get(seatId);
     if (peer?.isUnverified) return "unverified";
-    return peer?.wire?.isUp ? "connected" : "connecting";
+    if (peer?.wire?.isUp) return "connected";
+    return peer?.isBlocked ? "blocked" : "connecting";
   }
 
   mend(): boolean {

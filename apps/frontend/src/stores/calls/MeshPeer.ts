@@ -16,6 +16,8 @@ import { isProven, prove } from "./proofs";
 import type { Seating } from "./Transport";
 import type { Wire } from "./Wire";
 
+const BLOCKED_AFTER_ATTEMPTS = 2;
+
 type Described = Extract<Signal, { kind: "description" }>;
 
 /** The connection to one other seat. The lower seat makes every offer, so two never cross. */
@@ -24,6 +26,7 @@ export class MeshPeer {
   /** Their last description failed its check, so nothing flows either way. */
   isUnverified = false;
   private attempt = 0;
+  private lastGoodAttempt = 0;
   private readonly makesOffers: boolean;
 
   constructor(
@@ -37,6 +40,11 @@ export class MeshPeer {
       begin: action,
     });
     this.begin(0);
+  }
+
+  /** Several fresh connections have come to nothing, as between two strict networks with no relay. */
+  get isBlocked(): boolean {
+    return this.attempt - this.lastGoodAttempt >= BLOCKED_AFTER_ATTEMPTS;
   }
 
   hear(signal: Signal): void {
@@ -60,6 +68,7 @@ export class MeshPeer {
 
   /** If both sides notice together, they arrive at the same attempt. */
   mend(): void {
+    if (this.wire?.isUp) this.lastGoodAttempt = this.attempt;
     if (!this.wire?.isStuck) return;
     const attempt = this.attempt + 1;
     this.begin(attempt);

@@ -16,7 +16,7 @@ export interface Seating {
   newWire: () => Wire;
 }
 
-export type Reach = "connecting" | "connected" | "unverified";
+export type Reach = "connecting" | "connected" | "blocked" | "unverified";
 
 /** How one seat's media gets to and from the others. */
 export interface Transport {

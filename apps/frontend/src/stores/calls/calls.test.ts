@@ -168,6 +168,19 @@ test.each(["ada", "ben"])(
   },
 );
 
+test("someone who cannot be reached, try after try, is shown as such", async () => {
+  const { ben, meet } = await startPair((frame) =>
+    frame.replaceAll("call.signal", "call.lost"),
+  );
+  const [, session] = await meet();
+  await expect
+    .poll(() => {
+      ben.clock.aheadMs += 1000;
+      return session.others.map((other) => session.reachOf(other));
+    })
+    .toEqual(["blocked"]);
+});
+
 test("a call that has been cut off for too long lets go of the microphone, and none starts offline", async () => {
   const { ada, meet, roomId } = await startPair();
   const [session] = await meet();
