@@ -98,6 +98,26 @@ test("a timeout suspends a moderator's powers, until someone above ends it", asy
   await kickBen();
 });
 
+test("a timed-out moderator cannot pin or remove what others wrote, only their own", async () => {
+  const { ada, ben, mia, serverId, general, addChannel, expectNoEffect } =
+    await startWithModerator(["kick", "pin"]);
+  const { id: messageId } = await ben.say(general, "Mine");
+  const own = await mia.say(general, "Regrettable");
+  const { id: threadId } = await ben.api.createPost({
+    channelId: await addChannel("help", { type: "forum" }),
+    title: "Which boots?",
+    body: "Mine leak.",
+  });
+  await ada.api.timeOutMember({ serverId, userId: mia.id, seconds: 600 });
+  for (const call of [
+    () => mia.api.setPinned({ messageId, pinned: true }),
+    () => mia.api.deleteMessage({ messageId }),
+    () => mia.api.deletePost({ threadId }),
+  ])
+    await expectNoEffect(call, "timed_out");
+  await mia.api.deleteMessage({ messageId: own.id });
+});
+
 test("slow mode holds members back, and not moderators", async () => {
   const { ada, ben, mia, general } = await startWithModerator(["kick"]);
   await ada.api.updateChannel({ channelId: general, slowModeSec: 600 });

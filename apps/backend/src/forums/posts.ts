@@ -82,8 +82,13 @@ export async function deletePost(
   userId: string,
   threadId: string,
 ): Promise<void> {
-  const { post, audience } = await accessPostToChange(tx, userId, threadId);
+  const { post, audience, member } = await accessPostToChange(
+    tx,
+    userId,
+    threadId,
+  );
   if (post.authorId !== userId) {
+    refuseIfTimedOut(tx, member);
     const openingId = await openingIdOf(tx, threadId);
     const opening = await accessMessageOrTombstone(tx, userId, openingId);
     for (const hook of tx.hooks.get("messageModerated"))
