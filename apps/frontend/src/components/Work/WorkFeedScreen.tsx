@@ -3,10 +3,12 @@ import { GitPullRequestIcon } from "phosphor-react-native/src/icons/GitPullReque
 import { PlugsIcon } from "phosphor-react-native/src/icons/Plugs";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
-import { Header, IconButton, Screen, useIsWide } from "../../ui";
+import { Column, Header, IconButton, Screen, useIsWide } from "../../ui";
 import { useShell } from "../Shell/useShell";
 import { openWorkItem } from "./openWorkItem";
 import { WorkBrowser } from "./WorkBrowser";
+
+const MAX_WIDTH_PT = 840;
 
 export function WorkFeedScreen() {
   const { t } = useTranslation(["work", "live"]);
@@ -28,7 +30,9 @@ export function WorkFeedScreen() {
   );
   return (
     <Screen edges={["bottom"]} header={header}>
-      <WorkBrowser onChoose={openWorkItem} />
+      <Column flex self="center" width="100%" maxWidth={MAX_WIDTH_PT}>
+        <WorkBrowser onChoose={openWorkItem} />
+      </Column>
     </Screen>
   );
 }

@@ -33,9 +33,11 @@ export function Origin({ item }: { item: WorkCard }) {
   return (
     <Row gap={1.5}>
       <Icon glyph={PROVIDER_MARKS[item.provider]} size={14} tone="muted" />
-      <Text flex variant="caption" tone="muted">
-        {`${item.project} · ${t(`kind.${item.kind}`)} ${item.reference}`}
-      </Text>
+      <Column flex>
+        <Text variant="caption" tone="muted">
+          {`${item.project} · ${t(`kind.${item.kind}`)} ${item.reference}`}
+        </Text>
+      </Column>
     </Row>
   );
 }

@@ -24,6 +24,7 @@ import {
   Row,
   SkeletonRows,
   Text,
+  useIsWide,
 } from "../../ui";
 import { goTo } from "../Shell/goTo";
 import { hostOf } from "./looks";
@@ -77,6 +78,7 @@ function Details({ itemId, card }: { itemId: string; card?: WorkCard }) {
   const { t } = useTranslation("work");
   const { data, error, refetch } = useAnswer("getWorkItem", { itemId });
   useWorkUpdates("getWorkItem");
+  const wide = useIsWide();
   const isGone = isRefusal(error, "not_found");
   const item = isGone ? undefined : data;
   const shown = item ?? card;
@@ -116,7 +118,7 @@ function Details({ itemId, card }: { itemId: string; card?: WorkCard }) {
           <StateChip item={shown} />
         </Row>
       </Column>
-      <Row wrap gap={2}>
+      <Column row={wide} wrap={wide} gap={2}>
         <Button
           icon={ArrowSquareOutIcon}
           label={t("item.open", { host: hostOf(shown.url) })}
@@ -134,7 +136,7 @@ function Details({ itemId, card }: { itemId: string; card?: WorkCard }) {
             }}
           />
         )}
-      </Row>
+      </Column>
       {item && <Particulars item={item} />}
       {!item && (isGone ? <Notice text={t("item.unfollowed")} /> : pending)}
     </>

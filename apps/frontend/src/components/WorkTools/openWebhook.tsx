@@ -2,6 +2,7 @@ import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { useAnswer } from "../../hooks/useApi";
 import { formatRelative, t as translate, useTranslation } from "../../i18n";
 import {
+  Column,
   ErrorState,
   Field,
   IconButton,
@@ -34,9 +35,11 @@ function ToCopy({
         py={1}
         gap={1}
       >
-        <Text flex variant="code" selectable>
-          {text}
-        </Text>
+        <Column flex>
+          <Text variant="code" selectable>
+            {text}
+          </Text>
+        </Column>
         <IconButton
           icon={CopyIcon}
           label={action}
