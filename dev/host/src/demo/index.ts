@@ -10,6 +10,7 @@ import { privateTalk } from "./dms";
 import { lastHike } from "./media";
 import { makePlans } from "./planning";
 import { found, ICONS } from "./servers";
+import { trailMap } from "./work";
 
 const MINUTES_PER_PART = 180;
 
@@ -22,6 +23,7 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
   hutTrip,
   trailTalk,
   makePlans,
+  trailMap,
   lastHike,
   weekendTalk,
 ];

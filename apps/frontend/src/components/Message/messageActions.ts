@@ -52,6 +52,7 @@ const reply = ({ chat, held }: Subject): Action =>
 const edit = ({ chat, held }: Subject): Action =>
   held.isMine &&
   !held.shown.unreadable &&
+  !held.shown.work &&
   !chat.rules.lockedReason && {
     label: t("edit"),
     icon: PencilSimpleIcon,

@@ -19,11 +19,13 @@ import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { DotsThreeVerticalIcon } from "phosphor-react-native/src/icons/DotsThreeVertical";
 import { HashIcon } from "phosphor-react-native/src/icons/Hash";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
+import { LinkBreakIcon } from "phosphor-react-native/src/icons/LinkBreak";
 import { ListIcon } from "phosphor-react-native/src/icons/List";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { MinusIcon } from "phosphor-react-native/src/icons/Minus";
 import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 
@@ -48,10 +50,12 @@ export const STROKE_GLYPHS = new Set<Icon>([
   DotsThreeVerticalIcon,
   HashIcon,
   LinkIcon,
+  LinkBreakIcon,
   ListIcon,
   MagnifyingGlassIcon,
   MinusIcon,
   PlusIcon,
+  ProhibitIcon,
   XIcon,
 ]);
 
