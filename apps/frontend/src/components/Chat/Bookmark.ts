@@ -15,7 +15,8 @@ import type { Viewport } from "./Viewport";
 
 /**
  * Marks a conversation read, and remembers where its reader had got to: the
- * line stays on screen after the badge has gone.
+ * line stays on screen after the badge has gone. Nothing is marked read until
+ * they have seen both the line and the end, or have said that they are done.
  */
 export class Bookmark {
   /** The line comes after the message with this seq. */
@@ -25,7 +26,9 @@ export class Bookmark {
   mentionSeqs: number[] = [];
   isOnScreen = false;
   private hasSeenLine = false;
-  private topRowId: string | undefined = undefined;
+  /** From top to bottom. */
+  private visibleRowIds: string[] = [];
+  private visitedMentionSeq = 0;
   /** The reader chose "Mark unread", which holds until they leave or write. */
   private isHeld = false;
 
@@ -34,7 +37,7 @@ export class Bookmark {
     private readonly conversation: Conversation,
     private readonly viewport: Viewport,
   ) {
-    makeObservable<this, "isHeld" | "hasSeenLine" | "topRowId">(this, {
+    makeObservable<this, "isHeld" | "hasSeenLine" | "visibleRowIds">(this, {
       afterSeq: observable,
       count: observable,
       mentionSeqs: observableRef,
@@ -43,9 +46,9 @@ export class Bookmark {
       isHeld: observable,
       firstUnreadId: computed,
       setOnScreen: action,
-      topRowId: observable,
+      visibleRowIds: observableRef,
       isLineAbove: computed,
-      setTopRow: action,
+      setVisibleRows: action,
       passLine: action,
       markUnread: action,
       clear: action,
@@ -59,11 +62,19 @@ export class Bookmark {
 
   /** The line has yet to be seen, and is somewhere over the top of the screen. */
   get isLineAbove(): boolean {
-    const { afterSeq, topRowId = "", firstUnreadId } = this;
+    const { afterSeq, firstUnreadId } = this;
+    const [topRowId = ""] = this.visibleRowIds;
     if (afterSeq === undefined || this.hasSeenLine) return false;
     const { history } = this.conversation;
     const top = history.get(topRowId) ?? history.messages[0];
     return !!top && top.seq > afterSeq && top.id !== firstUnreadId;
+  }
+
+  /** Catching up adds its rows before the list moves, so being at the end proves nothing. */
+  private get hasSeenWhatIsNew(): boolean {
+    if (this.afterSeq === undefined || this.hasSeenLine) return true;
+    const newestId = this.conversation.history.messages.at(-1)?.id ?? "";
+    return !this.isLineAbove && this.visibleRowIds.includes(newestId);
   }
 
   /** Follows the badge until the returned function is called. */
@@ -77,14 +88,18 @@ export class Bookmark {
           this.isOnScreen &&
           !this.isHeld &&
           profile.link.inForeground &&
-          viewport.isAtPresent,
+          viewport.isAtPresent &&
+          this.hasSeenWhatIsNew,
       }),
-      ({ unread, rev, isReading }, before) => {
+      ({ unread, rev, isReading }) => {
         if (!unread) return;
-        if (before?.isReading) this.passLine();
         // The end of a cached history is not the end of the conversation.
-        if (isReading && rev >= unread.rev) this.readAll();
-        else this.placeLine(unread);
+        if (isReading && rev >= unread.rev) {
+          this.passLine();
+          this.readAll();
+        } else {
+          this.placeLine(unread);
+        }
       },
       { fireImmediately: true },
     );
@@ -98,19 +113,20 @@ export class Bookmark {
       this.afterSeq = undefined;
   }
 
-  setTopRow(rowId: string): void {
-    this.topRowId = rowId;
+  setVisibleRows(rowIds: string[]): void {
+    this.visibleRowIds = rowIds;
   }
 
   /** Someone who scrolls or reads on from the line needs no way back to it. */
   passLine(): void {
-    if (!this.isLineAbove) this.hasSeenLine = true;
+    if (this.firstUnreadId && !this.isLineAbove) this.hasSeenLine = true;
   }
 
   async showNextMention(): Promise<void> {
     const [seq, ...rest] = this.mentionSeqs;
     if (seq === undefined) return;
     await this.viewport.showFirstAfter(seq - 1);
+    this.visitedMentionSeq = seq;
     runInAction(() => (this.mentionSeqs = rest));
   }
 
@@ -138,12 +154,14 @@ export class Bookmark {
   }
 
   private placeLine({ readSeq, count, mentionSeqs }: Unread): void {
-    // One more message must not take away the way back to hundreds.
-    const isLater = readSeq > (this.afterSeq ?? Infinity);
-    if (isLater && this.isLineAbove && !this.isHeld) return;
-    if (readSeq !== this.afterSeq) this.hasSeenLine = false;
+    if (readSeq !== this.afterSeq) {
+      this.hasSeenLine = false;
+      this.visitedMentionSeq = 0;
+    }
     this.afterSeq = readSeq;
     this.count = count;
-    this.mentionSeqs = mentionSeqs;
+    this.mentionSeqs = mentionSeqs.filter(
+      (seq) => seq > this.visitedMentionSeq,
+    );
   }
 }

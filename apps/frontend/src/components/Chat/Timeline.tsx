@@ -100,7 +100,9 @@ export const Timeline = observer(function Timeline({
         onStartReachedThreshold={PAGE_WITHIN_SCREENS}
         onEndReached={() => void viewport.page("newer")}
         onEndReachedThreshold={PAGE_WITHIN_SCREENS}
-        onFirstVisibleItemChanged={({ key }) => bookmark.setTopRow(key)}
+        onViewableItemsChanged={({ viewableItems }) =>
+          bookmark.setVisibleRows(viewableItems.map(({ key }) => key))
+        }
         onUserScroll={() => bookmark.passLine()}
         onReady={() => setPlaced(true)}
         {...LIST_PROPS}

@@ -7,6 +7,7 @@ import {
   makeObservable,
   observable,
   observableRef,
+  reaction,
   runInAction,
 } from "mobx";
 import type { Conversation } from "../../stores/conversations/Conversation";
@@ -19,6 +20,8 @@ export const FLASH_MS = 2000;
 export const LANDING_SHARE = 0.3;
 const TRIM_ABOVE_MESSAGES = 250;
 const TRIM_TO_MESSAGES = 150;
+/** Past this, what arrives below a reader who has scrolled up is left to be paged in. */
+const MOST_HELD_WHILE_AWAY = 700;
 
 export type Edge = "older" | "newer";
 type Place = Parameters<Conversation["jumpTo"]>[0];
@@ -62,12 +65,23 @@ export class Viewport {
 
   /** Keeps memory flat in a busy room, until the returned function is called. */
   keepTrimmed(): () => void {
-    return autorun(() => {
-      const held = this.conversation.history.messages.length;
-      if (this.isAtPresent && held > TRIM_ABOVE_MESSAGES) {
+    const { history } = this.conversation;
+    const stopAtPresent = autorun(() => {
+      if (this.isAtPresent && history.messages.length > TRIM_ABOVE_MESSAGES) {
         this.conversation.trim(TRIM_TO_MESSAGES);
       }
     });
+    const stopWhileAway = reaction(
+      () => history.messages.at(-1),
+      () => {
+        if (this.list && !this.isAtPresent)
+          history.trimTo("oldest", MOST_HELD_WHILE_AWAY);
+      },
+    );
+    return () => {
+      stopAtPresent();
+      stopWhileAway();
+    };
   }
 
   /** A failure is left in `pagingErrors`. */
