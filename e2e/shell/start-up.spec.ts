@@ -1,0 +1,38 @@
+import { expect, gather, signIn, test } from "../support/fixtures";
+
+/** What it takes today, with a little room. docs/performance.md tells how to stay under it. */
+const MOST_SCRIPT_KB = { signIn: 1320, chat: 1520 };
+
+test(
+  "the first screens fetch no more script than they must",
+  { tag: "@pc-only" },
+  async ({ newUser, newDevice }) => {
+    const ada = await newUser("Ada");
+    const { general, path } = await gather(ada);
+    await ada.say(general.id, "Good morning");
+    const page = await newDevice({ serviceWorkers: "block" });
+    const scripts = new Set<string>();
+    page.on("request", (request) => {
+      if (request.resourceType() === "script") scripts.add(request.url());
+    });
+    async function gzippedKb() {
+      let bytes = 0;
+      for (const url of [...scripts]) {
+        const { headers } = await fetch(url, {
+          method: "HEAD",
+          headers: { "accept-encoding": "gzip" },
+        });
+        expect(headers.get("content-encoding")).toBe("gzip");
+        bytes += parseInt(headers.get("content-length"));
+      }
+      return bytes / 1000;
+    }
+
+    await page.goto(path);
+    await expect(page.getByLabel("Email")).toBeVisible();
+    expect(await gzippedKb()).toBeLessThan(MOST_SCRIPT_KB.signIn);
+    await signIn(page, ada.login);
+    await expect(page.getByText("Good morning")).toBeVisible();
+    expect(await gzippedKb()).toBeLessThan(MOST_SCRIPT_KB.chat);
+  },
+);
