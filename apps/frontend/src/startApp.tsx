@@ -3,6 +3,8 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ComponentProps } from "react";
 import { DeviceContext } from "./contexts/device";
+// For its effect: `useTranslation` finds the instance that this sets up.
+import "./i18n/i18n";
 import { Device } from "./stores/Device";
 import type { Services } from "./stores/services";
 

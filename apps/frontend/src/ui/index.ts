@@ -30,6 +30,7 @@ export { LeaveGuard } from "./forms/LeaveGuard";
 export { useForm, type Form, type FormStatus } from "./forms/useForm";
 export { Divider } from "./layout/Divider";
 export { Header } from "./layout/Header";
+export { useReanimatedKeyboardAnimation } from "./layout/keyboard";
 export { ListGroup, Section } from "./layout/ListGroup";
 export { ListRow, type ListRowProps } from "./layout/ListRow";
 export { Screen } from "./layout/Screen";

@@ -1,11 +1,17 @@
 import { useState, type ReactNode } from "react";
-import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Column, RADII, Row, Surface, useTheme } from "../../ui";
+import {
+  Column,
+  RADII,
+  Row,
+  Surface,
+  useReanimatedKeyboardAnimation,
+  useTheme,
+} from "../../ui";
 
 const DOCK_WIDTH_PT = 420;
 

@@ -3,7 +3,7 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-} from "react-native-keyboard-controller";
+} from "./keyboard";
 import {
   SafeAreaView,
   useSafeAreaInsets,

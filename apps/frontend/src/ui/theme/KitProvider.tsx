@@ -9,10 +9,10 @@ import {
   useWindowDimensions,
 } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Surface } from "../base/Box";
+import { KeyboardProvider } from "../layout/keyboard";
 import { FONT_FILES } from "./fonts";
 import { WIDE_PT } from "./metrics";
 import { SystemChrome } from "./SystemChrome";

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "../../../components/Settings/SettingsScreen";
+import { sameScreenAs } from "../../../components/Root/sameScreenAs";
+
+export default sameScreenAs(() => import("./index"));

@@ -1,1 +1,3 @@
-export { ServerSettingsScreen as default } from "../../../../../components/ServerSettings/ServerSettingsScreen";
+import { sameScreenAs } from "../../../../../components/Root/sameScreenAs";
+
+export default sameScreenAs(() => import("../index"));
