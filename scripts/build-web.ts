@@ -53,6 +53,7 @@ async function writeServiceWorker(): Promise<void> {
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_BYTES,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     manifestTransforms: [(all) => ({ manifest: all.filter(isNeededToStart) })],
+    importScripts: ["/notifications.js"],
     navigateFallback: "/index.html",
     navigateFallbackDenylist: [/^\/api\//],
     runtimeCaching: [

@@ -1,5 +1,12 @@
 import { createApi, newId, type Api } from "@bandstand/client";
-import { isRefusal, type Account, type Session } from "@bandstand/protocol";
+import {
+  ACCOUNTS_PER_DEVICE,
+  isRefusal,
+  Refusal,
+  type Account,
+  type RouteInput,
+  type Session,
+} from "@bandstand/protocol";
 import {
   action,
   computed,
@@ -9,7 +16,10 @@ import {
   reaction,
   runInAction,
 } from "mobx";
+import { Notifications } from "./account/Notifications";
+import { ProviderTrip } from "./account/ProviderTrip";
 import { Appearance, type AppearanceChoices } from "./Appearance";
+import { Lifetime } from "./Lifetime";
 import { saveTokens } from "./Link";
 import { Profile, type ProfileEntry } from "./Profile";
 import { ProfileList } from "./ProfileList";
@@ -22,14 +32,19 @@ function without<T extends { id: string }>(list: T[], id: string): T[] {
 /** The root of what belongs to the device: its appearance, and who is signed in on it. */
 export class Device {
   readonly appearance: Appearance;
+  readonly notifications: Notifications;
+  readonly providerTrip = new ProviderTrip(this);
   profiles: Profile[] = [];
   isRestored = false;
   private activeId: string | undefined = undefined;
   private readonly list: ProfileList;
+  private readonly lifetime: Lifetime;
 
   constructor(readonly services: Services) {
     this.appearance = new Appearance(services);
+    this.notifications = new Notifications(services);
     this.list = new ProfileList(services);
+    this.lifetime = new Lifetime(services);
     makeObservable<this, "activeId" | "open" | "close">(this, {
       profiles: observableRef,
       isRestored: observable,
@@ -49,11 +64,21 @@ export class Device {
 
   async start(): Promise<void> {
     try {
-      const [{ signedIn, activeId }] = await Promise.all([
+      const { notifications, lifetime } = this;
+      const [{ signedIn, lapsed, activeId }] = await Promise.all([
         this.list.read(),
         this.appearance.restore(),
+        // Nobody is kept from their account by a fault in notifications.
+        notifications.start(lifetime).catch(this.services.reportError),
       ]);
-      runInAction(() => (this.activeId = activeId));
+      // Before anything is drawn, so that the last account's messages are not marked as read.
+      const tapped = signedIn.find(
+        ({ id }) => id === notifications.tapped?.accountId,
+      );
+      if (tapped) await this.activate(tapped);
+      else runInAction(() => (this.activeId = activeId));
+      for (const entry of lapsed)
+        lifetime.inBackground(this.clearIfDeleted(entry));
       await Promise.all(signedIn.map((entry) => this.open(entry).start()));
     } finally {
       runInAction(() => (this.isRestored = true));
@@ -61,6 +86,7 @@ export class Device {
   }
 
   stop(): void {
+    this.lifetime.end();
     for (const profile of this.profiles) this.close(profile.id);
   }
 
@@ -69,12 +95,20 @@ export class Device {
     return createApi(host, this.services);
   }
 
+  /** For before signing in, so that no session is begun that cannot be kept. */
+  requireRoom(others: unknown[] = this.profiles): void {
+    if (others.length >= ACCOUNTS_PER_DEVICE)
+      throw new Refusal("account_limit");
+  }
+
   /** Keeps a new session, and makes its profile the active one. */
   async adopt(host: string, session: Session): Promise<Profile> {
     const account = await createApi(host, this.services, (call) =>
       call(session.accessToken),
     ).getAccount();
     const entry = await this.entryFor(host, account);
+    // Another tab may have added some.
+    this.requireRoom(without((await this.list.read()).signedIn, entry.id));
     await saveTokens(this.services, entry.id, session);
     await this.list.change(({ signedIn, lapsed }) => ({
       signedIn: [...without(signedIn, entry.id), entry],
@@ -87,7 +121,7 @@ export class Device {
     return profile;
   }
 
-  activate({ id }: Profile): Promise<void> {
+  activate({ id }: Pick<Profile, "id">): Promise<void> {
     this.activeId = id;
     return this.list.change(() => ({ activeId: id }));
   }
@@ -105,6 +139,7 @@ export class Device {
     await this.list.change(({ signedIn }) => ({
       signedIn: without(signedIn, profile.id),
     }));
+    this.lifetime.inBackground(this.notifications.forget(profile.id));
     try {
       await profile.keys.unlink().finally(() => profile.api.logout());
     } catch (error) {
@@ -112,6 +147,45 @@ export class Device {
     } finally {
       await profile.erase();
     }
+  }
+
+  /** Signs out a profile whose session the host ended, keeping its keys and what it has not sent. */
+  async lapse(profile: Profile): Promise<void> {
+    const { id } = profile;
+    if (profile.lifetime.hasEnded) return;
+    this.close(id);
+    await this.list.change(({ signedIn, lapsed }) => ({
+      signedIn: without(signedIn, id),
+      lapsed: [...lapsed, ...signedIn.filter((entry) => entry.id === id)],
+    }));
+    this.lifetime.inBackground(this.notifications.forget(id));
+    this.lifetime.inBackground(this.clearIfDeleted(profile));
+  }
+
+  /** This device then clears itself just as the account's others do. */
+  async deleteAccount(
+    profile: Profile,
+    proof: RouteInput<"deleteAccount">,
+  ): Promise<void> {
+    await profile.api.deleteAccount(proof);
+    await this.lapse(profile);
+  }
+
+  private async clearIfDeleted(entry: ProfileEntry): Promise<void> {
+    try {
+      const { deleted } = await this.apiFor(entry.host).wasDeleted({
+        userId: entry.user.id,
+      });
+      if (!deleted) return;
+    } catch (error) {
+      // The host is asked again at the next start. It may also be gone for good.
+      if (error instanceof Refusal) return;
+      throw error;
+    }
+    await new Profile(this.services, entry, () => undefined).erase();
+    await this.list.change(({ lapsed }) => ({
+      lapsed: without(lapsed, entry.id),
+    }));
   }
 
   private async entryFor(host: string, user: Account): Promise<ProfileEntry> {
@@ -124,10 +198,10 @@ export class Device {
 
   private open(entry: ProfileEntry, account?: Account): Profile {
     const profile: Profile = new Profile(this.services, entry, () => {
-      if (profile.lifetime.hasEnded) return;
-      this.lapse(entry.id).catch(this.services.reportError);
+      this.lapse(profile).catch(this.services.reportError);
     });
     if (account) profile.setAccount(account);
+    this.notifications.follow(profile, () => this.active === profile);
 
     const { lifetime } = profile;
     lifetime.onEnd(
@@ -146,15 +220,6 @@ export class Device {
       signedIn: signedIn.map((entry) =>
         entry.id === id ? { ...entry, user } : entry,
       ),
-    }));
-  }
-
-  /** Signs out one profile whose session ended, keeping what its user has not sent. */
-  private lapse(id: string): Promise<void> {
-    this.close(id);
-    return this.list.change(({ signedIn, lapsed }) => ({
-      signedIn: without(signedIn, id),
-      lapsed: [...lapsed, ...signedIn.filter((entry) => entry.id === id)],
     }));
   }
 

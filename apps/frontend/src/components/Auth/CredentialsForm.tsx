@@ -1,12 +1,19 @@
-import { parseHost, signInForm, signUpForm } from "@bandstand/protocol";
+import {
+  parseHost,
+  parseInvite,
+  signInForm,
+  signUpForm,
+} from "@bandstand/protocol";
 import { router } from "expo-router";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { z } from "zod";
 import { useDevice } from "../../contexts/device";
 import { useTranslation } from "../../i18n";
+import { paths } from "../../paths";
 import {
   Button,
   Column,
+  Divider,
   Row,
   SubmitButton,
   Text,
@@ -16,16 +23,21 @@ import {
 } from "../../ui";
 import { authLink, destinationOf, type Errand } from "./errand";
 import { hostLabel } from "./hostLabel";
+import { openForgotPassword } from "./openForgotPassword";
+import { ProviderButton } from "./ProviderButton";
+import { useHostInfo } from "./useHostInfo";
+
+const WHERE = { host: z.string(), invite: z.string().trim() };
 
 const PURPOSES = {
   signIn: {
-    schema: signInForm.extend({ host: z.string() }),
+    schema: signInForm.extend(WHERE),
     route: "login",
     passwordKind: "current-password",
     other: "signUp",
   },
   signUp: {
-    schema: signUpForm.extend({ host: z.string() }),
+    schema: signUpForm.extend(WHERE),
     route: "register",
     passwordKind: "new-password",
     other: "signIn",
@@ -44,9 +56,25 @@ interface Props {
   errand: Errand;
 }
 
-/** An email and a password, and on phones the host that they are for. */
+/** A mistyped host gets its message when the form is sent. */
+function orNothing(parse: () => string): string | undefined {
+  try {
+    return parse();
+  } catch {
+    return undefined;
+  }
+}
+
+/** Someone who came by a server's invite need not paste it again. */
+function inviteOn({ next }: Errand): string {
+  return next?.startsWith(paths.invite(""))
+    ? parseInvite(`host${next}`).code
+    : "";
+}
+
+/** The host's provider or an email and a password, and on phones the host that they are for. */
 export function CredentialsForm({ purpose, errand }: Props) {
-  const { t } = useTranslation("auth");
+  const { t } = useTranslation(["auth", "account"]);
   const device = useDevice();
   const { host: hosting, deviceName } = device.services;
   const { schema, route, passwordKind, other } = PURPOSES[purpose];
@@ -56,24 +84,38 @@ export function CredentialsForm({ purpose, errand }: Props) {
   const named = hosting.isFixed
     ? undefined
     : (errand.host ?? device.active?.host);
+  const fixed = hosting.isFixed ? hosting.initial : undefined;
+  const hostIn = (typed: string) =>
+    fixed ?? parseHost(typed, hosting.allowsPlainHttp);
   const form = useForm({
     schema,
     initial: {
       host: hostLabel(named ?? hosting.initial ?? ""),
       email: "",
       password: "",
+      invite: inviteOn(errand),
     },
-    onSubmit: async ({ host: typed, ...login }) => {
-      const fixed = hosting.isFixed ? hosting.initial : undefined;
-      const host = fixed ?? parseHost(typed, hosting.allowsPlainHttp);
+    onSubmit: async ({ host: typed, invite, ...login }) => {
+      device.requireRoom();
+      const host = hostIn(typed);
       const api = device.apiFor(host);
-      const session = await api[route]({ ...login, deviceName });
+      const session = await api[route]({
+        ...login,
+        ...(invite && { invite }),
+        deviceName,
+      });
       const { id } = await device.adopt(host, session);
       // Any other profile draws the screen afresh, and that leads on by itself.
       if (id === errand.beside) router.replace(destinationOf(errand));
     },
   });
   const typedHost = hosting.isFixed ? undefined : form.values.host;
+
+  // Only once its field is left: half a name may be somebody else's host.
+  const [settled, setSettled] = useState(form.values.host);
+  const host = orNothing(() => hostIn(settled));
+  const { provider, inviteOnly } = useHostInfo(host) ?? {};
+  const invite = form.field("invite");
 
   return (
     <Column gap={4}>
@@ -84,9 +126,32 @@ export function CredentialsForm({ purpose, errand }: Props) {
           placeholder={t("hostExample")}
           inputMode="url"
           onSubmitEditing={() => emailInput.current?.focus()}
+          onBlur={() => setSettled(form.values.host)}
           {...ADDRESS_INPUT}
           {...form.field("host")}
         />
+      )}
+      {purpose === "signUp" && (!!inviteOnly || !!invite.error) && (
+        <TextField
+          label={t("account:invite.label")}
+          hint={t("account:invite.hint")}
+          onSubmitEditing={() => emailInput.current?.focus()}
+          {...ADDRESS_INPUT}
+          {...invite}
+        />
+      )}
+      {!!host && !!provider && (
+        <>
+          <ProviderButton
+            label={t("account:provider.continue", { provider })}
+            trip={{
+              host,
+              next: errand.next,
+              invite: invite.value.trim() || undefined,
+            }}
+          />
+          <Divider label={t("account:provider.or")} />
+        </>
       )}
       <TextField
         ref={emailInput}
@@ -109,6 +174,21 @@ export function CredentialsForm({ purpose, errand }: Props) {
       />
       <Column gap={2} pt={1}>
         <SubmitButton form={form} label={t(`${purpose}.submit`)} />
+        {purpose === "signIn" && (
+          <Button
+            look="bare"
+            intent="neutral"
+            size="sm"
+            self="center"
+            label={t("account:reset.forgot")}
+            onPress={() =>
+              openForgotPassword({
+                host: hostIn(form.values.host),
+                email: form.values.email,
+              })
+            }
+          />
+        )}
         <Row wrap justify="center">
           <Text variant="small" tone="muted" align="center">
             {t(`${other}.prompt`)}

@@ -1,0 +1,1 @@
+export { grantAccess as visitProvider } from "./grantAccess";
