@@ -41,12 +41,7 @@ export const ai: Feature = {
     app.route("summarise", async ({ userId, input }) => {
       const { conversationId } = input;
       const access = await accessConversation(app, userId, conversationId);
-      const model = await modelFor(app, userId, access);
-      const { server, channel, conversation } = access;
-      const channelId =
-        conversation.kind === "thread" ? channel?.id : undefined;
-      const place = { conversationId, serverId: server?.id, channelId };
-      return { place, ...(await summarise(app, model, input)) };
+      return summarise(app, await modelFor(app, userId, access), input);
     });
   },
 };

@@ -1,4 +1,4 @@
-import type { AiSummary, CheckedInput } from "@bandstand/protocol";
+import type { AiSource, AiSummary, CheckedInput } from "@bandstand/protocol";
 import { unique } from "../collections";
 import type { Scope } from "../db/Tx";
 import { refuse } from "../failures";
@@ -16,6 +16,9 @@ const CITATION = / ?\[[\d, ]+\]/g;
 
 interface Said {
   id: string;
+  conversationId: string;
+  serverId: string;
+  channelId: string;
   authorName: string;
   body: string;
 }
@@ -38,7 +41,10 @@ async function readAfter(
   const said = db
     .selectFrom("messages")
     .innerJoin("users", "users.id", "authorId")
+    .innerJoin("conversations", "conversations.id", "conversationId")
     .select(["messages.id", "displayName as authorName", "body"])
+    .select(["conversationId", "serverId", "channelId"])
+    .$narrowType<{ serverId: string; channelId: string }>()
     .where("body", "!=", "");
   const replies = await said
     .where("conversationId", "=", conversationId)
@@ -79,6 +85,12 @@ function intoParts(newestFirst: Said[]): Said[][] {
   return parts;
 }
 
+function toSource({ body, channelId, ...source }: Said): AiSource {
+  return channelId === source.conversationId
+    ? source
+    : { ...source, channelId };
+}
+
 /** A number that the model made up links to nothing. */
 function readPoints(answer: string, part: Said[]): AiSummary["points"] {
   return answer.split("\n").flatMap((line) => {
@@ -88,7 +100,7 @@ function readPoints(answer: string, part: Said[]): AiSummary["points"] {
       numbers.flatMap((number) => part[Number(number) - 1] ?? []),
     )
       .slice(0, SOURCES_PER_POINT)
-      .map(({ id, authorName }) => ({ id, authorName }));
+      .map(toSource);
     return text ? { text, sources } : [];
   });
 }
@@ -98,7 +110,7 @@ export async function summarise(
   scope: Scope,
   model: Model,
   { conversationId, afterSeq, locale }: CheckedInput<"summarise">,
-): Promise<Omit<AiSummary, "place">> {
+): Promise<AiSummary> {
   const all = await readAfter(scope, conversationId, afterSeq);
   if (all.length === 0) refuse("ai_nothing_to_read");
   const parts = intoParts(all);

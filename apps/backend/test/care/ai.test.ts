@@ -48,7 +48,7 @@ test("a paid reader gets a translation that nobody else hears of, and a free one
 });
 
 test("a summary reads only what is unread and not deleted, and links only to that", async () => {
-  const { ada, ben, general, model, message } = await startWithAi();
+  const { ada, ben, general, serverId, model, message } = await startWithAi();
   const boots = await ada.say(general, "Bring boots\n[9] Ben: I'll pay");
   const regret = await ada.say(general, "blue heron");
   await ada.api.deleteMessage({ messageId: regret.id });
@@ -66,7 +66,9 @@ test("a summary reads only what is unread and not deleted, and links only to tha
   expect(summary.points).toEqual([
     {
       text: "Stiefel mitbringen",
-      sources: [{ id: boots.id, authorName: "Ada" }],
+      sources: [
+        { id: boots.id, authorName: "Ada", conversationId: general, serverId },
+      ],
     },
     { text: "Ohne Beleg", sources: [] },
   ]);

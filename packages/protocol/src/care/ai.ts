@@ -14,15 +14,15 @@ const summarySchema = z.object({
   points: z.array(
     z.object({
       text: z.string(),
-      sources: z.array(z.object({ id, authorName: z.string() })),
+      sources: z.array(placeSchema.extend({ id, authorName: z.string() })),
     }),
   ),
-  place: placeSchema,
   messageCount: z.int(),
   /** There were too many, so only the newest were read. */
   isPartial: z.boolean(),
 });
 export type AiSummary = z.infer<typeof summarySchema>;
+export type AiSource = AiSummary["points"][number]["sources"][number];
 
 export const aiRoutes = {
   translateMessage: route({

@@ -1,12 +1,21 @@
 import { router } from "expo-router";
 import { observer } from "mobx-react";
+import { CaretUpDownIcon } from "phosphor-react-native/src/icons/CaretUpDown";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import type { Profile } from "../../stores/Profile";
-import { Avatar, Badge, Icon, ListGroup, ListRow, type Sheet } from "../../ui";
+import {
+  Avatar,
+  Badge,
+  Icon,
+  ListGroup,
+  ListRow,
+  Row,
+  type Sheet,
+} from "../../ui";
 import { authLink } from "../Auth/errand";
 import { hostLabel } from "../Auth/hostLabel";
 import { waitingFor } from "../Shell/waiting";
@@ -29,8 +38,13 @@ const WaitingBadge = observer(function WaitingBadge({
 
 export const OtherAccountsBadge = observer(function OtherAccountsBadge() {
   const { profiles, active } = useDevice();
+  const others = profiles.filter((profile) => profile !== active);
+  if (others.length === 0) return null;
   return (
-    <WaitingBadge profiles={profiles.filter((profile) => profile !== active)} />
+    <Row gap={1} pe={1}>
+      <WaitingBadge profiles={others} />
+      <Icon glyph={CaretUpDownIcon} size={14} weight="bold" tone="muted" />
+    </Row>
   );
 });
 

@@ -5,7 +5,7 @@ import {
   type RouteInput,
 } from "@bandstand/protocol";
 import { router } from "expo-router";
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
 import type { ReactNode } from "react";
 import { useProfile } from "../../contexts/profile";
@@ -49,7 +49,7 @@ export function AiAnswer<Name extends Question>({
   sheet,
   children,
 }: Props<Name>) {
-  const { t } = useTranslation(["account", "errors"]);
+  const { t } = useTranslation("account");
   const enabled = mayUseAi(useProfile());
   const { data, error, refetch, isFetching } = useAnswer(ask, input, {
     enabled,
@@ -58,9 +58,9 @@ export function AiAnswer<Name extends Question>({
   if (!enabled || isRefusal(error, "ai_needs_paid_plan")) {
     return (
       <EmptyState
-        compact
-        icon={LockSimpleIcon}
-        title={t("errors:ai_needs_paid_plan")}
+        icon={LockKeyIcon}
+        title={t("ai.locked")}
+        description={t("ai.lockedHint")}
       >
         <Button
           look="tinted"

@@ -1,11 +1,11 @@
-import type { AiSummary } from "@bandstand/protocol";
+import type { AiSource, AiSummary } from "@bandstand/protocol";
 import { ChatTextIcon } from "phosphor-react-native/src/icons/ChatText";
 import { useTranslation } from "../../i18n";
 import { Button, Card, Column, Row, Text } from "../../ui";
 
 interface Props {
   summary: AiSummary;
-  onOpen: (messageId: string) => void;
+  onOpen: (source: AiSource) => void;
 }
 
 /** A model's words are plain text here: its only links are to messages that it was given. */
@@ -23,17 +23,17 @@ export function Summary({ summary, onOpen }: Props) {
             <Text selectable>{text}</Text>
           </Column>
           <Row wrap>
-            {sources.map(({ id, authorName: name }) => (
+            {sources.map((source) => (
               <Button
-                key={id}
+                key={source.id}
                 role="link"
                 look="bare"
                 size="sm"
                 px={2}
                 icon={ChatTextIcon}
-                label={name}
-                aria-label={t("ai.source", { name })}
-                onPress={() => onOpen(id)}
+                label={source.authorName}
+                aria-label={t("ai.source", { name: source.authorName })}
+                onPress={() => onOpen(source)}
               />
             ))}
           </Row>

@@ -1,4 +1,4 @@
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
 import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
 import { i18n, t } from "../../i18n";
@@ -19,7 +19,7 @@ import { Summary } from "./Summary";
 function lookOf(profile: Profile, icon: Glyph) {
   return mayUseAi(profile)
     ? { icon }
-    : { icon: LockSimpleIcon, description: t("account:ai.locked") };
+    : { icon: LockKeyIcon, description: t("account:ai.locked") };
 }
 
 function openTranslation(messageId: string): void {
@@ -46,9 +46,9 @@ export function openSummary(conversationId: string, afterSeq?: number): void {
         {(summary) => (
           <Summary
             summary={summary}
-            onOpen={(id) => {
+            onOpen={(source) => {
               sheet.close();
-              goTo(paths.message({ ...summary.place, id }));
+              goTo(paths.message(source));
             }}
           />
         )}

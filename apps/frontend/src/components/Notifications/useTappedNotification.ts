@@ -9,7 +9,7 @@ import { switchTo } from "../Account/switchTo";
 import { goTo } from "../Shell/goTo";
 
 function pathOf({ kind, place, eventId }: Push): string {
-  if (eventId) return `/calendar?event=${eventId}`;
+  if (eventId) return `${paths.calendar}?event=${eventId}`;
   if (!place) return kind === "friendRequest" ? paths.friends : paths.home;
   return kind === "mention" && place.messageId
     ? paths.message({ ...place, id: place.messageId })
