@@ -1,6 +1,12 @@
 import "@expo/metro-runtime";
-import { deviceServices, startApp, type Services } from "@bandstand/frontend";
+import {
+  deviceServices,
+  startApp,
+  toast,
+  type Services,
+} from "@bandstand/frontend";
 import Constants from "expo-constants";
+import { FakePushGateway } from "./FakePushGateway";
 import { unlockDemoDms } from "./unlockDemoDms";
 
 /** A phone finds the dev backend on the machine that served it this bundle. */
@@ -12,6 +18,9 @@ function hostOnLan(): string {
 
 const services: Services = {
   ...deviceServices,
+  push: new FakePushGateway(({ title, body }, onPress) =>
+    toast.info(`${title}: ${body}`, { onPress }),
+  ),
   host: {
     ...deviceServices.host,
     initial: deviceServices.host.initial ?? hostOnLan(),

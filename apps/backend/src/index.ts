@@ -1,3 +1,4 @@
+export { issueCode } from "./accounts/codes";
 export type { App, Feature } from "./app";
 export { createBackend, type Backend } from "./backend";
 export { closeServices, openServices, readSettings } from "./configure";

@@ -1,13 +1,7 @@
 import { expect, test } from "vitest";
 import { addHiddenChannel, changeMember } from "./arrange";
 import { settledPushes } from "./care/helpers";
-import {
-  DAY_MS,
-  expectRefusal,
-  ManualClock,
-  ManualClock,
-  startCommunity,
-} from "./helpers";
+import { DAY_MS, expectRefusal, ManualClock, startCommunity } from "./helpers";
 
 const unreadsOf = async (user) => (await user.connect()).unreads;
 const inboxOf = async (user) =>

@@ -9,6 +9,7 @@ import { watchForeground } from "./platform/foreground";
 import { host } from "./platform/host";
 import { withLock } from "./platform/locks";
 import { watchNetwork } from "./platform/network";
+import { pushGateway } from "./platform/pushGateway";
 import { rtc } from "./platform/rtc";
 import { secrets } from "./platform/secrets";
 import { loadSodium } from "./platform/sodium";
@@ -27,6 +28,7 @@ export const deviceServices: Services = {
   files: fileServices,
   rtc,
   calls: callServices,
+  push: pushGateway,
   watchNetwork,
   watchForeground,
   withLock,

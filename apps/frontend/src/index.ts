@@ -2,3 +2,4 @@ export { deviceServices } from "./deviceServices";
 export { startApp } from "./startApp";
 export type { Device } from "./stores/Device";
 export type { Services } from "./stores/services";
+export { toast } from "./ui";

@@ -4,6 +4,7 @@ import { Mutex } from "async-mutex";
 import sodium from "libsodium-wrappers";
 import { when } from "mobx";
 import { expect, onTestFinished } from "vitest";
+import { FakePushGateway } from "../../../dev/app/FakePushGateway";
 import type { ConversationRef } from "../src/stores/conversations/Conversation";
 import { Device } from "../src/stores/Device";
 import type { Profile } from "../src/stores/Profile";
@@ -48,6 +49,7 @@ export class TestDevice {
   readonly preferences = memoryStore();
   readonly files = memoryFiles();
   readonly calls = quietCalls();
+  readonly push = new FakePushGateway();
   readonly network = toggle(true);
   readonly foreground = toggle(true);
   /** What the user would be shown as a failure. A test that expects one takes it out. */
@@ -79,6 +81,7 @@ export class TestDevice {
       preferences: this.preferences,
       files: this.files,
       calls: this.calls,
+      push: this.push,
       watchNetwork: this.network.watch,
       watchForeground: this.foreground.watch,
       withLock(name, work) {

@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import {
   closeServices,
   createBackend,
+  issueCode,
   openServices,
   readSettings,
 } from "@bandstand/backend";
@@ -41,8 +42,7 @@ const platforms = await startPlatforms({ openSink: () => RtmpSink.start() });
 const settings = readSettings({
   PUBLIC_URL: address,
   LOG_LEVEL: "warn",
-  // A provider knows its people by its address, so that stays the same.
-  ...(await startAccountStandIns(address, port + 1)),
+  ...(await startAccountStandIns(address)),
   ...platforms.settings,
   ...process.env,
   HOST: LOOPBACK,
@@ -73,6 +73,7 @@ await Promise.all([
 await serveDemoRepository(backend.app);
 await openFrontDoor({ host: HOST, port, backendUrl, bundlerUrl });
 
+const planCode = await backend.app.write((tx) => issueCode(tx, "plan", 30));
 console.log(`
 Bandstand is running at ${address}
 
@@ -80,6 +81,8 @@ Sign up, or use a test login:
   Owner       ${ada.email}   ${ada.password}
   Member      ${ben.email}   ${ben.password}
   Paid plan   ${cleo.email}  ${cleo.password}
+
+A code for 30 days of the paid plan: ${planCode}
 
 To start afresh, delete ${settings.DATA_DIR}
 `);

@@ -9,16 +9,17 @@ const RETRY_MS = 5000;
 const states = ({ outbox }) =>
   outbox.items.map(({ body, failure }) => [body, failure?.code ?? "pending"]);
 
-test("a message whose confirmation is lost twice is stored and shown once", async () => {
+test("a message whose confirmation is lost twice is stored, shown and pushed once", async () => {
   const clock = new ManualClock();
   const { ada, wire, profile, ref, view } = await startChat({ clock });
+  const hello = `hello @${ada.login.username}`;
   let lost = 0;
   wire.inbound = (frame, pass) => {
     if (frame.includes('"done"')) lost++;
     pass("[]");
   };
 
-  await profile.outbox.add(ref, { body: "hello" });
+  await profile.outbox.add(ref, { body: hello });
   await expect.poll(() => lost).toBe(1);
   clock.advance(RETRY_MS);
   await expect.poll(() => lost).toBe(2);
@@ -27,14 +28,16 @@ test("a message whose confirmation is lost twice is stored and shown once", asyn
 
   await expect.poll(() => states(profile)).toEqual([]);
   expect(wire.count("message.send")).toBe(3);
-  expect(view.bodies()).toEqual(["hello"]);
+  expect(view.bodies()).toEqual([hello]);
   await ada.request({ type: "ping" });
   expect(ada.heard("message.new")).toHaveLength(1);
 
-  await profile.outbox.add(ref, { body: "hello" });
+  await profile.outbox.add(ref, { body: hello });
+  await expect.poll(() => storedBodies(ada, ref.id)).toEqual([hello, hello]);
+  const { messages } = await ada.api.listMessages({ conversationId: ref.id });
   await expect
-    .poll(() => storedBodies(ada, ref.id))
-    .toEqual(["hello", "hello"]);
+    .poll(() => ada.heard("push").map(({ push }) => push.place.messageId))
+    .toEqual(messages.map(({ id }) => id));
 });
 
 test("with no answer, a message is retried five times, fails, and can be retried by hand", async () => {

@@ -4,6 +4,7 @@ import type {
   RandomBytes,
   SocketTransport,
 } from "@bandstand/client";
+import type { PushGateway } from "./account/PushGateway";
 import type { CallServices } from "./calls/device";
 import type { FileServices } from "./files/device";
 import type { Rtc } from "./rtc";
@@ -36,6 +37,7 @@ export interface Services extends HttpTransport, SocketTransport {
   files: FileServices;
   rtc: Rtc;
   calls: CallServices;
+  push: PushGateway;
   watchNetwork: Watch;
   watchForeground: Watch;
   withLock: WithLock;

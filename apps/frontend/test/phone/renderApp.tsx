@@ -7,6 +7,7 @@ import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import sodium from "libsodium-wrappers";
 import { Linking } from "react-native";
+import { FakePushGateway } from "../../../../dev/app/FakePushGateway";
 import { DeviceContext } from "../../src/contexts/device";
 import { asyncStorage } from "../../src/platform/asyncStorage";
 import { host } from "../../src/platform/host";
@@ -63,6 +64,7 @@ export async function renderApp(
     randomBytes,
     loadSodium: () => sodium.ready.then(() => sodium),
     files: memoryFiles(),
+    push: new FakePushGateway(),
     reportError: (error) => failures.push(error),
     deviceName: "Maya's phone",
     host,

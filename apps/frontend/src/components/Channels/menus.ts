@@ -8,6 +8,7 @@ import { t } from "../../i18n";
 import type { Profile } from "../../stores/Profile";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { confirm, openMenu, type Anchor, type MenuItem } from "../../ui";
+import { summariseUnreadItem } from "../Ai/aiActions";
 import { openItem } from "../ServerSettings/items";
 import { attentionItem } from "./AttentionPage";
 import { openCategoryName } from "./CategoryNamePage";
@@ -118,7 +119,10 @@ export function openChannelMenu(
     title: channel.name,
     anchor,
     groups: [
-      readingItems(profile, server.id, channel.id),
+      [
+        ...readingItems(profile, server.id, channel.id),
+        summariseUnreadItem(profile, channel.id),
+      ],
       ...channelManagement(profile, server, channel),
     ],
   });

@@ -12,6 +12,7 @@ import { t } from "../../i18n";
 import { paths } from "../../paths";
 import type { HeldMessage } from "../../stores/conversations/HeldMessage";
 import { confirm, type Glyph, type MenuItem } from "../../ui";
+import { translateAction } from "../Ai/aiActions";
 import type { Chat } from "../Chat/Chat.types";
 import { reportAction } from "../Dms/reportAction";
 import { copyText } from "../Markdown/copyText";
@@ -125,7 +126,7 @@ export const MENU_ACTIONS: ((
   subject: Subject,
 ) => MenuItem | false | undefined)[][] = [
   [reply, edit, thread],
-  [pin, copyBody, copyLink, markUnread, whoReacted],
+  [pin, copyBody, copyLink, translateAction, markUnread, whoReacted],
   [remove, reportToModerators, reportToOperator],
 ];
 

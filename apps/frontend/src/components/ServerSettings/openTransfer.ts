@@ -10,6 +10,7 @@ async function transfer(
   { api, people }: Profile,
   server: JoinedServer,
   userId: string,
+  stays: boolean,
 ): Promise<void> {
   const heir = people.peek(userId, server.id);
   if (!heir || userId === server.me.userId) return;
@@ -23,12 +24,17 @@ async function transfer(
   });
   if (!agreed) return;
   await api.transferServer({ serverId: server.id, userId });
-  router.dismissTo(paths.server(server.id));
+  if (!stays) router.dismissTo(paths.server(server.id));
   toast.success(t("community:transfer.done", { name }));
 }
 
-export function openTransfer(profile: Profile, server: JoinedServer): void {
+/** Afterwards it leaves the settings for the server, unless it `stays`. */
+export function openTransfer(
+  profile: Profile,
+  server: JoinedServer,
+  { stays = false } = {},
+): void {
   chooseMember(t("community:transfer.title"), server.id, (userId) =>
-    transfer(profile, server, userId),
+    transfer(profile, server, userId, stays),
   );
 }

@@ -1,5 +1,7 @@
+import { OtherAccountBanners } from "../Account/OtherAccountBanners";
 import { CallLayer } from "../Calls/mounts";
 import { LiveBanner } from "../Live/LiveBanner";
+import { NotificationOffer } from "../Notifications/NotificationOffer";
 import { useQuickSwitcher } from "../QuickSwitcher/useQuickSwitcher";
 import { StudioBanner } from "../Studio/mounts";
 import { ExpiredToolBanner } from "../Work/mounts";
@@ -16,6 +18,8 @@ export function AlwaysOn({ place }: { place: Place }) {
       <UpdateBanner />
       <StudioBanner />
       <ExpiredToolBanner />
+      <NotificationOffer />
+      <OtherAccountBanners />
       <LiveBanner />
       <RollbackBanner />
       <CallLayer />

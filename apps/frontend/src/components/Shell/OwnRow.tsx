@@ -8,6 +8,7 @@ import { paths } from "../../paths";
 import {
   Avatar,
   Column,
+  Divider,
   ListGroup,
   ListRow,
   openSheet,
@@ -15,20 +16,25 @@ import {
   RadioRow,
   Tappable,
   Text,
+  useIsWide,
   type Sheet,
 } from "../../ui";
+import { AccountList, OtherAccountsBadge } from "../Account/AccountList";
 
 const POPOVER_WIDTH_PT = 320;
 
 const OwnPage = observer(function OwnPage({ sheet }: { sheet: Sheet }) {
   const { t } = useTranslation("shell");
   const { presence } = useProfile();
+  const wide = useIsWide();
   const closeAnd = (act: () => unknown) => () => {
     sheet.close();
     return act();
   };
   return (
     <>
+      <AccountList sheet={sheet} />
+      {wide && <Divider />}
       <ListGroup role="radiogroup" label={t("status.title")}>
         {statusSchema.options.map((status) => (
           <RadioRow
@@ -47,6 +53,7 @@ const OwnPage = observer(function OwnPage({ sheet }: { sheet: Sheet }) {
           />
         ))}
       </ListGroup>
+      {wide && <Divider />}
       <ListGroup>
         <ListRow
           icon={GearSixIcon}
@@ -58,7 +65,7 @@ const OwnPage = observer(function OwnPage({ sheet }: { sheet: Sheet }) {
   );
 });
 
-/** The user's avatar and name, which open their status and settings. */
+/** The user's avatar and name, which open their accounts, status and settings. */
 export const OwnRow = observer(function OwnRow() {
   const { t } = useTranslation("shell");
   const profile = useProfile();
@@ -99,6 +106,7 @@ export const OwnRow = observer(function OwnRow() {
           @{username}
         </Text>
       </Column>
+      <OtherAccountsBadge />
     </Tappable>
   );
 });

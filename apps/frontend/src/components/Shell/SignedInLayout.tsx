@@ -2,12 +2,14 @@ import { Redirect, router, Stack, useUnstableGlobalHref } from "expo-router";
 import { observer } from "mobx-react";
 import { use, useEffect, useState } from "react";
 import { Platform } from "react-native";
+import { useDevice } from "../../contexts/device";
 import { ProfileContext, useProfile } from "../../contexts/profile";
 import { paths } from "../../paths";
 import type { Profile } from "../../stores/Profile";
 import { Whereabouts } from "../../stores/Whereabouts";
 import { useTheme } from "../../ui";
 import { authLink } from "../Auth/errand";
+import { useTappedNotification } from "../Notifications/useTappedNotification";
 import { isColdStart } from "./coldStart";
 import { useWhereabouts, WhereaboutsContext } from "./useWhereabouts";
 
@@ -35,13 +37,16 @@ function arrivalAt(address: string, profile: Profile | undefined): Arrival {
 
 function Screens({ arrival }: { arrival: Arrival }) {
   const { colors } = useTheme();
+  const { notifications } = useDevice();
   const whereabouts = useWhereabouts();
   const [lastPath] = useState(whereabouts.last.path ?? paths.home);
 
   useEffect(() => {
     const isElsewhere = arrival.isInherited || arrival.address !== lastPath;
-    if (arrival.resumes && isElsewhere) router.replace(lastPath);
-  }, [arrival, lastPath]);
+    if (arrival.resumes && isElsewhere && !notifications.tapped)
+      router.replace(lastPath);
+  }, [arrival, lastPath, notifications]);
+  useTappedNotification();
 
   return (
     <Stack

@@ -14,6 +14,7 @@ import {
   SkeletonRows,
   useIsWide,
 } from "../../ui";
+import { SummariseThreadButton } from "../Ai/aiActions";
 import { ConversationPane } from "../Chat/ConversationPane";
 import { useChannelRules } from "../Chat/useChannelRules";
 import { PostMenuButton } from "../Forum/PostMenuButton";
@@ -81,6 +82,7 @@ export const ThreadView = observer(function ThreadView({
       actions={
         thread && (
           <>
+            <SummariseThreadButton threadId={threadId} />
             <PinsButton
               conversationId={threadId}
               serverId={server.id}
