@@ -45,6 +45,9 @@ const restrictImports = (files, patterns, paths = []) => ({
   },
 });
 
+const WORDED_PROPS =
+  /^(title|subtitle|description|text|hint|tooltip|.*[lL]abel)$/;
+
 const NOT_ON_HERMES = "Hermes lacks this, so it would fail on phones.";
 const MISSING_FROM_INTL = [
   "RelativeTimeFormat",
@@ -117,6 +120,19 @@ export default defineConfig(
     [DEV],
     [ALL_ICONS, RAW_TEXT],
   ),
+  {
+    files: [`${APP}/**/*.tsx`],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...[
+          "JSXText[value=/[A-Za-z]/]",
+          `JSXAttribute[name.name=${WORDED_PROPS}] > Literal[value=/[A-Za-z]/]`,
+        ].map((selector) => ({ selector, message: "Words come from i18n." })),
+      ],
+    },
+  },
   {
     files: [`${APP}/**/*.{ts,tsx}`, "packages/**/*.ts"],
     ignores: [...TESTS, "**/*.web.{ts,tsx}"],

@@ -11,6 +11,19 @@ export interface Language {
 
 export const ENGLISH: Language = { code: "en", name: "English" };
 
+function translation(
+  code: string,
+  name: string,
+  loadWords: () => Promise<{ default: ResourceLanguage }>,
+  loadDates: () => Promise<{ default: ILocale }>,
+): Language {
+  async function load() {
+    const [words, dates] = await Promise.all([loadWords(), loadDates()]);
+    return { words: words.default, dates: dates.default };
+  }
+  return { code, name, load };
+}
+
 export const LANGUAGES: readonly Language[] = [ENGLISH];
 
 const withoutRegion = (tag: string): string | undefined =>
