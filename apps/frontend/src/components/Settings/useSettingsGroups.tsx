@@ -4,15 +4,18 @@ import { DevicesIcon } from "phosphor-react-native/src/icons/Devices";
 import { FolderIcon } from "phosphor-react-native/src/icons/Folder";
 import { GlobeHemisphereWestIcon } from "phosphor-react-native/src/icons/GlobeHemisphereWest";
 import { KeyIcon } from "phosphor-react-native/src/icons/Key";
+import { KeyboardIcon } from "phosphor-react-native/src/icons/Keyboard";
 import { PaletteIcon } from "phosphor-react-native/src/icons/Palette";
 import { PasswordIcon } from "phosphor-react-native/src/icons/Password";
 import { PlugsIcon } from "phosphor-react-native/src/icons/Plugs";
 import { SignOutIcon } from "phosphor-react-native/src/icons/SignOut";
 import { StarIcon } from "phosphor-react-native/src/icons/Star";
 import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
+import { Platform } from "react-native";
 import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
+import { useIsWide } from "../../ui";
 import { LoginPage } from "../Account/LoginPage";
 import { OwnDataPage } from "../Account/OwnDataPage";
 import { IntegrationsPage } from "../Integrations/IntegrationsPage";
@@ -27,6 +30,7 @@ import { askToSignOut } from "./askToSignOut";
 import { LanguagePage } from "./LanguagePage";
 import type { SettingsGroup } from "./settings.types";
 import { SettingsPage } from "./SettingsPage";
+import { ShortcutsPage } from "./ShortcutsPage";
 import { useLanguageChoice } from "./useLanguageChoice";
 
 /** The user's settings, a page to an entry. */
@@ -42,6 +46,13 @@ export function useSettingsGroups(): SettingsGroup[] {
   const device = useDevice();
   const profile = useProfile();
   const language = useLanguageChoice();
+  const isPc = useIsWide() && Platform.OS === "web";
+  const shortcuts = {
+    id: "shortcuts",
+    title: t("shortcuts.title"),
+    icon: KeyboardIcon,
+    render: () => <ShortcutsPage />,
+  };
   return [
     {
       title: t("settings.account"),
@@ -128,6 +139,7 @@ export function useSettingsGroups(): SettingsGroup[] {
           icon: GlobeHemisphereWestIcon,
           render: () => <LanguagePage />,
         },
+        ...(isPc ? [shortcuts] : []),
       ],
     },
     {
