@@ -48,6 +48,7 @@ export function LinkedAccountRow({
         actions={
           <IconButton
             icon={LinkBreakIcon}
+            weight="bold"
             label={t("integrations.disconnectNamed", { name })}
             onPress={disconnect}
           />

@@ -48,6 +48,7 @@ export const Greenroom = observer(function Greenroom({
   const { live } = useProfile();
   const { width, height } = useWindowDimensions();
   const isBeside = width > height;
+  const isTall = !isBeside && rig.orientation === "portrait";
   useDetour(rig);
 
   const camera = (
@@ -59,7 +60,11 @@ export const Greenroom = observer(function Greenroom({
           onRetry={rig.refresh}
         />
       )}
-      <Column level="page" radius="xl" style={{ aspectRatio: 16 / 9 }}>
+      <Column
+        level="page"
+        radius="xl"
+        style={{ aspectRatio: isTall ? 5 / 4 : 16 / 9 }}
+      >
         <Preview rig={rig}>
           {rig.canFlip && (
             <IconButton

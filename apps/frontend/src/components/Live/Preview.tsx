@@ -63,7 +63,7 @@ export const Preview = observer(function Preview({
           {overlayUri && (
             <Image
               source={overlayUri}
-              alt={t("setup.overlay")}
+              accessibilityLabel={t("setup.overlay")}
               cachePolicy="none"
               style={StyleSheet.absoluteFill}
             />
