@@ -34,6 +34,31 @@ export function eventNotice(to: Audience, event: ServerEvent): Notice {
   return { kind: "event", to: topicsOf(to), json: JSON.stringify(event) };
 }
 
+/** Tells the nodes themselves something, on a topic that no socket is on. */
+export function tellNodes(
+  bus: Bus,
+  topic: string,
+  news: unknown,
+): Promise<void> {
+  return bus.publish([
+    { kind: "event", to: [topic], json: JSON.stringify(news) },
+  ]);
+}
+
+/** Gives a function that stops the listening. */
+export function hearNodes(
+  bus: Bus,
+  topic: string,
+  hear: (news: never) => void,
+): () => void {
+  return bus.listen((notices) => {
+    for (const notice of notices) {
+      if (notice.kind === "event" && notice.to[0] === topic)
+        hear(JSON.parse(notice.json) as never);
+    }
+  });
+}
+
 /** The bus of a host that is one process. */
 export class LocalBus implements Bus {
   private readonly listeners = new Set<(notices: readonly Notice[]) => void>();
