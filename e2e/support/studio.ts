@@ -23,14 +23,17 @@ export async function choose(page: Page, name: string) {
     .click();
 }
 
-/** Small, to spare the machine that runs the tests. */
-export async function shrinkProgram(pc: Page) {
+export async function changeSetting(pc: Page, setting: string, value: string) {
   await button(pc, "Studio settings").click();
-  await pc.getByLabel(/^Resolution/).click();
-  await choose(pc, "360p");
+  await pc.getByLabel(`${setting}:`).click();
+  await choose(pc, value);
   await expect(pc.getByRole("dialog")).toHaveCount(1);
   await button(pc.getByRole("dialog"), "Close").click();
 }
+
+/** Small, to spare the machine that runs the tests. */
+export const shrinkProgram = (pc: Page) =>
+  changeSetting(pc, "Resolution", "360p");
 
 export async function addScene(pc: Page, name: string) {
   await button(pc, "New scene").click();

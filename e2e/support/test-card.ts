@@ -9,7 +9,7 @@ const CLOCK_BITS = 16;
 export function filmTestCard(page: Page) {
   return page.evaluate((bits) => {
     const { mediaDevices } = navigator;
-    const real = mediaDevices.getUserMedia.bind(mediaDevices);
+    const real = MediaDevices.prototype.getUserMedia.bind(mediaDevices);
     mediaDevices.getUserMedia = async (wanted) => {
       if (!wanted.video) return real(wanted);
       const { width, height, facingMode } = wanted.video;
@@ -32,6 +32,27 @@ export function filmTestCard(page: Page) {
       return stream;
     };
   }, CLOCK_BITS);
+}
+
+/** Points a page's camera at a picture, such as another device's QR code. */
+export function filmPicture(page: Page, png: Buffer) {
+  return page.evaluate(
+    async (bytes) => {
+      const picture = await createImageBitmap(
+        new Blob([Uint8Array.from(bytes)]),
+      );
+      const view = Object.assign(document.createElement("canvas"), {
+        width: 400,
+        height: 400,
+      });
+      navigator.mediaDevices.getUserMedia = async () => view.captureStream();
+      setInterval(
+        () => view.getContext("2d").drawImage(picture, 0, 0, 400, 400),
+        200,
+      );
+    },
+    [...png],
+  );
 }
 
 /** The nearest plain colour at a point of a video, given in shares of its size. */

@@ -24,7 +24,12 @@ export function CableSteps() {
     <Card role="list" aria-label={t("cable.steps.title")}>
       {steps.map((step, index) => (
         <Row key={step} role="listitem" gap={3} align="start">
-          <Text variant="small" weight="bold" tone="brand">
+          <Text
+            variant="small"
+            weight="bold"
+            tone="brand"
+            style={{ fontVariant: ["tabular-nums"] }}
+          >
             {formatNumber(index + 1)}
           </Text>
           <Text flex variant="small">

@@ -23,8 +23,11 @@ import {
 } from "../../ui";
 import { RecordingTime } from "./RecordingTime";
 
-const LEAST_KEY_WIDTH_PT = 150;
+const LEAST_KEY_WIDTH_PT = 145;
 const KEY_HEIGHT_PT = 104;
+/** Large text gets wider keys, with the icon beside it, so that it wraps between words. */
+const LEAST_WIDE_KEY_WIDTH_PT = 290;
+const WIDE_KEY_HEIGHT_PT = 68;
 
 interface KeyProps extends Pick<TappableProps, "disabled" | "selected"> {
   label: string;
@@ -36,7 +39,7 @@ interface KeyProps extends Pick<TappableProps, "disabled" | "selected"> {
 }
 
 function Key({ label, icon, lit, detail, onPress, ...rest }: KeyProps) {
-  const { colors, intents } = useTheme();
+  const { colors, intents, largeText } = useTheme();
   const [waiting, setWaiting] = useState(0);
   // A greyed deck shows no colour, since what it last heard may no longer be true.
   const glow = lit && !rest.disabled ? intents[lit] : undefined;
@@ -49,9 +52,10 @@ function Key({ label, icon, lit, detail, onPress, ...rest }: KeyProps) {
     <Tappable
       grow
       center
-      gap={2}
+      row={largeText}
+      gap={largeText ? 3 : 2}
       p={3}
-      minHeight={KEY_HEIGHT_PT}
+      minHeight={largeText ? WIDE_KEY_HEIGHT_PT : KEY_HEIGHT_PT}
       radius="xl"
       bordered
       fill={glow?.fill ?? colors.card}
@@ -68,7 +72,7 @@ function Key({ label, icon, lit, detail, onPress, ...rest }: KeyProps) {
           <Icon glyph={icon} size={28} color={glow?.on ?? colors.secondary} />
         )}
       </Column>
-      <Column align="center" maxWidth="100%">
+      <Column shrink align="center" maxWidth="100%">
         <Text
           weight="semibold"
           align="center"
@@ -84,10 +88,10 @@ function Key({ label, icon, lit, detail, onPress, ...rest }: KeyProps) {
 }
 
 function Bank({ title, children }: { title: string; children: ReactNode }) {
-  const { textScale } = useTheme();
-  const [width, setWidth] = useState(0);
-  const fitting = Math.floor(width / (LEAST_KEY_WIDTH_PT * textScale));
-  const columns = Math.max(2, fitting);
+  const { largeText } = useTheme();
+  const [width, setWidth] = useState(LEAST_WIDE_KEY_WIDTH_PT);
+  const least = largeText ? LEAST_WIDE_KEY_WIDTH_PT : LEAST_KEY_WIDTH_PT;
+  const columns = Math.max(1, Math.floor(width / least));
   return (
     <Column role="group" aria-label={title} gap={2}>
       <Text variant="overline" tone="muted">

@@ -33,7 +33,7 @@ export const ProgramView = observer(function ProgramView({
     >
       <VideoView track={track} label={t("program")} fit="contain" />
       {sources.length === 0 && (
-        <Text tone="onMedia" align="center">
+        <Text tone="onMedia" align="center" style={{ position: "relative" }}>
           {t("sources.emptyScene")}
         </Text>
       )}

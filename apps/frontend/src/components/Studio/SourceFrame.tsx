@@ -40,7 +40,7 @@ export function SourceFrame({
   onChange,
 }: Props) {
   const { t } = useTranslation("studio");
-  const { brand } = useTheme().intents;
+  const { onMedia, mediaScrim } = useTheme().colors;
   const drag = useRef<{ from: Rect; x: number; y: number; corner?: Corner }>(
     undefined,
   );
@@ -88,7 +88,9 @@ export function SourceFrame({
         top: percent(rect.y),
         width: percent(rect.width),
         height: percent(rect.height),
-        boxShadow: isSelected ? `inset 0 0 0 2px ${brand.fill}` : undefined,
+        boxShadow: isSelected
+          ? `inset 0 0 0 2px ${onMedia}, inset 0 0 0 3px ${mediaScrim}`
+          : undefined,
         cursor: "move",
         touchAction: "none",
         userSelect: "none",
@@ -122,7 +124,8 @@ export function SourceFrame({
                   ...place,
                   width: HANDLE_PT,
                   height: HANDLE_PT,
-                  background: brand.fill,
+                  background: onMedia,
+                  boxShadow: `0 0 0 1px ${mediaScrim}`,
                 }}
               />
             </div>

@@ -26,8 +26,8 @@ import { Panel, PanelHint, PanelRow } from "./Panel";
 
 const PLAYER_WIDTH_PT = 880;
 
-const titleOf = ({ kind, madeAt }: Take) =>
-  t(`studio:takes.${kind}`, { time: formatMessageTime(madeAt) });
+const titleOf = ({ kind, seconds }: Take) =>
+  t(`studio:takes.${kind}`, { length: formatDuration(seconds ?? 0) });
 
 async function play(production: Production, take: Take) {
   const file = await production.openTake(take);
@@ -136,7 +136,7 @@ export const TakesPanel = observer(function TakesPanel({
             take.seconds === null
               ? t("studio:takes.unplayable")
               : t("studio:takes.facts", {
-                  length: formatDuration(take.seconds),
+                  time: formatMessageTime(take.madeAt),
                   size: formatBytes(take.bytes),
                 })
           }

@@ -3,12 +3,15 @@ import { SAMPLE_RATE } from "./worker/messages";
 /** Long enough that muting makes no click. */
 const RAMP_SEC = 0.01;
 const METER_SAMPLES = 4096;
+/** A meter jumps up and sinks by 30 dB a second, so that the eye catches short peaks. */
+const PEAK_LEFT_AFTER_SEC = 0.03;
 
 interface Strip {
   source: MediaStreamAudioSourceNode;
   fader: GainNode;
   meter: AnalyserNode;
   player: HTMLAudioElement;
+  peak: { level: number; at: number };
 }
 
 /** Mixes tracks into one. Nothing reaches the speakers, so nothing feeds back. */
@@ -57,7 +60,8 @@ export class SoundDesk {
     const fader = new GainNode(context, { gain: old?.fader.gain.value ?? 0 });
     const meter = new AnalyserNode(context, { fftSize: METER_SAMPLES });
     source.connect(fader).connect(meter).connect(this.mix);
-    this.strips.set(input, { source, fader, meter, player });
+    const peak = { level: 0, at: 0 };
+    this.strips.set(input, { source, fader, meter, player, peak });
     this.wake();
   }
 
@@ -67,10 +71,18 @@ export class SoundDesk {
   }
 
   peakOf(input: string): number {
-    const { recent } = this;
-    recent.fill(0);
-    this.strips.get(input)?.meter.getFloatTimeDomainData(recent);
-    return recent.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+    const strip = this.strips.get(input);
+    if (!strip) return 0;
+    const at = this.context.currentTime;
+    const fallen =
+      strip.peak.level * PEAK_LEFT_AFTER_SEC ** (at - strip.peak.at);
+    strip.meter.getFloatTimeDomainData(this.recent);
+    const level = this.recent.reduce(
+      (most, sample) => Math.max(most, Math.abs(sample)),
+      fallen,
+    );
+    strip.peak = { level, at };
+    return level;
   }
 
   close(): Promise<void> {

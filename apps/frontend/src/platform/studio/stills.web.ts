@@ -8,12 +8,12 @@ import { wrapText } from "./wrapText.web";
 
 // Viewers see these, so they follow no theme.
 const INK = "#FFFFFF";
-const NAME_INK = "#7FE0D2";
+const NAME_INK = "#F2C66D";
 const PLATE = "rgba(10, 20, 21, 0.72)";
 
 const LINE_HEIGHT = 1.25;
 const SMALLEST_TEXT_PX = 6;
-const CHAT_LINES_PER_PROGRAM = 36;
+const CHAT_LINES_PER_PROGRAM = 32;
 const LONGEST_IMAGE_SIDE_PX = 1920;
 
 type StillOf<Kind> = Extract<Still, { kind: Kind }>;

@@ -15,6 +15,8 @@ import { mayTell, mayTry, withoutCandidates, type Pin } from "./cable";
 const PICTURE_WITHIN_MS = 8000;
 /** A cable does not stall, so this much silence means that it was pulled. */
 const STALLED_AFTER_MS = 900;
+/** A camera that was just opened or flipped may give no frame for this long. */
+const CAMERA_WAKES_WITHIN_MS = 2500;
 
 export interface Tracks {
   video: MediaStreamTrack | undefined;
@@ -40,6 +42,8 @@ export class Attempt {
   private readonly senders: Record<keyof Tracks, RTCRtpSender>;
   private readonly inOrder = new Mutex();
   private cancelDeadline: Cancel | undefined;
+  /** Before this, silence is the camera's doing and not the link's. */
+  private framesDueAt = Infinity;
 
   constructor(
     private readonly profile: Profile,
@@ -73,6 +77,8 @@ export class Attempt {
   }
 
   send({ video, audio }: Tracks): void {
+    const { clock } = this.profile.services;
+    this.framesDueAt = video ? clock.now() + CAMERA_WAKES_WITHIN_MS : Infinity;
     this.next(async () => {
       await this.senders.video.replaceTrack(video ?? null);
       await this.senders.audio.replaceTrack(audio ?? null);
@@ -119,7 +125,8 @@ export class Attempt {
   private async weigh(report: CameraReport): Promise<void> {
     if (report.frames === 0) return;
     if (report.silentMs >= STALLED_AFTER_MS) {
-      if (this.pin) this.listener.onFailure();
+      const areDue = this.profile.services.clock.now() >= this.framesDueAt;
+      if (this.pin && areDue) this.listener.onFailure();
       else this.listener.onStall();
       return;
     }

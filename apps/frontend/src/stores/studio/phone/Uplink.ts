@@ -57,9 +57,20 @@ export class Uplink {
 
   open(): Cancel {
     const { remote, tracks } = this;
+    const { link } = this.profile;
     const cancels = [
+      // Off screen a phone's camera stops, and its last frame must not stay on air.
       reaction(
-        () => remote.state === "connected" && !!tracks.video,
+        () => link.inForeground,
+        (isInFront) => {
+          if (isInFront) return;
+          this.hangUp();
+          this.isSeekingCable = this.wanted === "usb";
+        },
+      ),
+      reaction(
+        () =>
+          remote.state === "connected" && link.inForeground && !!tracks.video,
         (canSend) => {
           if (canSend && !this.attempt && this.notice !== "replaced")
             this.dial();
@@ -139,7 +150,8 @@ export class Uplink {
 
   private onFailure(attempt: Attempt): void {
     const { pin, hadPicture } = attempt;
-    if (this.remote.state !== "connected") {
+    if (!this.tracks.video) this.hangUp();
+    else if (this.remote.state !== "connected") {
       // Reports come through the host but the picture does not, so it may still be arriving.
       this.status = undefined;
       attempt.awaitPicture();
