@@ -27,6 +27,8 @@ interface Listener {
   /** `agreedAddress` is the desktop's address, if both ends name the same. */
   onPicture: (report: CameraReport, agreedAddress: string | null) => void;
   onStall: () => void;
+  /** The link carries packets again, after a stall. */
+  onRecovery: () => void;
   onFailure: () => void;
   onReplaced: () => void;
 }
@@ -44,6 +46,7 @@ export class Attempt {
   private cancelDeadline: Cancel | undefined;
   /** Before this, silence is the camera's doing and not the link's. */
   private framesDueAt = Infinity;
+  private hasStalled = false;
 
   constructor(
     private readonly profile: Profile,
@@ -125,11 +128,12 @@ export class Attempt {
   private async weigh(report: CameraReport): Promise<void> {
     if (report.frames === 0) return;
     if (report.silentMs >= STALLED_AFTER_MS) {
-      const areDue = this.profile.services.clock.now() >= this.framesDueAt;
-      if (this.pin && areDue) this.listener.onFailure();
+      this.hasStalled = this.profile.services.clock.now() >= this.framesDueAt;
+      if (this.pin && this.hasStalled) this.listener.onFailure();
       else this.listener.onStall();
       return;
     }
+    if (this.hasStalled) return this.listener.onRecovery();
     const { remoteAddress } = await readCameraStats(this.connection);
     if (this.lifetime.hasEnded) return;
     this.hadPicture = true;

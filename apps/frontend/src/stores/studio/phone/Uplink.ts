@@ -32,7 +32,6 @@ export class Uplink {
   /** For picking the cable by hand. A desktop shows none until it may use a microphone or camera. */
   desktopAddresses: string[] = [];
   private attempt: Attempt | undefined;
-  private cable: string | undefined;
   private isSeekingCable: boolean;
 
   constructor(
@@ -98,7 +97,6 @@ export class Uplink {
   pinTo(address: string): void {
     this.notice = undefined;
     this.isSeekingCable = false;
-    this.cable = address;
     this.dial({ address, isMutual: false });
   }
 
@@ -109,6 +107,8 @@ export class Uplink {
     const attempt: Attempt = new Attempt(this.profile, desktop.id, pin, {
       onPicture: (report, agreed) => this.onPicture(attempt, report, agreed),
       onStall: action(() => (this.status = undefined)),
+      // A fresh connection takes half a second; working off the backlog takes four.
+      onRecovery: () => this.dial(pin),
       onFailure: () => this.onFailure(attempt),
       onReplaced: action(() => {
         this.hangUp();
@@ -142,7 +142,7 @@ export class Uplink {
     agreedAddress: string | null,
   ): void {
     if (this.movesToCable(attempt)) return;
-    const transport = agreedAddress === this.cable ? "usb" : "wifi";
+    const transport = agreedAddress === attempt.pin?.address ? "usb" : "wifi";
     if (transport === "usb" || this.notice === "unreachable")
       this.notice = undefined;
     this.status = { transport, bitsPerSec, delayMs };
