@@ -1,16 +1,18 @@
 import type { Rate } from "@bandstand/protocol";
 import type { Feature } from "../app";
 import { toUser } from "../realtime/topics";
+import { hearNodes, tellNodes } from "../services/bus";
 import { directContacts, endAcquaintance } from "./acquaintances";
 import { Presence } from "./Presence";
 import { showInServer, statusOf } from "./statuses";
 import { announceTyping } from "./typing";
 
 const STATUS_CHANGES: Rate = { count: 1, periodMs: 1000, burst: 20 };
+const TIES_LOST = "nodes:ties-lost";
 
 export const presence: Feature = {
   register(app) {
-    const { state } = app.services;
+    const { bus, state } = app.services;
     const here = new Presence(app);
 
     app.command("typing", ({ userId, input }) =>
@@ -31,7 +33,13 @@ export const presence: Feature = {
     );
     app.hooks.add("socketClosed", (peer) => here.leave(peer));
     app.hooks.add("shutdown", () => here.stop());
-    app.hooks.add("acquaintanceEnded", (userId) => here.reconsider(userId));
+    // Their watchers may be on any node.
+    app.hooks.add("acquaintanceEnded", (userId) =>
+      tellNodes(bus, TIES_LOST, userId),
+    );
+    const reconsider = (userId: string): void =>
+      app.background(here.reconsider(userId));
+    app.hooks.add("shutdown", hearNodes(bus, TIES_LOST, reconsider));
     app.hooks.add("userChanged", async (tx, user) =>
       (await directContacts(tx, user.id)).map(toUser),
     );
