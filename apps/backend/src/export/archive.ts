@@ -1,5 +1,5 @@
 import { basename } from "node:path/posix";
-import { Readable } from "node:stream";
+import { PassThrough, Readable } from "node:stream";
 import { ZipFile } from "yazl";
 import { loadAccount } from "../accounts/users";
 import type { App } from "../app";
@@ -46,7 +46,7 @@ async function ownFiles(
 /** A ZIP that is written as it is read, so it takes no disk and little memory. */
 export async function archiveOf(app: App, userId: string): Promise<Readable> {
   const zip = new ZipFile();
-  const archive = zip.outputStream as Readable;
+  const archive = zip.outputStream.pipe(new PassThrough());
   let current: Readable | undefined;
   const fail = (err: Error): void => {
     app.log.error({ err }, "An export failed");

@@ -127,7 +127,7 @@ export class OpenId {
         OIDC_CLIENT_SECRET ? ClientSecretBasic(OIDC_CLIENT_SECRET) : None(),
         {
           timeout: ANSWER_WITHIN_SEC,
-          // The settings allow plain http on loopback alone.
+          // eslint-disable-next-line @typescript-eslint/no-deprecated -- marked only to stand out; the settings allow http on loopback alone
           execute: issuer.protocol === "http:" ? [allowInsecureRequests] : [],
         },
       ));

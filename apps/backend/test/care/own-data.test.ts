@@ -9,6 +9,7 @@ import { startFriends } from "../dms/helpers";
 import { upload } from "../files";
 import { expectRefusal, startCommunity, startHost } from "../helpers";
 import { asFile, PDF } from "../samples";
+import { wholeSearchIndex } from "../search-index";
 
 const DAY_MINUTES = 24 * 60;
 const PICTURE = join(ASSETS_DIR, "art/hello.gif");
@@ -88,7 +89,7 @@ test("30 days on, no table, stored file or search entry holds anything of purged
       traces.some((trace) => key.includes(trace)),
     );
   const indexed = async () => {
-    const index = await readFile(join(host.app.settings.DATA_DIR, "search.db"));
+    const index = await wholeSearchIndex(host);
     return leaving.filter(({ id }) => index.includes(id.slice(-12))).length;
   };
   expect((await tablesHolding(host, traces)).length).toBeGreaterThan(15);

@@ -48,7 +48,10 @@ export async function startProvider(
 
   provider.use(async (context, next) => {
     if (!context.path.startsWith("/interaction/")) return void (await next());
-    if (context.method === "GET") return void (context.body = LOGIN_PAGE);
+    if (context.method === "GET") {
+      context.body = LOGIN_PAGE;
+      return;
+    }
     const { req, res } = context;
     const accountId = new URLSearchParams(await text(req)).get("name") ?? "";
     const grant = new provider.Grant({ accountId, clientId: client.client_id });
