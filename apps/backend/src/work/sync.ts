@@ -1,4 +1,4 @@
-import { Refusal } from "@bandstand/protocol";
+import type { Refusal } from "@bandstand/protocol";
 import type { App } from "../app";
 import type { Scope, Tx } from "../db/Tx";
 import { explainFailures, refuse } from "../failures";

@@ -90,7 +90,7 @@ export const fields = {
   /** It will be opened on a press, so it can be nothing but a web page. */
   link: z.url({ protocol: /^https?$/ }).max(2000),
   /** A list of objects, as one field of each. */
-  names: (key: string) =>
+  names: (key: string): z.ZodType<string[]> =>
     z
       .array(
         z
