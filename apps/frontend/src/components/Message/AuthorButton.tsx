@@ -7,6 +7,9 @@ import { openProfile } from "../Profile/openProfile";
 import { AuthorAvatar, nameOf } from "./Author";
 import { AVATAR_PT } from "./metrics";
 
+/** The part of the target that lies around the avatar. */
+const RIM_PT = (TARGET_PT - AVATAR_PT) / 2;
+
 /** The `onPress` of a name in running text. */
 export function profileOpener(userId: string, serverId: string | undefined) {
   return ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>
@@ -30,7 +33,7 @@ export const AuthorButton = observer(function AuthorButton({
   return (
     <Tappable
       radius="full"
-      hitSlop={(TARGET_PT - AVATAR_PT) / 2}
+      style={{ padding: RIM_PT, margin: -RIM_PT }}
       label={t("message.profileOf", { name })}
       onPress={(anchor) => openProfile(userId, { serverId, anchor })}
       onMenu={onMenu}

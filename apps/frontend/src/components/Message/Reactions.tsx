@@ -18,9 +18,8 @@ import { nameOf } from "./Author";
 import { reactionPickerPage } from "./reactionPickerPage";
 import { reactorsPage } from "./ReactorsPage";
 
-const CHIP_PT = 32;
-/** The part of the target that lies above and below the chip. */
-const MARGIN_PT = (TARGET_PT - CHIP_PT) / 2;
+/** The part of the target that lies around the chip. */
+const MARGIN_PT = 4;
 const NAMES_IN_TOOLTIP = 3;
 
 function ReactionChip({
@@ -31,24 +30,29 @@ function ReactionChip({
   const { colors, intents } = useTheme();
   return (
     <Tappable
-      row
-      center
-      gap={1.5}
-      px={2}
       minWidth={TARGET_PT}
-      minHeight={CHIP_PT}
-      hitSlop={{ top: MARGIN_PT, bottom: MARGIN_PT }}
+      minHeight={TARGET_PT}
+      inset={MARGIN_PT}
       radius="md"
-      fill={isMine ? intents.brand.tint : colors.field}
-      style={{
-        borderWidth: 1,
-        borderColor: isMine ? colors.brand : "transparent",
-      }}
+      style={{ padding: MARGIN_PT }}
       aria-pressed={isMine}
       accessibilityState={{ selected: isMine }}
       {...rest}
     >
-      {children}
+      <Row
+        grow
+        center
+        gap={1.5}
+        px={2.5}
+        radius="md"
+        fill={isMine ? intents.brand.tint : colors.field}
+        style={{
+          borderWidth: 1,
+          borderColor: isMine ? colors.brand : "transparent",
+        }}
+      >
+        {children}
+      </Row>
     </Tappable>
   );
 }
@@ -74,7 +78,7 @@ export const Reactions = observer(function Reactions({
   };
 
   return (
-    <Row wrap gap={1.5} py={0.5} align="stretch">
+    <Row wrap align="stretch" style={{ margin: -MARGIN_PT, marginTop: 0 }}>
       {reactions.map(({ emoji, count, userIds }) => {
         const isMine = held.hasMyReaction(emoji);
         return (

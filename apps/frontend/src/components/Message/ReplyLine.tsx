@@ -1,6 +1,14 @@
 import { observer } from "mobx-react";
 import { useTranslation } from "../../i18n";
-import { Column, RADII, Row, Tappable, Text, useTheme } from "../../ui";
+import {
+  Column,
+  RADII,
+  Row,
+  Tappable,
+  TARGET_PT,
+  Text,
+  useTheme,
+} from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
 import { Excerpt, excerptOf } from "../Markdown/Excerpt";
 import { AuthorAvatar, AuthorName, nameOf } from "./Author";
@@ -8,6 +16,8 @@ import { AVATAR_PT, GUTTER_PT } from "./metrics";
 import { useQuoted } from "./useQuoted";
 
 const LINE_PT = 24;
+/** For a thumb, the quote's target takes in the gap above its message. */
+const THUMB_TARGET = { minHeight: TARGET_PT, marginTop: -13, paddingTop: 13 };
 const ELBOW = {
   position: "absolute",
   top: "50%",
@@ -30,7 +40,7 @@ export const ReplyLine = observer(function ReplyLine({
   parentId: string;
 }) {
   const { t } = useTranslation("chat");
-  const { colors } = useTheme();
+  const { colors, wide } = useTheme();
   const parent = useQuoted(chat, parentId);
   const { serverId } = chat.conversation;
 
@@ -46,7 +56,7 @@ export const ReplyLine = observer(function ReplyLine({
           gap={1.5}
           pe={1}
           minHeight={LINE_PT}
-          hitSlop={10}
+          style={!wide && THUMB_TARGET}
           radius="sm"
           label={t("message.replyTo", {
             name: nameOf(chat.profile, parent.authorId, serverId),
