@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Column } from "../base/Box";
 import { Icon, type Glyph } from "../base/Icon";
 import { Tappable } from "../base/Tappable";
-import { BADGE_PT } from "../display/Badge";
+import { badgeSide } from "../display/Badge";
 import { Spinner } from "../display/Progress";
 import { TARGET_PT } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
@@ -16,7 +16,7 @@ const SIZES = {
   lg: { side: 52, inset: 0, glyph: 24 },
 };
 /** How far a badge reaches in from the corner. */
-const BADGE_REACH_PT = 24;
+const BADGE_REACH_PT = 21;
 const FAB_PT = 56;
 const FAB_MARGIN_PT = 16;
 /** The room to leave at the end of a list that scrolls under a Fab. */
@@ -52,7 +52,8 @@ export function IconButton({
   const [busy, press] = useBusyPress(onPress, loading);
   const { side, inset, glyph } = SIZES[size];
   // With larger text a badge grows outwards, and leaves the icon in view.
-  const corner = BADGE_REACH_PT - BADGE_PT * theme.textScale;
+  const room = badgeSide(theme.textScale);
+  const corner = BADGE_REACH_PT - room;
   return (
     <Tappable
       center
@@ -81,7 +82,12 @@ export function IconButton({
         <Icon glyph={icon} size={glyph} color={ink} weight={weight} />
       )}
       {badge !== undefined && (
-        <Column style={{ position: "absolute", top: corner, end: corner }}>
+        <Column
+          center
+          minWidth={room}
+          height={room}
+          style={{ position: "absolute", top: corner, end: corner }}
+        >
           {badge}
         </Column>
       )}

@@ -5,7 +5,12 @@ import type { Intent } from "../theme/theme";
 import { useTheme } from "../theme/useTheme";
 
 const MAX_COUNT = 99;
-export const BADGE_PT = 18;
+const DIGITS_PT = 11;
+const RIM_PT = 7;
+
+/** Only the digits follow the text size, so that a badge hides little of what it marks. */
+export const badgeSide = (textScale: number): number =>
+  Math.round(DIGITS_PT * textScale) + RIM_PT;
 
 interface MarkProps {
   intent?: Intent;
@@ -26,7 +31,7 @@ export function Badge({
 }: MarkProps & { count: number }) {
   const { intents, textScale } = useTheme();
   if (count <= 0) return null;
-  const side = Math.round(BADGE_PT * textScale);
+  const side = badgeSide(textScale);
   return (
     <Column
       center
@@ -39,7 +44,7 @@ export function Badge({
     >
       <Text
         variant="caption"
-        size={11}
+        size={DIGITS_PT}
         weight="semibold"
         color={intents[intent].on}
       >

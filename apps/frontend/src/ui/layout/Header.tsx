@@ -78,7 +78,13 @@ export function Header({
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" tone="muted" lines={1}>
+            <Text
+              variant="caption"
+              tone="muted"
+              lines={1}
+              // A channel's topic can be long, and must leave its messages room.
+              {...(icon && { numberOfLines: 1 })}
+            >
               {subtitle}
             </Text>
           )}

@@ -79,7 +79,7 @@ export function Section({
 }) {
   return (
     <Column gap={3}>
-      <Column gap={0.5}>
+      <Column gap={action ? 1.5 : 0.5}>
         <Row wrap justify="between" gap={2}>
           <Text weight="semibold" role="heading" aria-level={2}>
             {title}

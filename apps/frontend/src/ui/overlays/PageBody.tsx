@@ -70,6 +70,8 @@ export function PageBody({ sheet, page, hidden, pull }: PageBodyProps) {
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            // A keyboard can scroll a page that holds only words.
+            tabIndex={needed > room ? 0 : undefined}
             alwaysBounceVertical={false}
             contentContainerStyle={{ flexGrow: 1 }}
             onLayout={({ nativeEvent }) =>

@@ -98,10 +98,7 @@ export const SheetView = observer(function SheetView({
             <GestureDetector gesture={motion.pull(drawer)}>
               <Column
                 collapsable={false}
-                style={
-                  drawer &&
-                  front.banner && { zIndex: 1, marginBottom: -GRIP_PT }
-                }
+                style={drawer && front.banner && styles.gripOnBanner}
               >
                 {drawer && (
                   <Column
@@ -160,6 +157,13 @@ export const SheetView = observer(function SheetView({
 });
 
 const styles = StyleSheet.create({
+  // Narrow, to leave the banner's own buttons uncovered.
+  gripOnBanner: {
+    zIndex: 1,
+    marginBottom: -GRIP_PT,
+    width: 112,
+    alignSelf: "center",
+  },
   stage: {
     flex: 1,
     alignItems: "center",

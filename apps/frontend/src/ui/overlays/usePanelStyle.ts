@@ -27,7 +27,7 @@ export function usePanelStyle(
   sheet: OpenSheet,
   measuredHeight: number,
 ): ViewStyle {
-  const { colors, shadow, textScale, wide, rtl } = useTheme();
+  const { colors, shadow, textScale, largeText, wide, rtl } = useTheme();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { size = "fit", width: asked } = sheet.front;
@@ -47,7 +47,7 @@ export function usePanelStyle(
       width: "100%",
       height: {
         fit: undefined,
-        tall: window.height * TALL_SHARE,
+        tall: window.height * (largeText ? 1 : TALL_SHARE),
         full: window.height,
       }[size],
       paddingBottom: insets.bottom,

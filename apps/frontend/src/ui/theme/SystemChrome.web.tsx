@@ -22,6 +22,7 @@ export function SystemChrome() {
           box-shadow: inset 0 0 0 2px ${colors.text}, inset 0 0 0 4px ${colors.surface};
         }
         :is(input, textarea, [contenteditable], [tabindex="-1"]:not([role])):focus-visible { outline: none; }
+        input { text-overflow: ellipsis; }
         input:autofill { background-clip: text; -webkit-text-fill-color: ${colors.text}; }
       `}</style>
     </>
