@@ -40,7 +40,7 @@ export async function submitToken(page: Page, address: string, token: string) {
 
 /** From the list that opens after connecting. */
 export async function followInGeneral(page: Page, typed: string) {
-  await page.getByLabel("Search, or paste an address").fill(typed);
+  await page.getByLabel("Name or address").fill(typed);
   await page.getByRole("checkbox", { name: typed }).click();
   await button(page, "Continue with 1").click();
   await page.getByRole("button", { name: "Channel: " }).click();

@@ -71,7 +71,7 @@ test(
     ])
       await expect(details).toContainText(text);
     await member.keyboard.press("Escape");
-    await member.getByLabel("Search titles").fill("CLOSED route");
+    await member.getByLabel("Search work").fill("CLOSED route");
     await button(member, "Clear filters").click();
     await workTile(member, PULL).click();
     await button(member, "Show in channel").click();
