@@ -54,6 +54,10 @@ export async function readFeed(app: App, token: string): Promise<string> {
       .where("tokenHash", "=", hashToken(token))
       .executeTakeFirst()) ?? refuse("not_found");
   await app.limit(`feed:${userId}`, FEED_READ_RATE);
+  // The address stands in for a sign-in, so it stops for a suspended or deleted account.
+  await app.write(async (tx) => {
+    for (const hook of tx.hooks.get("sessionStarting")) await hook(tx, userId);
+  });
 
   const { entries, events, rsvps } = await loadCalendar(app, userId);
   const answered = (answer: RsvpAnswer) =>

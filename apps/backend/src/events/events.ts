@@ -11,7 +11,7 @@ import type { Tx } from "../db/Tx";
 import { refuse } from "../failures";
 import { toInstant } from "../services/clock";
 import { accessEventToChange } from "./access";
-import { setInvitees, storeAnswer } from "./guests";
+import { renewAnswer, setInvitees, storeAnswer } from "./guests";
 import { planReminder, tell } from "./news";
 import {
   describeEvent,
@@ -109,6 +109,7 @@ export async function editEvent(
     (start) => schedule.repeat && takesPlaceAt(schedule, start),
   );
 
+  if (isNews) await renewAnswer(tx, eventId, userId);
   const invited = inServer ? [] : await setInvitees(tx, row, fields.inviteeIds);
   const event = await reviseEvent(tx, eventId, {
     ...columns,

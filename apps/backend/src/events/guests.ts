@@ -37,6 +37,19 @@ export async function storeAnswer(
   return rsvp;
 }
 
+/** So that an event is not marked as changed for the one who changed it. */
+export async function renewAnswer(
+  tx: Tx,
+  eventId: string,
+  userId: string,
+): Promise<void> {
+  const guest = await guestsOf(tx, eventId)
+    .select("answer")
+    .where("userId", "=", userId)
+    .executeTakeFirst();
+  if (guest?.answer) await storeAnswer(tx, eventId, userId, guest.answer);
+}
+
 export async function answerEvent(
   tx: Tx,
   userId: string,

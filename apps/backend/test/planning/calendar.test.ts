@@ -188,3 +188,11 @@ test("the feed holds entries and attended events, until it is replaced or revoke
   await ben.api.revokeCalendarFeed();
   expect(await statusOf(second)).toBe(404);
 });
+
+test("a feed stops as soon as its owner asks to be deleted", async () => {
+  const { host, ben } = await startPlanning();
+  const { path } = await ben.api.createCalendarFeed();
+  expect((await fetch(host.url + path)).ok).toBe(true);
+  await ben.api.deleteAccount({ password: ben.login.password });
+  expect((await fetch(host.url + path)).ok).toBe(false);
+});
