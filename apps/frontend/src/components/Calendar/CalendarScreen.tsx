@@ -9,6 +9,7 @@ import { useEffect, useState } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import {
+  Button,
   Fab,
   Header,
   IconButton,
@@ -50,6 +51,7 @@ export const CalendarScreen = observer(function CalendarScreen() {
   const invitations = calendar.unanswered.length;
   useNamedEvent();
 
+  const FriendsButton = wide ? Button : IconButton;
   const views = {
     month: <MonthView chosen={chosen} today={today} onChoose={setChosen} />,
     agenda: <AgendaView today={today} />,
@@ -64,7 +66,9 @@ export const CalendarScreen = observer(function CalendarScreen() {
           onBack={wide ? undefined : showList}
           actions={
             <>
-              <IconButton
+              <FriendsButton
+                look="bare"
+                intent="neutral"
                 icon={ConfettiIcon}
                 label={t("events.withFriends")}
                 onPress={openFriendEvents}

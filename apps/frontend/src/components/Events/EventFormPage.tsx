@@ -11,11 +11,14 @@ import { instantOf, wallTimeOf } from "@bandstand/protocol/schedule";
 import { compareStructural } from "mobx";
 import { observer } from "mobx-react";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import { ScrollView } from "react-native";
 import { z } from "zod";
 import { useProfile } from "../../contexts/profile";
 import { t as translate, useTranslation } from "../../i18n";
 import {
+  Column,
+  Divider,
   Select,
   SubmitButton,
   TextField,
@@ -138,81 +141,95 @@ const EventFormPage = observer(function EventFormPage({
   });
   const { startsAt, timeZone, voiceChannelId } = form.values;
   const firstStart = wallMs(startsAt) > 0 ? startsAt : initial.startsAt;
-  // The form is long, so its first fields are out of sight from its button.
-  const faultAbove = TOP_FIELDS.some((name) => form.field(name).error)
-    ? t("form.faultAbove")
-    : undefined;
+
+  // The form is long, so a fault in its first fields may be out of sight.
+  const scroller = useRef<ScrollView>(null);
+  const hasFaultAtTop = TOP_FIELDS.some((name) => form.field(name).error);
+  useEffect(() => {
+    if (hasFaultAtTop) scroller.current?.scrollTo({ y: 0 });
+  }, [hasFaultAtTop, form.submitting]);
 
   return (
     <>
-      <TextField
-        label={t("form.title")}
-        autoFocus={!event}
-        {...form.field("title")}
-      />
-      <PeriodFields
-        start={form.field("startsAt")}
-        end={form.field("endsAt")}
-        hint={t("form.inZone", { zone: zoneName(timeZone) })}
-      />
-      {initial.timeZone !== ownZone() && (
-        <Select
-          label={t("form.timeZone")}
-          options={[initial.timeZone, ownZone()].map((value) => ({
-            value,
-            label: zoneName(value),
-          }))}
-          {...form.field("timeZone")}
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      >
+        <Column px={4} pt={1.5} pb={4} gap={4}>
+          <TextField
+            label={t("form.title")}
+            autoFocus={!event}
+            {...form.field("title")}
+          />
+          <PeriodFields
+            start={form.field("startsAt")}
+            end={form.field("endsAt")}
+            hint={t("form.inZone", { zone: zoneName(timeZone) })}
+          />
+          {initial.timeZone !== ownZone() && (
+            <Select
+              label={t("form.timeZone")}
+              options={[initial.timeZone, ownZone()].map((value) => ({
+                value,
+                label: zoneName(value),
+              }))}
+              {...form.field("timeZone")}
+            />
+          )}
+          <Select
+            label={t("repeat.title")}
+            options={[
+              { value: null, label: t("repeat.never") },
+              ...REPEATS.map((value) => ({
+                value,
+                label: describeRepeat(value, firstStart),
+              })),
+            ]}
+            {...form.field("repeat")}
+          />
+          {rooms.length > 0 && (
+            <Select
+              label={t("form.where")}
+              options={[
+                { value: null, label: t("form.elsewhere"), icon: MapPinIcon },
+                ...rooms.map((room) => ({
+                  value: room.id,
+                  label: room.name,
+                  icon: channelIcon(room),
+                })),
+              ]}
+              {...form.field("voiceChannelId")}
+            />
+          )}
+          {!voiceChannelId && (
+            <TextField label={t("form.place")} {...form.field("location")} />
+          )}
+          {!serverId && (
+            <InviteeField sheet={sheet} {...form.field("inviteeIds")} />
+          )}
+          <TextField
+            label={t("form.description")}
+            multiline
+            {...form.field("description")}
+          />
+          <Select
+            label={t("reminder.title")}
+            options={REMINDER_MINUTES.map((value) => ({
+              value,
+              label: describeReminder(value),
+            }))}
+            {...form.field("reminderMinutes")}
+          />
+        </Column>
+      </ScrollView>
+      <Divider />
+      <Column px={4} py={3}>
+        <SubmitButton
+          form={form}
+          label={t(event ? "common:save" : "event.create")}
         />
-      )}
-      <Select
-        label={t("repeat.title")}
-        options={[
-          { value: null, label: t("repeat.never") },
-          ...REPEATS.map((value) => ({
-            value,
-            label: describeRepeat(value, firstStart),
-          })),
-        ]}
-        {...form.field("repeat")}
-      />
-      {rooms.length > 0 && (
-        <Select
-          label={t("form.where")}
-          options={[
-            { value: null, label: t("form.elsewhere"), icon: MapPinIcon },
-            ...rooms.map((room) => ({
-              value: room.id,
-              label: room.name,
-              icon: channelIcon(room),
-            })),
-          ]}
-          {...form.field("voiceChannelId")}
-        />
-      )}
-      {!voiceChannelId && (
-        <TextField label={t("form.place")} {...form.field("location")} />
-      )}
-      {!serverId && (
-        <InviteeField sheet={sheet} {...form.field("inviteeIds")} />
-      )}
-      <TextField
-        label={t("form.description")}
-        multiline
-        {...form.field("description")}
-      />
-      <Select
-        label={t("reminder.title")}
-        options={REMINDER_MINUTES.map((value) => ({
-          value,
-          label: describeReminder(value),
-        }))}
-        {...form.field("reminderMinutes")}
-      />
-      <SubmitButton
-        form={{ ...form, error: form.error ?? faultAbove }}
-        label={t(event ? "common:save" : "event.create")}
-      />
+      </Column>
     </>
   );
 });
@@ -224,6 +241,8 @@ export function eventFormPage(
 ): PageOptions {
   return {
     title: translate(event ? "planning:event.edit" : "planning:event.new"),
+    size: "full",
+    scroll: false,
     content: (sheet) => (
       <EventFormPage serverId={serverId} event={event} sheet={sheet} />
     ),

@@ -53,7 +53,7 @@ function EventList({
       keyExtractor={({ event }) => event.id}
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: { event } }) => (
-        <Column px={4} pb={3}>
+        <Column px={4} py={1.5}>
           <EventCard
             event={event}
             onOpen={() => sheet.push(eventPage(event.id))}

@@ -60,7 +60,7 @@ export const NoteEditor = observer(function NoteEditor({
   const showChanges = (theirs: Note) =>
     sheet.push({
       title: t("notes.theirChanges"),
-      size: "tall",
+      size: "full",
       width: NOTE_WIDTH_PT,
       content: () => <Difference note={theirs} since={edit.version} />,
     });

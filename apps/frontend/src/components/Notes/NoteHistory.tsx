@@ -24,7 +24,7 @@ import { Difference } from "./Difference";
 import { editorName } from "./editorName";
 import { NOTE_WIDTH_PT, NoteText } from "./NoteText";
 
-const FRAME = { size: "tall", scroll: false, width: NOTE_WIDTH_PT } as const;
+const FRAME = { size: "full", scroll: false, width: NOTE_WIDTH_PT } as const;
 
 interface Props {
   server: JoinedServer;

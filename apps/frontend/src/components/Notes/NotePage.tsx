@@ -98,7 +98,7 @@ export async function openNote(
   openSheet({
     title: translate("planning:notes.title"),
     subtitle: server.info.name,
-    size: "tall",
+    size: "full",
     scroll: false,
     width: NOTE_WIDTH_PT,
     actions: (sheet) => (

@@ -10,7 +10,7 @@ import { t as translate, useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import type { Unsent } from "../../stores/outbox/Unsent";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import { Badge, Column, SkeletonRows, type MenuItem } from "../../ui";
+import { Badge, Column, Divider, SkeletonRows, type MenuItem } from "../../ui";
 import { SidebarRow } from "../Channels/SidebarRow";
 import type { Chat } from "../Chat/Chat.types";
 import { EventSkeleton } from "../Events/EventSkeleton";
@@ -63,6 +63,9 @@ export function PlanningShortcuts({ server }: { server: JoinedServer }) {
         name={t("notes.title")}
         onPress={async () => (await loadScreens()).openNote(profile, server)}
       />
+      <Column px={2} py={1.5}>
+        <Divider />
+      </Column>
     </>
   );
 }

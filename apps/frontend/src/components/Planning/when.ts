@@ -8,7 +8,7 @@ import { getLocales } from "expo-localization";
 import { i18n, t } from "../../i18n";
 
 const STYLES = {
-  time: { timeStyle: "short" },
+  time: { hour: "numeric", minute: "2-digit" },
   day: { weekday: "short", month: "short", day: "numeric" },
   dayOfYear: {
     weekday: "short",
@@ -25,27 +25,28 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const WEEKS = ["first", "second", "third", "fourth"] as const;
-const ZONE_KEPT_MS = 10_000;
+const SETTINGS_KEPT_MS = 10_000;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
-let zone = { name: "", readAt: 0 };
+let settings = { timeZone: "", region: "", readAt: 0 };
 
 /** Asking is slow, and the answer changes when the device travels. */
-export function ownZone(): string {
-  if (Math.abs(Date.now() - zone.readAt) > ZONE_KEPT_MS) {
-    const name = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-    zone = { name, readAt: Date.now() };
+function deviceSettings(): typeof settings {
+  const readAt = Date.now();
+  if (Math.abs(readAt - settings.readAt) > SETTINGS_KEPT_MS) {
+    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    settings = { timeZone, region: getLocales()[0].regionCode ?? "", readAt };
   }
-  return zone.name;
+  return settings;
 }
+
+export const ownZone = (): string => deviceSettings().timeZone;
 
 /** The app's language in the device's region, which decides the clock and the first day of the week. */
 export function ownLocale(): string {
-  const [{ regionCode }] = getLocales();
+  const { region } = deviceSettings();
   const { language } = i18n;
-  return regionCode && !language.includes("-")
-    ? `${language}-${regionCode}`
-    : language;
+  return region && !language.includes("-") ? `${language}-${region}` : language;
 }
 
 export function formatAs(
