@@ -1,6 +1,8 @@
 import type { PlannedEvent, RsvpAnswer } from "@bandstand/protocol";
 import type { Schedule } from "@bandstand/protocol/schedule";
+import type { SelectQueryBuilder } from "kysely";
 import { groupBy } from "../collections";
+import type { Tables } from "../db/database";
 import type { Scope } from "../db/Tx";
 import { refuse } from "../failures";
 import { toInstant } from "../services/clock";
@@ -19,14 +21,20 @@ export function findEventRow(
     .executeTakeFirst();
 }
 
-export function upcomingEvents({ db, now }: Scope) {
+export function upcomingEvents({
+  db,
+  now,
+}: Scope): SelectQueryBuilder<Tables, "events", object> {
   return db
     .selectFrom("events")
     .where("cancelledAt", "is", null)
     .where((eb) => eb("repeat", "is not", null).or("endsAt", ">", now));
 }
 
-export function guestsOf({ db }: Scope, eventId: string) {
+export function guestsOf(
+  { db }: Scope,
+  eventId: string,
+): SelectQueryBuilder<Tables, "eventGuests", { userId: string }> {
   return db
     .selectFrom("eventGuests")
     .select("userId")
