@@ -40,7 +40,7 @@ function useFollowed<N extends "getEvent" | "listEvents">(
     if (!concerns(event)) return;
     const before = client.getQueryData<RouteAnswer<N>>(queryKey);
     if (before && !client.isFetching({ queryKey })) {
-      client.setQueryData(queryKey, fold(before, event));
+      client.setQueryData(queryKey, (): unknown => fold(before, event));
       return;
     }
     // An answer that is on its way may be older than this.
