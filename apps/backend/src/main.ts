@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { closeServices, createBackend, openServices, readSettings } from ".";
-import { insistOnEncryption } from "./http/encryption";
+import { hasUnnamedProxy, insistOnEncryption } from "./http/encryption";
 
 const STOP_WITHIN_MS = 25_000;
 const PC_APP_DIR = fileURLToPath(
@@ -16,9 +16,11 @@ async function serve(): Promise<void> {
   const services = await openServices(settings);
   const backend = await createBackend(services, settings);
   await backend.listen();
+  const { log } = backend.app;
+  if (hasUnnamedProxy(settings))
+    log.warn("Set TRUST_PROXY, or all callers share their proxy's rate limits");
 
   await stopAsked;
-  const { log } = backend.app;
   log.info("Finishing the work in hand, then stopping");
   // All that was confirmed is on disk, and an unfinished job runs again.
   setTimeout(() => {

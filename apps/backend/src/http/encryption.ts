@@ -30,6 +30,15 @@ export function insistOnEncryption(settings: Settings): void {
   }
 }
 
+export function hasUnnamedProxy(settings: Settings): boolean {
+  const { PUBLIC_URL = "", TLS_CERT_FILE, TRUST_PROXY } = settings;
+  return (
+    PUBLIC_URL.startsWith("https:") &&
+    !TLS_CERT_FILE &&
+    TRUST_PROXY.length === 0
+  );
+}
+
 export async function readCertificate({
   TLS_CERT_FILE,
   TLS_KEY_FILE,
