@@ -67,16 +67,18 @@ export class Publisher {
     const { link, services } = this.profile;
     const { clock } = services;
     const connectBy = clock.now() + STREAM_LIMITS.connectMs;
+    // Silence counts only up to the last check, since a phone stops timers in the background.
+    let checkedAt = clock.now();
     while (!this.lifetime.hasEnded) {
       const now = clock.now();
       const deadline = Number.isFinite(this.heardAt)
         ? this.heardAt + STREAM_LIMITS.outageMs
         : connectBy;
-      if (now > deadline) return onLost();
+      if (checkedAt >= deadline) return onLost();
 
       // The socket's own backoff could outlast the stream.
       if (link.isOffline) link.retry();
-      const isQuiet = now - this.heardAt > QUIET_AFTER_MS;
+      const isQuiet = checkedAt - this.heardAt > QUIET_AFTER_MS;
       if (
         isQuiet &&
         !link.isOffline &&
@@ -85,6 +87,7 @@ export class Publisher {
         this.dialledAt = now;
         this.lifetime.inBackground(this.dial());
       }
+      checkedAt = now;
       this.lifetime.inBackground(this.listen());
       await pause(clock, CHECK_EVERY_MS);
     }

@@ -98,6 +98,7 @@ async function openGoLive(user, gear = new Gear()) {
     }
   }
   return {
+    clock,
     device,
     profile,
     live: profile.live,
@@ -205,6 +206,13 @@ test("past 15 seconds offline the device stops sending by itself, and starts aga
   await live.reconnect();
   await expect.poll(() => live.stream.state).toBe("live");
   expect([gear.connections.size, ...world.ingest.keys]).toEqual([1, "key"]);
+});
+
+test("timers that were stopped in the background are not taken for an outage", async () => {
+  const { live, clock, pass } = await onAir();
+  clock.advance(60_000);
+  await pass(1);
+  expect(live.stream.state).toBe("live");
 });
 
 test("Stop works offline, and the host is told afterwards", async () => {
