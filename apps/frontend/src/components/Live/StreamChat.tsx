@@ -20,6 +20,7 @@ const FOLLOWING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
 };
+const DIRECTION_MARKS = { ltr: "\u200E", rtl: "\u200F" };
 /** Keeps a right-to-left name or remark from reordering what is beside it. */
 const isolated = (text: string) => `\u2068${text}\u2069`;
 
@@ -31,7 +32,7 @@ const Line = observer(function Line({
   floats?: boolean;
 }) {
   const { t } = useTranslation("live");
-  const { colors } = useTheme();
+  const { colors, rtl } = useTheme();
   const profile = useProfile();
   const { platform, author, text } =
     "platform" in entry
@@ -72,6 +73,7 @@ const Line = observer(function Line({
           tone={floats ? "onMedia" : "text"}
           lines={floats ? 3 : undefined}
         >
+          {DIRECTION_MARKS[rtl ? "rtl" : "ltr"]}
           <Text variant="small" weight="semibold" tone={tone}>
             {isolated(author)}
           </Text>{" "}
