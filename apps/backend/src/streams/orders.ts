@@ -1,4 +1,5 @@
 import type { App } from "../app";
+import { hearNodes, tellNodes } from "../services/bus";
 
 /** What can be asked of a user's stream. It travels by the bus, since the stream may be on another node. */
 export type Order =
@@ -18,9 +19,7 @@ export function sendOrder(
   userId: string,
   order: Order,
 ): Promise<void> {
-  return app.services.bus.publish([
-    { kind: "event", to: [topicOf(userId)], json: JSON.stringify(order) },
-  ]);
+  return tellNodes(app.services.bus, topicOf(userId), order);
 }
 
 /** Gives a function that stops the listening. */
@@ -29,11 +28,5 @@ export function hearOrders(
   userId: string,
   obey: (order: Order) => void,
 ): () => void {
-  const topic = topicOf(userId);
-  return app.services.bus.listen((notices) => {
-    for (const notice of notices) {
-      if (notice.kind === "event" && notice.to[0] === topic)
-        obey(JSON.parse(notice.json) as Order);
-    }
-  });
+  return hearNodes(app.services.bus, topicOf(userId), obey);
 }
