@@ -22,12 +22,10 @@ const LOOPBACK = "127.0.0.1";
 /** Where a phone's development build looks for its bundle. */
 const LAN_BUNDLER_PORT = 8081;
 
-const {
-  HOST = LOOPBACK,
-  PORT = "4000",
-  DATA_DIR = fileURLToPath(new URL("../data", import.meta.url)),
-} = process.env;
-const port = Number(PORT);
+const HOST = process.env.HOST ?? LOOPBACK;
+const DATA_DIR =
+  process.env.DATA_DIR ?? fileURLToPath(new URL("../data", import.meta.url));
+const port = Number(process.env.PORT ?? 4000);
 const address = `http://localhost:${port}`;
 const onLan = HOST !== LOOPBACK;
 
