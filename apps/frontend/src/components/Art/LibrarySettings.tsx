@@ -71,7 +71,6 @@ export function EmojiSettings({
   const query = useAnswer("listEmoji", { serverId });
   return (
     <SettingsPage>
-      {" "}
       <Library
         kind="emoji"
         query={query}
@@ -93,7 +92,6 @@ export function GifSettings({
   const query = useAnswer("listServerGifs", { serverId });
   return (
     <SettingsPage>
-      {" "}
       <Library
         kind="gif"
         query={query}

@@ -97,7 +97,6 @@ export function MyFilesPage() {
 
   return (
     <SettingsPage scroll={false}>
-      {" "}
       <FlashList
         data={files}
         keyExtractor={({ id }) => id}

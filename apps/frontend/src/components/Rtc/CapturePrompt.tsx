@@ -70,7 +70,6 @@ export function CapturePrompt({ error, outcome, onRetry, onDismiss }: Props) {
   return (
     <Row level="surface" radius="lg" align="start">
       <Column flex>
-        {" "}
         <Notice
           intent="warning"
           title={describeError(error)}
