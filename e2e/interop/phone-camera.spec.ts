@@ -66,6 +66,18 @@ test(
         await expect(cameraStatus(phone)).toHaveText(/^Wi-Fi/);
       });
 
+      await test.step("after a stall, the delay is what it was", async () => {
+        const usual = await delay(60);
+        wifi.unplug();
+        await hold(STALL_MS);
+        expect(await delay(1)).toBeGreaterThan(STALL_MS / 2);
+        wifi.plugIn();
+
+        await expect
+          .poll(delay, { timeout: RECOVERY_MS, intervals: [0] })
+          .toBeLessThan(usual + 100);
+      });
+
       const usb = machine.link("usb", "192.168.42");
       await test.step("plugged in, the picture takes the cable", async () => {
         await moveToCable(phone);
@@ -81,18 +93,6 @@ test(
         ).toBeVisible();
         await expect(cameraStatus(phone)).toHaveText(/^Wi-Fi/);
         await expect.poll(delay).toBeLessThan(1000);
-      });
-
-      await test.step("after a stall, the delay is what it was", async () => {
-        const usual = await delay(60);
-        wifi.unplug();
-        await hold(STALL_MS);
-        expect(await delay(1)).toBeGreaterThan(STALL_MS / 2);
-        wifi.plugIn();
-
-        await expect
-          .poll(delay, { timeout: RECOVERY_MS, intervals: [0] })
-          .toBeLessThan(usual + 100);
       });
 
       await test.step("plugged in again, it returns to the cable", async () => {
