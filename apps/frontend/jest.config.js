@@ -8,6 +8,7 @@ const UNCOMPILED = [
   "@expensify",
   "@formatjs",
   "@legendapp",
+  "@notifee",
   "@rn-primitives",
   "@shopify",
   "@shikijs",
