@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { IncomingMessage } from "node:http";
 import { WebSocketServer, type WebSocket } from "ws";
 import { CLIENT, StandInPlatform, type Call } from "./StandInPlatform";
 
@@ -33,7 +34,8 @@ export class StandInTwitch extends StandInPlatform {
   private scopes: string[] = [];
   private readonly events = new WebSocketServer({ server: this.server }).on(
     "connection",
-    (socket, { url = "" }) => this.welcome(socket, url.split("?resume=")[1]),
+    (socket, request: IncomingMessage) =>
+      this.welcome(socket, request.url?.split("?resume=")[1]),
   );
 
   override stop(): void {

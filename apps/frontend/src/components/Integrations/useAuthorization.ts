@@ -20,7 +20,10 @@ export function useAuthorization(): (provider: string) => Promise<void> {
     if (!state || answered.has(state)) return;
     answered.add(state);
     const finish = async (): Promise<void> => {
-      if (!code) return toast.info(t("live:integrations.declined"));
+      if (!code) {
+        toast.info(t("live:integrations.declined"));
+        return;
+      }
       const { name } = await api.finishAuthorization({ state, code });
       toast.success(t("live:integrations.connected", { name }));
     };

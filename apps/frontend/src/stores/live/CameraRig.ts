@@ -122,7 +122,9 @@ export class CameraRig implements StreamSource {
 
   readonly watch = action((): Cancel => {
     this.watchers++;
-    return action(() => void this.watchers--);
+    return action(() => {
+      this.watchers--;
+    });
   });
 
   readonly turn = action((orientation: Orientation) => {

@@ -74,7 +74,10 @@ export class Publisher {
       const deadline = Number.isFinite(this.heardAt)
         ? this.heardAt + STREAM_LIMITS.outageMs
         : connectBy;
-      if (checkedAt >= deadline) return onLost();
+      if (checkedAt >= deadline) {
+        onLost();
+        return;
+      }
 
       // The socket's own backoff could outlast the stream.
       if (link.isOffline) link.retry();
