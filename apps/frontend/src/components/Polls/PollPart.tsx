@@ -74,7 +74,6 @@ function OptionRow({
       accessible
       role={role}
       aria-checked={isChosen}
-      aria-readonly={poll.closed}
       label={t("poll.result", { text, count: votes })}
       onPress={onPress}
       onMenu={onMenu}
