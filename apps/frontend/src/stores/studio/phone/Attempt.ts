@@ -133,7 +133,10 @@ export class Attempt {
       else this.listener.onStall();
       return;
     }
-    if (this.hasStalled) return this.listener.onRecovery();
+    if (this.hasStalled) {
+      this.listener.onRecovery();
+      return;
+    }
     const { remoteAddress } = await readCameraStats(this.connection);
     if (this.lifetime.hasEnded) return;
     this.hadPicture = true;
