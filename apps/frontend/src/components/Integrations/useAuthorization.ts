@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
 import { useProfile } from "../../contexts/profile";
@@ -11,6 +12,7 @@ const answered = new Set<string>();
 /** Gives the way to start an OAuth round trip, and finishes one that has come back. */
 export function useAuthorization(): (provider: string) => Promise<void> {
   const { api } = useProfile();
+  const queries = useQueryClient();
   const { state, code } = useLocalSearchParams<{
     state?: string;
     code?: string;
@@ -26,11 +28,13 @@ export function useAuthorization(): (provider: string) => Promise<void> {
       }
       const { name } = await api.finishAuthorization({ state, code });
       toast.success(t("live:integrations.connected", { name }));
+      // On a page that has only just loaded, the event can beat both the socket and the first list.
+      await queries.resetQueries({ queryKey: ["listLinkedAccounts"] });
     };
     void finish()
       .catch(toast.failure)
       .then(() => router.setParams({ state: undefined, code: undefined }));
-  }, [api, state, code]);
+  }, [api, queries, state, code]);
 
   return async (provider) => {
     const { url } = await api.beginAuthorization({
