@@ -1,7 +1,7 @@
 import { admin, test } from "../support/account";
 import { chooseAction, messageRow, openActions } from "../support/chat";
 import { PC } from "../support/config";
-import { closeSheet, confirmWith, sheet } from "../support/dms";
+import { confirmWith, sheet } from "../support/dms";
 import { expect, gather } from "../support/fixtures";
 import { button, heading } from "../support/shell";
 
@@ -66,6 +66,5 @@ test("a code redeemed on the PC unlocks AI on the phone at once, until the plan 
   await confirmWith(pc, "End plan");
   await expect(heading(pc, "Free plan")).toBeVisible();
   await button(page, "Summarise").click();
-  await expect(sheet(page)).toContainText("available on paid plans");
-  await closeSheet(page);
+  await expect(sheet(page)).toContainText("Available on paid plans");
 });
