@@ -24,7 +24,15 @@ function translation(
   return { code, name, load };
 }
 
-export const LANGUAGES: readonly Language[] = [ENGLISH];
+export const LANGUAGES: readonly Language[] = [
+  ENGLISH,
+  translation(
+    "de",
+    "Deutsch",
+    () => import("./locales/de.json"),
+    () => import("dayjs/locale/de"),
+  ),
+];
 
 const withoutRegion = (tag: string): string | undefined =>
   tag.toLowerCase().split("-")[0];
