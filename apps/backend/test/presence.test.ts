@@ -40,6 +40,7 @@ test("strangers hear nothing of one another, also once they become strangers", a
   for (const user of [ben, cleo])
     await user.request({ type: "presence.watch", userIds: [ada.id] });
   await ben.api.leaveServer({ serverId });
+  await ben.hears("presence", ({ status }) => status === "offline");
   await ada.request({ type: "presence", status: "busy" });
   await Promise.all([caughtUp(ben), caughtUp(cleo)]);
   expect(statusesHeard(ben)).toEqual(["online", "offline"]);

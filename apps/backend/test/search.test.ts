@@ -1,10 +1,12 @@
-import { readdir, readFile, rm } from "node:fs/promises";
+import { rm } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, test } from "vitest";
+import { openSqlite } from "../src";
 import { Fts5Index } from "../src/search/Fts5Index";
 import { deleteChannels } from "../src/servers/channels";
 import { addHiddenChannel, changeMember, reshape } from "./arrange";
 import { expectRefusal, ManualClock, startCommunity } from "./helpers";
+import { wholeSearchIndex } from "./search-index";
 
 async function startSearching(options?) {
   const community = await startCommunity(options);
@@ -106,17 +108,7 @@ test("words that are edited out or deleted leave the results and the index file"
   const community = await startSearching();
   const { host, ada, general, find } = community;
   const { staff } = await addHiddenChannel(community);
-  const { DATA_DIR } = host.app.settings;
-  const indexBytes = async () => {
-    const names = (await readdir(DATA_DIR)).filter((name) =>
-      name.startsWith("search"),
-    );
-    return (
-      await Promise.all(
-        names.map((name) => readFile(join(DATA_DIR, name), "latin1")),
-      )
-    ).join();
-  };
+  const indexBytes = () => wholeSearchIndex(host);
   const deleted = await ada.say(general, "blue heron");
   const edited = await ada.say(general, "grey wagtail");
   await ada.say(staff, "kingfisher");
@@ -135,6 +127,7 @@ test("words that are edited out or deleted leave the results and the index file"
 test("the index takes up where it stopped, and is built again if it is lost", async () => {
   const { host, ada, general, find } = await startSearching({
     clock: new ManualClock(),
+    services: { database: openSqlite(":memory:") },
   });
   const path = join(host.app.settings.DATA_DIR, "search.db");
   const reopen = (meanwhile?) =>

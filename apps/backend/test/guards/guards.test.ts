@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import type { ScriptedUser } from "@bandstand/dev-host";
 import {
-  ALL_PERMISSIONS,
   COMMANDS,
   permissionBits,
   ROUTES,
@@ -12,53 +11,8 @@ import { describe, expect, test } from "vitest";
 import { WebSocket } from "ws";
 import { caughtUp, expectRefusal, startHost } from "../helpers";
 import { everyRow } from "../rows";
-import type { Guard, Restricted } from "./guard";
-
-const SECRETS = ["war-room", "blue heron"];
-
-const entries = Object.values(
-  import.meta.glob<Record<string, Guard>>("./entries/*.ts", {
-    eager: true,
-    import: "guards",
-  }),
-).flatMap((area) => Object.entries(area));
-
-type Host = Awaited<ReturnType<typeof startHost>>;
-
-async function setScene(host: Host) {
-  const [owner, author, member, outsider] = await Promise.all(
-    ["Ada", "Ben", "Cleo", "Dev"].map(host.person),
-  );
-  const { api } = owner;
-  const server = await api.createServer({ name: "Hiking Crew" });
-  const serverId = server.id;
-  const { code } = await api.createInvite({ serverId });
-  for (const { api } of [author, member]) await api.acceptInvite({ code });
-
-  const channelId = server.channels[0].id;
-  await api.updateChannel({ channelId, name: SECRETS[0] });
-  const { id: messageId } = await author.say(channelId, SECRETS[1]);
-  const top = await api.createRole({ serverId, name: "Top" });
-  const { id: roleId } = await api.createRole({ serverId, name: "Low" });
-
-  /** Leaves the member with the top rank, and every permission but these. */
-  async function withhold(bits: number) {
-    const everyone = server.roles.find(({ kind }) => kind === "everyone");
-    await api.updateRole({
-      roleId: everyone.id,
-      permissions: everyone.permissions & ~bits,
-    });
-    await api.updateRole({
-      roleId: top.id,
-      permissions: ALL_PERMISSIONS & ~bits,
-    });
-    const userId = member.id;
-    await api.setMemberRole({ serverId, userId, roleId: top.id, held: true });
-  }
-
-  const scene = { owner, author, serverId, channelId, messageId, roleId };
-  return { scene, member, outsider, withhold };
-}
+import type { Restricted } from "./guard";
+import { entries, SECRETS, setScene, type Host } from "./scene";
 
 async function tryAsStranger(host: Host, name: string, input?: object) {
   if (name in ROUTES) {
