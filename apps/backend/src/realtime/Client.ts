@@ -16,6 +16,7 @@ import { commandOf, errorEvent, readFrame, type Frame } from "./frames";
 import type { Bundle, Hub, Subscriber } from "./Hub";
 import type { Peer } from "./Peer";
 import { toDevice, toSocket, toUser } from "./topics";
+import type { Turnstile } from "./Turnstile";
 import { GOING_AWAY, TOO_LARGE, TRY_AGAIN_LATER, type Wire } from "./Wire";
 
 /** Past this, the socket is not read until its commands have run. */
@@ -25,6 +26,7 @@ const FRAME_HEADER_BYTES = 14;
 export interface Switchboard {
   app: App;
   hub: Hub;
+  turnstile: Turnstile;
   commands: Commands;
   authenticate: Authenticate;
   explain: Explain;
@@ -171,7 +173,8 @@ export class Client implements Peer, Subscriber {
 
   /** Subscribes first and takes the snapshot second, so that nothing falls between. */
   private async signIn(frame: Frame): Promise<void> {
-    const { app, hub, explain } = this.board;
+    const { app, hub, turnstile, explain } = this.board;
+    await turnstile.pass();
     try {
       await hub.admit(this, () => this.identify(frame));
       const ready = { type: "ready" } as EventOf<"ready">;

@@ -7,6 +7,7 @@ import { codeOf, refuse, type Explain } from "../failures";
 import { Client, type Switchboard } from "./Client";
 import type { Commands } from "./Commands";
 import { Hub } from "./Hub";
+import { Turnstile } from "./Turnstile";
 import { TRY_AGAIN_LATER, Wire } from "./Wire";
 
 /** Accepts sockets, connects them to the bus, and drops the dead ones. */
@@ -28,7 +29,14 @@ export class Gateway {
     authenticate: Authenticate,
     explain: Explain,
   ) {
-    this.board = { app, hub: new Hub(), commands, authenticate, explain };
+    this.board = {
+      app,
+      hub: new Hub(),
+      turnstile: new Turnstile(),
+      commands,
+      authenticate,
+      explain,
+    };
     commands.add("ping", ({ peer }) => peer.send({ type: "pong" }));
     // A socket signs in once, with its first frame.
     commands.add("auth", () => refuse("invalid_request"));
