@@ -4,6 +4,7 @@ import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
 import { AtIcon } from "phosphor-react-native/src/icons/At";
 import { ChecksIcon } from "phosphor-react-native/src/icons/Checks";
+import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
 import { useDebounced } from "../../hooks/useDebounced";
 import { formatNumber, useTranslation } from "../../i18n";
 import {
@@ -17,14 +18,15 @@ import {
   Text,
   useTheme,
 } from "../../ui";
+import { openSummary } from "../Ai/aiActions";
 import type { Chat } from "./Chat.types";
 
 export const UnreadBar = observer(function UnreadBar({
-  chat: { bookmark, viewport },
+  chat: { bookmark, viewport, conversation },
 }: {
   chat: Chat;
 }) {
-  const { t } = useTranslation("chat");
+  const { t } = useTranslation(["chat", "account"]);
   const { fill, on } = useTheme().intents.brand;
   const { afterSeq, count, mentionSeqs, isLineAbove } = bookmark;
   if (!isLineAbove || afterSeq === undefined) return null;
@@ -74,6 +76,19 @@ export const UnreadBar = observer(function UnreadBar({
           <Text variant="label" color={on} selectable={false}>
             {formatNumber(mentionSeqs.length)}
           </Text>
+        </Tappable>
+      )}
+      {!!conversation.serverId && (
+        <Tappable
+          center
+          width={TARGET_PT}
+          radius="lg"
+          ink={on}
+          label={t("account:ai.summariseUnread")}
+          tooltip={t("account:ai.summariseUnread")}
+          onPress={() => openSummary(conversation.id, afterSeq)}
+        >
+          <Icon glyph={SparkleIcon} color={on} />
         </Tappable>
       )}
       <Tappable
