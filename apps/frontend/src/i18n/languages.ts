@@ -27,10 +27,22 @@ function translation(
 export const LANGUAGES: readonly Language[] = [
   ENGLISH,
   translation(
+    "es",
+    "Español",
+    () => import("./locales/es.json"),
+    () => import("dayjs/locale/es"),
+  ),
+  translation(
     "de",
     "Deutsch",
     () => import("./locales/de.json"),
     () => import("dayjs/locale/de"),
+  ),
+  translation(
+    "ar",
+    "العربية",
+    () => import("./locales/ar.json"),
+    () => import("dayjs/locale/ar"),
   ),
 ];
 
