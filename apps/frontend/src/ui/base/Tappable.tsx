@@ -125,11 +125,14 @@ export function Tappable({
       {...(selected !== undefined && { [selectionAttribute(role)]: selected })}
       {...(onMenu &&
         rightClickProps((anchor) => void attempt(() => onMenu(anchor))))}
-      // Browsers give the space bar to buttons alone.
+      // Browsers give the space bar to buttons alone, and Enter to no link without an address.
       {...(onPress &&
         !disabled &&
         role !== "button" &&
-        keyProps({ " ": run(onPress) }))}
+        keyProps({
+          " ": run(onPress),
+          ...(role === "link" && { Enter: run(onPress) }),
+        }))}
       {...rest}
     >
       {({ pressed }) => (
