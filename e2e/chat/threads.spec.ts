@@ -72,7 +72,7 @@ test(
     await expect(bens.getByRole("button", { name: "Unpin" })).toHaveCount(0);
     await chooseAction(adas, "Tip 79.", "Unpin");
     await expect(bens.getByText("49 of 50 pins")).toBeAttached();
-    await bens.getByRole("button", { name: "Tip 3." }).click();
+    await bens.getByRole("link", { name: "Tip 3." }).click();
     await expect(messageRow(bens, "Tip 3.")).toBeInViewport();
   },
 );

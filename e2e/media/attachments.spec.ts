@@ -125,7 +125,7 @@ test("a photo, a video and a file are sent, opened by another, and managed in My
   await test.step("My files lists, filters, deletes and leads back", async () => {
     await sender.goto("/settings/files");
     const rows = sender
-      .getByRole("listitem")
+      .getByRole("group")
       .filter({ hasText: "#general in Hiking Crew" });
     await expect(rows).toHaveCount(4);
     await expect(sender.getByText(/MB of 2 GB used/)).toBeVisible();

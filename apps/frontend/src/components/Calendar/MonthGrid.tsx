@@ -134,7 +134,7 @@ export function MonthGrid({ days, ...cell }: Props) {
     borderColor: colors.border,
   };
   return (
-    <Column grow={cell.isRoomy} px={3} pb={2}>
+    <Column grow={cell.isRoomy} px={cell.isRoomy ? 3 : 1.5} pb={2}>
       <Row py={2}>
         {weeks[0]?.map(({ start }, index) => (
           <Text key={index} flex variant="overline" tone="muted" align="center">

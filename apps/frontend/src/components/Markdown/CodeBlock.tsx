@@ -28,7 +28,7 @@ export function CodeBlock({
 
   return (
     <Column level="page" radius="md" bordered clip maxWidth={WIDEST_PT}>
-      <Row ps={3} style={{ marginTop: -4, marginBottom: -6 }}>
+      <Row ps={3} style={{ marginBottom: -6, zIndex: 1 }}>
         <Text flex variant="caption" weight="medium" tone="muted">
           {language || t("markdown.code")}
         </Text>
@@ -40,7 +40,7 @@ export function CodeBlock({
         />
       </Row>
       {/* The gesture library's scroll view keeps a sideways drag from the panels. */}
-      <ScrollView horizontal dir="ltr">
+      <ScrollView horizontal dir="ltr" tabIndex={0}>
         <Column px={3} pb={3}>
           <Text variant="code">
             {pieces?.map(({ text, tone }, index) =>

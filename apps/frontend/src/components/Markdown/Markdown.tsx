@@ -54,6 +54,11 @@ function Line({
   );
 }
 
+/** Markers stand where the list's own words begin. */
+function directionOfItem([first]: Block[] = []) {
+  return first && "spans" in first ? directionOf(first.spans) : undefined;
+}
+
 function BlockView({
   block,
   suffix,
@@ -91,7 +96,7 @@ function BlockView({
       );
     case "list":
       return (
-        <Column role="list" gap={0.5}>
+        <Column role="list" gap={0.5} dir={directionOfItem(block.items[0])}>
           {block.items.map((item, index) => (
             <Row key={index} role="listitem" align="start" gap={1}>
               <Column minWidth={MARKER_PT * textScale} align="center">

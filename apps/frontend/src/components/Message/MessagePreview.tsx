@@ -44,7 +44,7 @@ export function MessagePreview({ message, place, onPress, actions }: Props) {
   return (
     <Row align="start">
       {onPress ? (
-        <Tappable flex radius="lg" onPress={onPress}>
+        <Tappable flex role="link" radius="lg" onPress={onPress}>
           {content}
         </Tappable>
       ) : (

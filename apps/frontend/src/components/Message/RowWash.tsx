@@ -7,7 +7,8 @@ import type { Chat } from "../Chat/Chat.types";
 import { FLASH_MS } from "../Chat/Viewport";
 
 const WASH_ALPHA = 0.1;
-const FLASH_ALPHA = 0.25;
+/** The strongest wash on which every theme's text stays readable. */
+const FLASH_ALPHA = 0.15;
 
 const motion = css.create({
   fade: {

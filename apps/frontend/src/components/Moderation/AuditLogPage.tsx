@@ -50,6 +50,7 @@ export const AuditLogPage = observer(function AuditLogPage({
     >
       <PagedList
         role="list"
+        tabIndex={0}
         query={query}
         itemsOf={(page) => page.entries}
         renderItem={({ item }) => <AuditRow serverId={serverId} entry={item} />}

@@ -76,7 +76,7 @@ export function OwnFileRow({ file }: { file: OwnFile }) {
   }
 
   return (
-    <Row role="listitem">
+    <Row role="group">
       <Tappable
         row
         flex

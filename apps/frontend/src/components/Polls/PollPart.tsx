@@ -99,20 +99,24 @@ function OptionRow({
           tone={isChosen ? "brand" : "muted"}
         />
       )}
-      <Text
-        flex
-        variant="label"
-        weight={hasWon ? "bold" : "medium"}
-        selectable={false}
-      >
-        {text}
-      </Text>
-      <Text variant="caption" tone="secondary">
-        {formatPercent(share)}
-      </Text>
-      <Text variant="label" weight="semibold">
-        {formatNumber(votes)}
-      </Text>
+      <Row flex wrap justify="between" style={{ columnGap: 8 }}>
+        <Text
+          variant="label"
+          weight={hasWon ? "bold" : "medium"}
+          selectable={false}
+        >
+          {text}
+        </Text>
+        <Row gap={2}>
+          {" "}
+          <Text variant="caption" tone="secondary">
+            {formatPercent(share)}
+          </Text>
+          <Text variant="label" weight="semibold">
+            {formatNumber(votes)}
+          </Text>
+        </Row>
+      </Row>
     </Tappable>
   );
 }

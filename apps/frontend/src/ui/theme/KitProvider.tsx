@@ -41,7 +41,10 @@ export function KitProvider({
   const wide = width >= WIDE_PT;
   const largeText = textScale * fontScale > LARGE_TEXT_SCALE;
   // A phone changes direction at its next start; a browser does so at once.
-  const rtl = Platform.OS === "web" ? i18n.dir() === "rtl" : I18nManager.isRTL;
+  const rtl =
+    Platform.OS === "web"
+      ? i18n.dir(i18n.language) === "rtl"
+      : I18nManager.isRTL;
 
   const theme = useMemo(
     () => ({
