@@ -10,6 +10,7 @@ import { INTENT_GLYPHS } from "../display/Notice";
 import { ENTER_MS } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import { TopLayer } from "./layers";
+import { SwipeAway } from "./SwipeAway";
 import { dismissToast, toasts, type Toast } from "./toast";
 
 const MIN_SHOWN_MS = 3500;
@@ -85,7 +86,9 @@ export const Toasts = observer(function Toasts() {
     <TopLayer>
       <View style={[styles.stack, { top: insets.top + TOP_PT }]}>
         {toasts.map((shown) => (
-          <ToastCard key={shown.id} shown={shown} />
+          <SwipeAway key={shown.id} onAway={() => dismissToast(shown)}>
+            <ToastCard shown={shown} />
+          </SwipeAway>
         ))}
       </View>
     </TopLayer>

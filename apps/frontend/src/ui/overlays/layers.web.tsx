@@ -27,13 +27,34 @@ function moveFocus(event: KeyboardEvent): void {
     ?.focus();
 }
 
+/** Takes the browser's Back button, where the browser lets a page do so. */
+function useBrowserBack(isTaken: boolean, onBack: () => void): void {
+  useEffect(() => {
+    // Safari has had the Navigation API only since 26.2.
+    if (!isTaken || !("navigation" in window)) return;
+    const take = (event: NavigateEvent) => {
+      const isBack =
+        event.navigationType === "traverse" &&
+        event.destination.index < (navigation.currentEntry?.index ?? 0);
+      if (!isBack || !event.userInitiated) return;
+      event.preventDefault();
+      onBack();
+    };
+    navigation.addEventListener("navigate", take);
+    return () => navigation.removeEventListener("navigate", take);
+  }, [isTaken, onBack]);
+}
+
 /** Modal keeps the focus inside and answers Escape. */
 export function ModalLayer({
   label,
+  frontmost,
   onBack,
   onPressOutside,
   children,
 }: ModalLayerProps) {
+  useBrowserBack(frontmost, onBack);
+
   // Modal forgets the opener when a field inside takes the focus first.
   const [opener] = useState(() => document.activeElement);
   useEffect(
