@@ -203,7 +203,7 @@ test(
         "message.new",
         ({ message }) => message.body === "all back",
       );
-      await talker.expectEachStoredOnce(ada);
+      await talker.expectEachStoredOnce(ada, ben);
       expect(await admin(two.env, "check")).toContain("Nothing is wrong");
     });
   },

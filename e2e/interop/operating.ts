@@ -53,13 +53,15 @@ export async function signInAt({ url }: Host, { login }: ScriptedUser) {
 /** Keeps sending as the app does: what was not confirmed goes again under the same id. */
 export class Talker {
   readonly confirmed: string[] = [];
-  private readonly unconfirmed: string[] = [];
+  private readonly outboxes = new Map<string, string[]>();
 
   constructor(private readonly conversationId: string) {}
 
   /** Ends when the host goes away, or when told to and nothing is left over. */
   async talk(user: ScriptedUser, hasMore = () => true): Promise<void> {
-    const { conversationId, confirmed, unconfirmed } = this;
+    const { conversationId, confirmed, outboxes } = this;
+    const unconfirmed = outboxes.get(user.id) ?? [];
+    outboxes.set(user.id, unconfirmed);
     async function lane() {
       while (hasMore() || unconfirmed.length > 0) {
         const id = unconfirmed.pop() ?? randomUUID();
@@ -87,8 +89,9 @@ export class Talker {
       .toBeGreaterThanOrEqual(goal);
   }
 
-  async expectEachStoredOnce(user: ScriptedUser): Promise<void> {
-    await this.talk(user, () => false);
+  async expectEachStoredOnce(...senders: ScriptedUser[]): Promise<void> {
+    for (const sender of senders) await this.talk(sender, () => false);
+    const [user] = senders;
     const { conversationId } = this;
     const stored = [];
     for (let hasOlder = true; hasOlder;) {
