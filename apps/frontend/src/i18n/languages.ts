@@ -33,16 +33,70 @@ export const LANGUAGES: readonly Language[] = [
     () => import("dayjs/locale/es"),
   ),
   translation(
+    "fr",
+    "Français",
+    () => import("./locales/fr.json"),
+    () => import("dayjs/locale/fr"),
+  ),
+  translation(
     "de",
     "Deutsch",
     () => import("./locales/de.json"),
     () => import("dayjs/locale/de"),
   ),
   translation(
+    "it",
+    "Italiano",
+    () => import("./locales/it.json"),
+    () => import("dayjs/locale/it"),
+  ),
+  translation(
+    "pt-BR",
+    "Português (Brasil)",
+    () => import("./locales/pt-BR.json"),
+    () => import("dayjs/locale/pt-br"),
+  ),
+  translation(
+    "pl",
+    "Polski",
+    () => import("./locales/pl.json"),
+    () => import("dayjs/locale/pl"),
+  ),
+  translation(
+    "ru",
+    "Русский",
+    () => import("./locales/ru.json"),
+    () => import("dayjs/locale/ru"),
+  ),
+  translation(
+    "tr",
+    "Türkçe",
+    () => import("./locales/tr.json"),
+    () => import("dayjs/locale/tr"),
+  ),
+  translation(
     "ar",
     "العربية",
     () => import("./locales/ar.json"),
     () => import("dayjs/locale/ar"),
+  ),
+  translation(
+    "ja",
+    "日本語",
+    () => import("./locales/ja.json"),
+    () => import("dayjs/locale/ja"),
+  ),
+  translation(
+    "ko",
+    "한국어",
+    () => import("./locales/ko.json"),
+    () => import("dayjs/locale/ko"),
+  ),
+  translation(
+    "zh-Hans",
+    "简体中文",
+    () => import("./locales/zh-Hans.json"),
+    () => import("dayjs/locale/zh-cn"),
   ),
 ];
 
