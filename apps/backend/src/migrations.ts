@@ -19,11 +19,11 @@ import { createKeyTables } from "./keys/tables";
 import { createLinkedTables } from "./linked/tables";
 import { createMemberTables } from "./members/tables";
 import { createMessageTables } from "./messages/tables";
-import { createPairingTables } from "./pairing/tables";
 import { createNoteTables } from "./notes/tables";
-import { createPollTables } from "./polls/tables";
+import { createPairingTables } from "./pairing/tables";
 import { createPictureTables } from "./pictures/tables";
 import { createPlanTables } from "./plans/tables";
+import { createPollTables } from "./polls/tables";
 import { createPushTables } from "./push/tables";
 import { createReactionTables } from "./reactions/tables";
 import { createServerTables } from "./servers/tables";
@@ -34,36 +34,36 @@ import { createWorkTables } from "./work/tables";
 
 /** Run in the order of their numbers. A released one is never changed. */
 export const MIGRATIONS: Record<string, Migration> = {
-  "000-jobs": createJobTables,
-  "001-accounts": createAccountTables,
-  "002-pictures": createPictureTables,
-  "003-servers": createServerTables,
-  "004-members": createMemberTables,
-  "005-invites": createInviteTables,
-  "006-messages": createMessageTables,
-  "007-reactions": createReactionTables,
-  "008-threads": createThreadTables,
-  "009-unreads": createUnreadTables,
-  "010-art": createArtTables,
-  "011-files": createFileTables,
-  "110-upkeep": createUpkeepTables,
-  "080-admin": createAdminTables,
-  "081-care": createCareTables,
-  "082-plans": createPlanTables,
-  "083-push": createPushTables,
-  "084-deletion": createDeletionTables,
-  "030-community": createCommunityTables,
-  "020-friends": createFriendTables,
-  "021-keys": createKeyTables,
-  "022-dms": createDmTables,
-  "040-boards": createBoardTables,
-  "100-work": createWorkTables,
-  "090-events": createEventTables,
-  "091-polls": createPollTables,
-  "092-notes": createNoteTables,
-  "093-calendar": createCalendarTables,
-  "041-discover": createDiscoverTables,
-  "060-linked": createLinkedTables,
-  "050-calls": createCallTables,
-  "070-pairing": createPairingTables,
+  "001-jobs": createJobTables,
+  "002-accounts": createAccountTables,
+  "003-pictures": createPictureTables,
+  "004-servers": createServerTables,
+  "005-members": createMemberTables,
+  "006-invites": createInviteTables,
+  "007-messages": createMessageTables,
+  "008-reactions": createReactionTables,
+  "009-threads": createThreadTables,
+  "010-unreads": createUnreadTables,
+  "011-art": createArtTables,
+  "012-files": createFileTables,
+  "013-friends": createFriendTables,
+  "014-keys": createKeyTables,
+  "015-dms": createDmTables,
+  "016-community": createCommunityTables,
+  "017-boards": createBoardTables,
+  "018-discover": createDiscoverTables,
+  "019-calls": createCallTables,
+  "020-linked": createLinkedTables,
+  "021-pairing": createPairingTables,
+  "022-admin": createAdminTables,
+  "023-care": createCareTables,
+  "024-plans": createPlanTables,
+  "025-push": createPushTables,
+  "026-deletion": createDeletionTables,
+  "027-events": createEventTables,
+  "028-polls": createPollTables,
+  "029-notes": createNoteTables,
+  "030-calendar": createCalendarTables,
+  "031-work": createWorkTables,
+  "032-upkeep": createUpkeepTables,
 };

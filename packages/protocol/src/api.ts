@@ -1,29 +1,29 @@
 import type { z } from "zod";
 import { authRoutes } from "./auth";
-import { connectionCommands, connectionEvents } from "./connection";
-import { inviteRoutes } from "./invites";
-import { memberEvents, memberRoutes } from "./members";
-import { messageCommands, messageEvents, messageRoutes } from "./messages";
-import { presenceCommands, presenceEvents } from "./presence";
-import { reactionCommands, reactionEvents } from "./reactions";
-import { searchRoutes } from "./search";
-import { serverEvents, serverRoutes } from "./servers";
-import { threadEvents, threadRoutes } from "./threads";
-import { unreadCommands, unreadEvents, unreadRoutes } from "./unreads";
-import { userEvents, userRoutes } from "./users";
-import { mediaCommands, mediaEvents, mediaRoutes } from "./media";
+import { boardCommands, boardEvents, boardRoutes } from "./boards";
+import { callCommands, callEvents, callRoutes } from "./calls";
+import { careCommands, careEvents, careRoutes } from "./care";
 import {
   communityCommands,
   communityEvents,
   communityRoutes,
 } from "./community";
-import { boardCommands, boardEvents, boardRoutes } from "./boards";
+import { connectionCommands, connectionEvents } from "./connection";
 import { dmCommands, dmEvents, dmRoutes } from "./dms";
-import { callCommands, callEvents, callRoutes } from "./calls";
+import { inviteRoutes } from "./invites";
 import { liveCommands, liveEvents, liveRoutes } from "./live";
-import { studioCommands, studioEvents, studioRoutes } from "./studio";
-import { careCommands, careEvents, careRoutes } from "./care";
+import { mediaCommands, mediaEvents, mediaRoutes } from "./media";
+import { memberEvents, memberRoutes } from "./members";
+import { messageCommands, messageEvents, messageRoutes } from "./messages";
 import { planningCommands, planningEvents, planningRoutes } from "./planning";
+import { presenceCommands, presenceEvents } from "./presence";
+import { reactionCommands, reactionEvents } from "./reactions";
+import { searchRoutes } from "./search";
+import { serverEvents, serverRoutes } from "./servers";
+import { studioCommands, studioEvents, studioRoutes } from "./studio";
+import { threadEvents, threadRoutes } from "./threads";
+import { unreadCommands, unreadEvents, unreadRoutes } from "./unreads";
+import { userEvents, userRoutes } from "./users";
 import { workCommands, workEvents, workRoutes } from "./work";
 
 /** Every HTTP route. */

@@ -33,8 +33,6 @@ function migratorOf(db: Db, migrations: Record<string, Migration>): Migrator {
   );
   return new Migrator({
     db,
-    // Each feature numbers from its own range, so a new one may sort before an old one.
-    allowUnorderedMigrations: true,
     provider: {
       getMigrations: () => Promise.resolve(Object.fromEntries(steps)),
     },

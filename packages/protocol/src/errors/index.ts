@@ -1,15 +1,15 @@
 import { accountErrors } from "./accounts";
-import { chatErrors } from "./chat";
-import { generalErrors } from "./general";
-import { mediaErrors } from "./media";
-import { communityErrors } from "./community";
 import { boardErrors } from "./boards";
-import { dmErrors } from "./dms";
 import { callErrors } from "./calls";
-import { liveErrors } from "./live";
-import { studioErrors } from "./studio";
 import { careErrors } from "./care";
+import { chatErrors } from "./chat";
+import { communityErrors } from "./community";
+import { dmErrors } from "./dms";
+import { generalErrors } from "./general";
+import { liveErrors } from "./live";
+import { mediaErrors } from "./media";
 import { planningErrors } from "./planning";
+import { studioErrors } from "./studio";
 import { workErrors } from "./work";
 
 export const ERRORS = {
