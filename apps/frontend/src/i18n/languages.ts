@@ -75,10 +75,22 @@ export const LANGUAGES: readonly Language[] = [
     () => import("dayjs/locale/tr"),
   ),
   translation(
+    "id",
+    "Bahasa Indonesia",
+    () => import("./locales/id.json"),
+    () => import("dayjs/locale/id"),
+  ),
+  translation(
     "ar",
     "العربية",
     () => import("./locales/ar.json"),
     () => import("dayjs/locale/ar"),
+  ),
+  translation(
+    "hi",
+    "हिन्दी",
+    () => import("./locales/hi.json"),
+    () => import("dayjs/locale/hi"),
   ),
   translation(
     "ja",

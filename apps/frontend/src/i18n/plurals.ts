@@ -5,6 +5,8 @@ import "@formatjs/intl-pluralrules/locale-data/de.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
 import "@formatjs/intl-pluralrules/locale-data/es.js";
 import "@formatjs/intl-pluralrules/locale-data/fr.js";
+import "@formatjs/intl-pluralrules/locale-data/hi.js";
+import "@formatjs/intl-pluralrules/locale-data/id.js";
 import "@formatjs/intl-pluralrules/locale-data/it.js";
 import "@formatjs/intl-pluralrules/locale-data/ja.js";
 import "@formatjs/intl-pluralrules/locale-data/ko.js";
