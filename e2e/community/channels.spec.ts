@@ -26,7 +26,9 @@ test("an owner arranges channels, and a member's list follows @community", async
     [ada, ben].map((user) => openAs(user, `/servers/${serverId}`)),
   );
   const expectList = (...names: string[]) =>
-    expect.poll(() => channelNames(member)).toEqual(names);
+    expect
+      .poll(() => channelNames(member))
+      .toEqual(["Events", "Notes", ...names]);
 
   await test.step("categories and channels, one of them private", async () => {
     await chooseInServerMenu(owner, "Create category");
