@@ -107,7 +107,7 @@ export const UnreadBar = observer(function UnreadBar({
 });
 
 export const JumpToPresent = observer(function JumpToPresent({
-  chat: { profile, conversation, viewport },
+  chat: { profile, conversation, viewport, bookmark },
 }: {
   chat: Chat;
 }) {
@@ -126,7 +126,10 @@ export const JumpToPresent = observer(function JumpToPresent({
       <IconButton
         icon={ArrowDownIcon}
         label={t("timeline.jumpToPresent")}
-        onPress={() => viewport.showPresent()}
+        onPress={() => {
+          bookmark.passLine();
+          return viewport.showPresent();
+        }}
       />
       <Column
         style={{
