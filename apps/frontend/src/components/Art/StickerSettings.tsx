@@ -115,7 +115,7 @@ function PackSection({
       title={name}
       description={t("sticker.used", { used: stickers.length, most })}
       action={
-        <Row gap={1}>
+        <Row wrap shrink gap={1}>
           {stickers.length < most && (
             <Button
               size="sm"

@@ -55,28 +55,26 @@ const Top = observer(function Top({
         </Column>
       </Column>
       {children}
-      <Row ps={4} pe={1}>
-        <Text
-          flex
-          variant="overline"
-          tone="muted"
-          role="heading"
-          aria-level={2}
-        >
-          {t("title")}
-        </Text>
-        <IconButton
-          size="sm"
-          icon={MagnifyingGlassIcon}
-          label={t("search.all")}
-          onPress={() => openSheet(dmSearchPage())}
-        />
-        <IconButton
-          size="sm"
-          icon={NotePencilIcon}
-          label={t("compose.title")}
-          onPress={openNewMessage}
-        />
+      <Row wrap justify="end" ps={4} pe={1}>
+        <Column grow shrink>
+          <Text variant="overline" tone="muted" role="heading" aria-level={2}>
+            {t("title")}
+          </Text>
+        </Column>
+        <Row>
+          <IconButton
+            size="sm"
+            icon={MagnifyingGlassIcon}
+            label={t("search.all")}
+            onPress={() => openSheet(dmSearchPage())}
+          />
+          <IconButton
+            size="sm"
+            icon={NotePencilIcon}
+            label={t("compose.title")}
+            onPress={openNewMessage}
+          />
+        </Row>
       </Row>
     </>
   );

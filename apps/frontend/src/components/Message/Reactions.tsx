@@ -78,7 +78,11 @@ export const Reactions = observer(function Reactions({
   };
 
   return (
-    <Row wrap align="stretch" style={{ margin: -MARGIN_PT, marginTop: 0 }}>
+    <Row
+      wrap
+      align="stretch"
+      style={{ marginHorizontal: -MARGIN_PT, marginVertical: -MARGIN_PT / 2 }}
+    >
       {reactions.map(({ emoji, count, userIds }) => {
         const isMine = held.hasMyReaction(emoji);
         return (

@@ -60,8 +60,8 @@ const NotePage = observer(function NotePage({
     <>
       <NoteText body={note.body} serverId={server.id} />
       <Divider />
-      <Row gap={3} px={4} py={3}>
-        <Column flex>
+      <Row wrap justify="end" gap={3} px={4} py={3}>
+        <Column grow shrink style={{ flexBasis: "50%" }}>
           {!!note.updatedAt && (
             <Text variant="caption" tone="muted">
               {t("notes.savedBy", {

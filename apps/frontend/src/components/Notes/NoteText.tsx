@@ -15,7 +15,11 @@ export function NoteText({
 }) {
   const { t } = useTranslation("planning");
   return (
-    <ScrollView style={{ flex: 1 }} contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollView
+      tabIndex={0}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
       {body.trim() ? (
         <Column px={4} py={2} role="document">
           <Markdown body={body} serverId={serverId} />

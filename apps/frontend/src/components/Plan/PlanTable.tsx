@@ -80,6 +80,7 @@ export function PlanTable({
   return (
     <Card
       role="table"
+      tabIndex={0}
       aria-label={t("account:plan.compare")}
       p={0}
       gap={0}

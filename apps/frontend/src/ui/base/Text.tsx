@@ -66,6 +66,10 @@ function alignment(align: NonNullable<TextProps["align"]>, rtl: boolean) {
   return (align === "start") === swapped ? "right" : "left";
 }
 
+/** Such a sentence runs from the right, even if it begins with a Latin name. */
+const hasArabic = (words: unknown): boolean =>
+  typeof words === "string" && /[\u0621-\u064A]/.test(words);
+
 const Enclosing = createContext<{
   variant: TextVariant;
   weight: Weight;
@@ -107,6 +111,7 @@ export function Text({
   if (!outer) {
     own.color = theme.colors.text;
     own.textAlign = alignment(align ?? "start", theme.rtl);
+    if (theme.rtl && hasArabic(rest.children)) own.writingDirection = "rtl";
     own[flex ? "flex" : "flexShrink"] = 1;
   }
   own.fontFamily =
@@ -126,6 +131,7 @@ export function Text({
         numberOfLines={
           lines && theme.largeText ? lines * LARGE_TEXT_LINES : lines
         }
+        android_hyphenationFrequency={theme.largeText ? "normal" : "none"}
         style={[own, style]}
         {...rest}
       />

@@ -50,7 +50,7 @@ export function ListRow({
   danger,
   ...press
 }: ListRowProps) {
-  const { largeText, textScale } = useTheme();
+  const { largeText, textScale, wide } = useTheme();
   const dense = use(Dense);
   const box = dense ? DENSE : ROOMY;
   const setting = !!value && (
@@ -61,7 +61,8 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && (
+      {/* On a phone, large words need the tile's room. */}
+      {icon && (wide || !largeText) && (
         <Column
           center
           width={TILE_PT}

@@ -3,7 +3,7 @@ import { useTheme } from "./useTheme";
 
 /** Carries the theme to what the browser draws: scrollbars, focus, selection. */
 export function SystemChrome() {
-  const { colors, intents, dark } = useTheme();
+  const { colors, intents, dark, largeText } = useTheme();
   return (
     <>
       <meta name="theme-color" content={colors.page} />
@@ -12,6 +12,8 @@ export function SystemChrome() {
         html {
           color-scheme: ${dark ? "dark" : "light"};
           scrollbar-color: ${withAlpha(colors.text, 0.25)} transparent;
+          hyphens: ${largeText ? "auto" : "manual"};
+          hyphenate-limit-chars: 12 4 4;
           -webkit-font-smoothing: antialiased;
         }
         * { scrollbar-width: thin; }
