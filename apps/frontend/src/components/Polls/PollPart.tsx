@@ -108,7 +108,6 @@ function OptionRow({
           {text}
         </Text>
         <Row gap={2}>
-          {" "}
           <Text variant="caption" tone="secondary">
             {formatPercent(share)}
           </Text>
