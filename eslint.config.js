@@ -100,8 +100,8 @@ export default defineConfig(
       "import/resolver": { typescript: true },
       "import/ignore": ["node_modules"],
     },
+    // Cycles are left to knip, which finds them in seconds; import/no-cycle takes minutes.
     rules: {
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       eqeqeq: ["error", "smart"],
     },
   },

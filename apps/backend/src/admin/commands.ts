@@ -25,7 +25,10 @@ export async function runCommand(
   terminal: Terminal,
   [name = "help", ...words]: string[],
 ): Promise<void> {
-  if (["help", "--help"].includes(name)) return terminal.print(help());
+  if (["help", "--help"].includes(name)) {
+    terminal.print(help());
+    return;
+  }
   const command = COMMANDS.get(name);
   if (!command) throw new Error(`There is no command "${name}".\n${help()}`);
 

@@ -35,7 +35,10 @@ class Compiler extends PostgresQueryCompiler {
   /** Binds an `in` list as one array, which may be empty or of any length. */
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const test = listTestOf(node);
-    if (!test) return super.visitBinaryOperation(node);
+    if (!test) {
+      super.visitBinaryOperation(node);
+      return;
+    }
     this.visitNode(node.leftOperand);
     this.append(test.operator === "in" ? " = any(" : " <> all(");
     this.appendValue(test.values);

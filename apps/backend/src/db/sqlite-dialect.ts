@@ -14,7 +14,10 @@ class Compiler extends SqliteQueryCompiler {
   /** Binds an `in` list as one value, so that every length shares a prepared statement. */
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const test = listTestOf(node);
-    if (!test) return super.visitBinaryOperation(node);
+    if (!test) {
+      super.visitBinaryOperation(node);
+      return;
+    }
     this.visitNode(node.leftOperand);
     this.append(` ${test.operator} (select value from json_each(`);
     this.appendValue(JSON.stringify(test.values));

@@ -70,11 +70,21 @@ export class RedisState implements SharedState {
     return new Map(chunksOf(flat, 2) as Iterable<[string, string]>);
   }
 
-  async set(key: string, field: string, value: string, lifeMs: number) {
+  async set(
+    key: string,
+    field: string,
+    value: string,
+    lifeMs: number,
+  ): Promise<void> {
     await this.run("setField", key, field, value, Math.ceil(lifeMs));
   }
 
-  async claim(key: string, field: string, value: string, lifeMs: number) {
+  async claim(
+    key: string,
+    field: string,
+    value: string,
+    lifeMs: number,
+  ): Promise<boolean> {
     const ms = Math.ceil(lifeMs);
     return (await this.run("claimField", key, field, value, ms)) === 1;
   }

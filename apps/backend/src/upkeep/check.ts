@@ -18,10 +18,10 @@ async function findDisorder(db: Db): Promise<string[]> {
     .innerJoin("messages as m", "m.conversationId", "c.id")
     .select("c.id")
     .groupBy(["c.id", "c.rev"])
-    .having(({ eb, fn, or, ref }) =>
-      or([
-        eb(fn.max("m.rev"), ">", ref("c.rev")),
-        eb(fn.count("m.seq").distinct(), "<", fn.countAll()),
+    .having((eb) =>
+      eb.or([
+        eb(eb.fn.max("m.rev"), ">", eb.ref("c.rev")),
+        eb(eb.fn.count("m.seq").distinct(), "<", eb.fn.countAll()),
       ]),
     )
     .execute();
