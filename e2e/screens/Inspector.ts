@@ -1,0 +1,107 @@
+import { join } from "node:path";
+import { test } from "@playwright/test";
+import axe from "axe-core";
+import { PALETTES } from "./app";
+import { isWide } from "../support/shell";
+import { measure } from "./measure";
+import { Visitor } from "./Visitor";
+
+/** `SCREENSHOTS=folder` keeps a picture of each screen, and `THEME=2` tries another theme. */
+const { SCREENSHOTS, THEME = "7" } = process.env;
+export const PALETTE = PALETTES[Number(THEME) - 1];
+export const TEXT_SCALE = 1.6;
+
+const rgb = (hex: string) =>
+  `rgb(${Buffer.from(hex.slice(1), "hex").join(", ")})`;
+const coloursOf = ({ page, surface, text, brand }) =>
+  [page, surface, text, brand].map(rgb);
+/** Every theme draws white on black over pictures. */
+const SHARED = [...coloursOf(PALETTE), rgb("#000000"), rgb("#FFFFFF")];
+const COLORS = {
+  page: rgb(PALETTE.page),
+  inks: coloursOf(PALETTE),
+  foreign: PALETTES.flatMap(coloursOf).filter((each) => !SHARED.includes(each)),
+};
+
+/** Notes every fault that it meets, so that one run shows them all. */
+export class Inspector extends Visitor {
+  readonly faults: string[] = [];
+  private usesAxe = false;
+  private readonly seen = new Set<string>();
+
+  async bringAxe() {
+    await this.page.evaluate(axe.source);
+    this.usesAxe = true;
+  }
+
+  async inspect(name: string) {
+    if (this.seen.has(name)) return;
+    this.seen.add(name);
+    // What was only passing through, such as a list finding its place, is no fault.
+    let faults = await this.measure();
+    if (faults.length > 0)
+      faults = await this.settle().then(() => this.measure());
+    const crash = this.page.getByText(this.says("shell:crash.title"));
+    if (await crash.isVisible()) faults.push("it crashed");
+    if (this.usesAxe) faults.push(...(await this.askAxe()));
+    for (const fault of faults) this.note(name, fault);
+    if (SCREENSHOTS) await this.photograph(name);
+  }
+
+  /** Presses one control after another, and inspects what each brings up. */
+  async follow(screen: string, steps: string[]) {
+    for (const step of steps) {
+      const name = `${screen} > ${step}`;
+      try {
+        await this.press(step);
+      } catch (error) {
+        this.note(name, error.message);
+        break;
+      }
+      await this.inspect(name);
+    }
+    await this.closeSheets();
+  }
+
+  /** Also printed at once, since a run takes a while. */
+  private note(name: string, fault: string) {
+    this.faults.push(`${name}: ${fault}`);
+    process.stderr.write(`${name}: ${fault}\n`);
+  }
+
+  private measure() {
+    return this.page.evaluate(measure, {
+      textScale: TEXT_SCALE,
+      colors: COLORS,
+      labels: [...this.words.values()].join("\n"),
+      passing: this.words.get("chat:timeline.jumpToPresent"),
+      minTargetPt: isWide(this.page) ? 24 : 44,
+    });
+  }
+
+  private async askAxe() {
+    const violations = await this.page.evaluate(async () => {
+      const sheet = [...document.querySelectorAll("[aria-modal=true]")].at(-1);
+      const found = await window.axe.run(sheet ?? document, {
+        reporter: "no-passes",
+        selectors: false,
+      });
+      return found.violations;
+    });
+    return violations
+      .filter(({ impact }) => impact === "serious" || impact === "critical")
+      .map(
+        ({ id, nodes: [first] }) =>
+          `${id} at ${first.html.replace(/ (class|style)=".*?"/g, "").slice(0, 200)} ${first.any[0]?.message ?? ""}`,
+      );
+  }
+
+  private async photograph(name: string) {
+    const language = await this.page.locator("html").getAttribute("lang");
+    const run = `${test.info().project.name}-${language}-${PALETTE.id}`;
+    const file = `${String(this.seen.size).padStart(3, "0")} ${name}`;
+    await this.page.screenshot({
+      path: join(SCREENSHOTS, run, `${file.replace(/\W+/g, "-")}.jpg`),
+    });
+  }
+}
