@@ -72,9 +72,14 @@ export class Bookmark {
 
   /** Catching up adds its rows before the list moves, so being at the end proves nothing. */
   private get hasSeenWhatIsNew(): boolean {
-    if (this.afterSeq === undefined || this.hasSeenLine) return true;
-    const newestId = this.conversation.history.messages.at(-1)?.id ?? "";
-    return !this.isLineAbove && this.visibleRowIds.includes(newestId);
+    const { afterSeq, visibleRowIds } = this;
+    if (afterSeq === undefined || this.hasSeenLine) return true;
+    return (
+      !this.isLineAbove &&
+      this.conversation.history.messages.every(
+        ({ id, seq }) => seq <= afterSeq || visibleRowIds.includes(id),
+      )
+    );
   }
 
   /** Follows the badge until the returned function is called. */
@@ -119,7 +124,8 @@ export class Bookmark {
 
   /** Someone who scrolls or reads on from the line needs no way back to it. */
   passLine(): void {
-    if (this.firstUnreadId && !this.isLineAbove) this.hasSeenLine = true;
+    if (this.visibleRowIds.includes(this.firstUnreadId ?? ""))
+      this.hasSeenLine = true;
   }
 
   async showNextMention(): Promise<void> {
