@@ -73,6 +73,12 @@ test("a system notification opens its place as its account, with the app open or
 
     // With the app closed, it comes as a relay's Web Push does.
     await page.goto("about:blank");
+    const openWindows = () =>
+      worker.evaluate(
+        async () =>
+          (await self.clients.matchAll({ includeUncontrolled: true })).length,
+      );
+    await expect.poll(openWindows).toBe(0);
     await worker.evaluate((json) => {
       const event = new PushEvent("push", { data: json });
       return new Promise((waitUntil) =>
