@@ -116,6 +116,8 @@ export function SortableRows<Item extends { id: string }>({
             rowGap={2 * SPACE_PT}
             overDrag="vertical"
             dragActivationDelay={0}
+            // A quick hand moves before the first frame, which would otherwise cancel the drag.
+            dragActivationFailOffset={Infinity}
             enableActiveItemSnap={false}
             activeItemScale={LIFTED_SCALE}
             inactiveItemOpacity={1}
