@@ -7,7 +7,8 @@ import { measure } from "./measure";
 import { Visitor } from "./Visitor";
 
 /** `SCREENSHOTS=folder` keeps a picture of each screen, and `THEME=2` tries another theme. */
-const { SCREENSHOTS, THEME = "7" } = process.env;
+const SCREENSHOTS = process.env.SCREENSHOTS;
+const THEME = process.env.THEME ?? "7";
 export const PALETTE = PALETTES[Number(THEME) - 1];
 export const TEXT_SCALE = 1.6;
 
