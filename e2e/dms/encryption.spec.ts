@@ -32,6 +32,9 @@ const test = base.extend<{ tap: Tap }>({
   },
 });
 
+// A host of its own, so that no other test's words are in its files, and one that logs all it can.
+test.use({ hostSettings: { LOG_LEVEL: "debug" } });
+
 const MARKERS = {
   body: "marker-in-a-body",
   edit: "marker-in-an-edit",
