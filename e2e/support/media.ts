@@ -26,6 +26,8 @@ export async function choose(opener: Locator, files: Files) {
     await chooser
   ).setFiles(
     Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType })),
+    // Playwright hands the bytes to the page as text, which is slow for a large video.
+    { timeout: 90_000 },
   );
 }
 
