@@ -2,7 +2,12 @@ import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 
 /** Where things are in a data folder. A backup is laid out the same way. */
-export function pathsIn(folder: string) {
+export function pathsIn(
+  folder: string,
+): Record<
+  "database" | "searchIndex" | "secret" | "files" | "beforeUpgrade",
+  string
+> {
   return {
     database: join(folder, "bandstand.db"),
     searchIndex: join(folder, "search.db"),

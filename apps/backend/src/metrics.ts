@@ -32,12 +32,14 @@ function measureTraffic({ http, hooks }: App, registers: Registry[]): void {
     help: "Signed-in sockets on this node",
     registers,
   });
-  hooks.add("socketOpened", ({ id }) =>
-    Promise.resolve(open.set(sockets.add(id).size)),
-  );
+  hooks.add("socketOpened", ({ id }) => {
+    open.set(sockets.add(id).size);
+    return Promise.resolve();
+  });
   hooks.add("socketClosed", ({ id }) => {
     sockets.delete(id);
-    return Promise.resolve(open.set(sockets.size));
+    open.set(sockets.size);
+    return Promise.resolve();
   });
 
   const messages = new Counter({

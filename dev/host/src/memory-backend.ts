@@ -49,7 +49,7 @@ export interface MemoryBackend {
 export async function startMemoryBackend(
   options: MemoryBackendOptions = {},
 ): Promise<MemoryBackend> {
-  const { TEST_POSTGRES_URL } = process.env;
+  const TEST_POSTGRES_URL = process.env.TEST_POSTGRES_URL;
   const scratch =
     TEST_POSTGRES_URL && !options.services?.database
       ? await scratchDatabase(TEST_POSTGRES_URL)

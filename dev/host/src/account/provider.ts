@@ -47,7 +47,10 @@ export async function startProvider(
   });
 
   provider.use(async (context, next) => {
-    if (!context.path.startsWith("/interaction/")) return void (await next());
+    if (!context.path.startsWith("/interaction/")) {
+      await next();
+      return;
+    }
     if (context.method === "GET") {
       context.body = LOGIN_PAGE;
       return;

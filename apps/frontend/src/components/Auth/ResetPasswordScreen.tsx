@@ -31,7 +31,8 @@ export function ResetPasswordScreen() {
         if (signedOut) await device.lapse(signedOut);
       } catch (error) {
         if (!isRefusal(error, "reset_link_invalid")) throw error;
-        return setIsDead(true);
+        setIsDead(true);
+        return;
       }
       router.replace(authLink("signIn", { beside: device.active?.id }));
       toast.success(t("reset.done"));
