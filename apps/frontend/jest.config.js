@@ -21,13 +21,17 @@ const UNCOMPILED = [
 
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = transform["\\.[jt]sx?$"];
+  // Jest cannot run import(), which lazy screens and languages use.
+  const plugins = ["@babel/plugin-transform-dynamic-import"];
+  const compile = [babel, { ...options, plugins }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["**/*.phone.test.{ts,tsx}"],
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/phone/setup.js"],
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transform: { "\\.[jt]sx?$": compile, "\\.mjs$": compile },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join("|")})`,
       "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",

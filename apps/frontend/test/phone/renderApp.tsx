@@ -13,6 +13,7 @@ import { asyncStorage } from "../../src/platform/asyncStorage";
 import { host } from "../../src/platform/host";
 import { withLock } from "../../src/platform/locks";
 import { Device } from "../../src/stores/Device";
+import type { Services } from "../../src/stores/services";
 import { memoryFiles } from "../files";
 
 // Native modules that the screens import, and that cannot load under Node.
@@ -36,12 +37,14 @@ afterEach(async () => {
 
 /**
  * Starts the whole phone app from a link, with no socket. `answers` has what
- * hosts reply, by "METHOD url"; anything else is out of reach.
+ * hosts reply, by "METHOD url"; anything else is out of reach, unless
+ * `services` brings a network.
  * Import this before anything that loads the router, which must find its mocks in place.
  */
 export async function renderApp(
   link: string,
   answers: Record<string, unknown>,
+  services: Partial<Services> = {},
 ) {
   const requests: { call: string; body: unknown }[] = [];
   const device = new Device({
@@ -68,6 +71,7 @@ export async function renderApp(
     reportError: (error) => failures.push(error),
     deviceName: "Maya's phone",
     host,
+    ...services,
   });
   running = device;
   await sodium.ready;
