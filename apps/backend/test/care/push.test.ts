@@ -55,7 +55,10 @@ test("someone mentioned in several ways is notified once, with the place and the
   expect((await settledPushes(community, ben)).sort()).toEqual(
     ["@everyone maps", twice.body, "@trail-leads boots"].sort(),
   );
-  expect(ben.heard("push")[0].push).toMatchObject({
+  const { push } = ben
+    .heard("push")
+    .find(({ push }) => push.body === twice.body);
+  expect(push).toMatchObject({
     title: "Ada in #general · Hiking Crew",
     place: { serverId, conversationId: general, messageId: twice.id },
   });
