@@ -1,7 +1,13 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { compareShallow } from "mobx";
 import { observer } from "mobx-react";
-import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from "react";
 import { useTheme } from "../../ui";
 import { MessageRow } from "../Message/MessageRow";
 import type { Chat } from "./Chat.types";
@@ -15,6 +21,8 @@ import { LANDING_SHARE } from "./Viewport";
 const TYPICAL_ROW_PT = 52;
 const PAGE_WITHIN_SCREENS = 1;
 const FOLLOW_WITHIN_SCREENS = 0.07;
+/** More changes than this at once are a catch-up. */
+const LEAP_REVS = 5;
 
 const ANCHORING = {
   data: true,
@@ -72,6 +80,17 @@ export const Timeline = observer(function Timeline({
       viewport.attach(null);
     };
   }, [isPlaced, viewport]);
+
+  // The list does not follow rows that arrive while it is still finding its first position.
+  const { messages, hasNewer } = conversation.history;
+  const presentSeq = hasNewer ? undefined : messages.at(-1)?.seq;
+  const followedSeq = useRef(presentSeq);
+  useEffect(() => {
+    if (!isPlaced) return;
+    const leap = (presentSeq ?? 0) - (followedSeq.current ?? Infinity);
+    followedSeq.current = presentSeq;
+    if (leap > LEAP_REVS && viewport.isAtPresent) void viewport.showPresent();
+  }, [isPlaced, presentSeq, viewport]);
 
   return (
     <>
