@@ -90,6 +90,7 @@ export class Attendance {
   async lose(peer: Peer): Promise<void> {
     const attendee = this.here.get(peer.id);
     if (!attendee) return;
+    if (peer.hasGoneAway) return this.leave(peer, attendee.roomId);
     this.here.delete(peer.id);
     await this.changeSeat(peer, attendee.roomId, (seat) => {
       seat.heardAt = attendee.heardAt;

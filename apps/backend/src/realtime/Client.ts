@@ -48,6 +48,7 @@ export class Client implements Peer, Subscriber {
   private held: Buffer[] | undefined = [];
   private endProbation: (() => void) | undefined;
   private leaving = false;
+  hasGoneAway = false;
 
   constructor(
     readonly wire: Wire,
@@ -98,8 +99,9 @@ export class Client implements Peer, Subscriber {
     this.close(GOING_AWAY);
   }
 
-  async cleanUp(): Promise<void> {
+  async cleanUp(closeCode: number): Promise<void> {
     const { app } = this.board;
+    this.hasGoneAway = closeCode === GOING_AWAY && !this.leaving;
     this.endProbation?.();
     await this.working;
     this.unsubscribe(this.topics);

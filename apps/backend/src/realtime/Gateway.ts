@@ -76,9 +76,9 @@ export class Gateway {
     wire.on("error", (error) =>
       app.log.debug({ code: codeOf(error) }, "A socket broke"),
     );
-    wire.on("close", () => {
+    wire.on("close", (code) => {
       this.clients.delete(client);
-      app.background(client.cleanUp());
+      app.background(client.cleanUp(code));
     });
   }
 }

@@ -8,6 +8,8 @@ export interface Peer {
   readonly deviceId: string;
   /** The status that it signed in with. */
   readonly firstStatus: Status;
+  /** It closed because its page did, so it is not about to reconnect. */
+  readonly hasGoneAway: boolean;
   send: (event: ServerEvent) => void;
   subscribe: (topics: Iterable<string>) => void;
   unsubscribe: (topics: Iterable<string>) => void;
