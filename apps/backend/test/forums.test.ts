@@ -165,3 +165,19 @@ test("a hidden forum tells other members nothing", async () => {
   await caughtUp(ben);
   expect(JSON.stringify(ben.events)).not.toContain(threadId);
 });
+
+test("search finds a post once by its title, and follows a change of title", async () => {
+  const { ada, ben, serverId, post } = await startForum();
+  async function find(q) {
+    const { messages } = await ada.api.searchMessages({ serverId, q });
+    return messages.map((message) => message.body);
+  }
+  const { id: threadId } = await post("Winter boots", { body: "Mine leak" });
+  await ada.say(threadId, "Try wax");
+
+  expect(await find("boots")).toEqual(["Mine leak"]);
+  expect(await find("winter leak")).toEqual(["Mine leak"]);
+  await ben.api.updatePost({ threadId, title: "Gaiters" });
+  expect(await find("gaiters")).toEqual(["Mine leak"]);
+  expect(await find("boots")).toEqual([]);
+});

@@ -2,13 +2,14 @@ import { sql } from "kysely";
 import type { App } from "../app";
 import type { Db } from "../db/database";
 import type { SearchHit, SearchIndex, SearchQuery } from "./SearchIndex";
+import { TITLE, TITLED_MESSAGE } from "./titles";
 import { termsOf, tokensOf, type Indexable } from "./tokens";
 
 const ROWS_PER_BATCH = 500;
 /** PostgreSQL refuses a token of 2 KiB. */
 const MAX_TOKEN_LENGTH = 400;
 
-// An entry without words waits to be indexed. The trigger makes it so, in the
+// An entry without words waits to be indexed. A trigger makes it so, in the
 // same commit as the message, and the reference removes it with the message.
 const SET_UP = sql`do $$ begin
   if to_regclass('"searchEntries"') is not null then return; end if;
@@ -28,10 +29,17 @@ const SET_UP = sql`do $$ begin
     end';
   create or replace trigger "searchAgain" after insert or update of body on messages
     for each row execute function "searchAgain"();
+  create or replace function "searchRetitled"() returns trigger language plpgsql as '
+    begin
+      update "searchEntries" set words = null where "messageId" = (select id from ${TITLED_MESSAGE});
+      return null;
+    end';
+  create or replace trigger "searchRetitled" after update of title on threads
+    for each row execute function "searchRetitled"();
 end $$`;
 
 const WAITING = sql<Indexable>`
-  select e.position, m.id, m.body, m."authorId", c."serverId", c."channelId"
+  select e.position, m.id, m.body, ${TITLE} as title, m."authorId", c."serverId", c."channelId"
   from "searchEntries" e
   join messages m on m.id = e."messageId"
   left join conversations c on c.id = m."conversationId" and m."deletedAt" is null

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import type { Db } from "../db/database";
+import { TITLE, TITLED_MESSAGE } from "./titles";
 import type { Indexable } from "./tokens";
 
 const ROWS_PER_BATCH = 2000;
@@ -26,6 +27,8 @@ export async function trackChanges(db: Db): Promise<void> {
     sql`create table if not exists "searchStale" (note integer primary key, position integer not null)`,
     sql`create trigger if not exists "searchEdited" after update of body on messages ${note}`,
     sql`create trigger if not exists "searchDeleted" after delete on messages ${note}`,
+    sql`create trigger if not exists "searchRetitled" after update of title on threads
+      begin insert into "searchStale" (position) select rowid from ${TITLED_MESSAGE}; end`,
   ]) {
     await statement.execute(db);
   }
@@ -47,6 +50,7 @@ export async function readChanges(db: Db, cursor: number): Promise<Changes> {
       position.as("position"),
       "m.id",
       "body",
+      TITLE.as("title"),
       "authorId",
       "serverId",
       "channelId",

@@ -6,6 +6,7 @@ export interface Indexable {
   position: number;
   id: string;
   body: string;
+  title: string | null;
   authorId: string;
   serverId: string | null;
   channelId: string | null;
@@ -19,9 +20,9 @@ const byAuthor = (id: string): string => `@${id}`;
 
 /** Gives none for a message that must not be found. */
 export function tokensOf(message: Indexable): string[] {
-  const { body, authorId, serverId, channelId } = message;
+  const { title, body, authorId, serverId, channelId } = message;
   if (!serverId || !channelId) return [];
-  const tokens = searchTokens(body);
+  const tokens = searchTokens(title ? `${title} ${body}` : body);
   tokens.push(inServer(serverId), inChannel(channelId), byAuthor(authorId));
   return tokens;
 }
