@@ -9,7 +9,6 @@ const UNCOMPILED = [
   "@formatjs",
   "@legendapp",
   "@notifee",
-  "@rn-primitives",
   "@shopify",
   "@shikijs",
   "shiki",

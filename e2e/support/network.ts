@@ -4,7 +4,7 @@ import { spawnSync } from "node:child_process";
 export const OWN_ADDRESS = "10.77.0.1";
 
 /** Debian keeps `ip` out of an ordinary user's PATH. */
-export const SYSTEM_PATH = `${process.env.PATH}:/usr/sbin:/sbin`;
+const SYSTEM_PATH = `${process.env.PATH}:/usr/sbin:/sbin`;
 
 // With loopback alone a browser believes that it is offline, so there is also a link to nowhere.
 const SET_UP = `

@@ -3,8 +3,7 @@ import { expect, type Page } from "@playwright/test";
 import { BufferSource, Input, MP4 } from "mediabunny";
 import { button } from "./shell";
 
-export const panel = (page: Page, name: string) =>
-  page.getByRole("region", { name });
+const panel = (page: Page, name: string) => page.getByRole("region", { name });
 export const programOf = (pc: Page) =>
   pc.getByLabel("Program", { exact: true });
 export const cameraStatus = (phone: Page) =>

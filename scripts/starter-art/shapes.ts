@@ -51,7 +51,7 @@ export function burst(points: number, outer: number, inner: number): string {
   return `M${corners.join("L")}Z`;
 }
 
-export const HEART = "M0 11C-19-1-10-17 0-7 10-17 19-1 0 11Z";
+const HEART = "M0 11C-19-1-10-17 0-7 10-17 19-1 0 11Z";
 export const heart = shape(HEART, CORAL, 3);
 export const sparkle = shape(
   "M0-12Q2-2 12 0 2 2 0 12-2 2-12 0-2-2 0-12Z",

@@ -1,12 +1,8 @@
 export { issueCode } from "./accounts/codes";
-export type { App, Feature } from "./app";
+export type { App } from "./app";
 export { createBackend, type Backend } from "./backend";
 export { closeServices, openServices, readSettings } from "./configure";
-export type { Database, Db, Tables } from "./db/database";
+export type { Db } from "./db/database";
 export { openSqlite } from "./db/sqlite";
 export type { Services } from "./services";
-export type { Bus, Notice } from "./services/bus";
-export type { Clock } from "./services/clock";
 export type { ByteRange, FileStore, StoredFile } from "./services/file-store";
-export type { SharedState } from "./services/shared-state";
-export type { Settings } from "./settings";

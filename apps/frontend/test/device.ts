@@ -12,7 +12,7 @@ import type { Services } from "../src/stores/services";
 import { quietCalls } from "./calls";
 import { memoryFiles } from "./files";
 
-export function memoryStore() {
+function memoryStore() {
   const values = new Map<string, string>();
   return {
     values,

@@ -55,4 +55,3 @@ export const sealedSchema = z
     responses: z.array(envelopeOrNull),
   })
   .catch({ envelope: null, responses: [] });
-export type Sealed = z.infer<typeof sealedSchema>;

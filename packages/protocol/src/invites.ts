@@ -39,7 +39,7 @@ export const inviteCode = z
   .overwrite((text) => parseInvite(text).code)
   .regex(/^[a-z0-9]+$/, orElse("invite_unknown"));
 
-export const inviteSchema = z.object({
+const inviteSchema = z.object({
   code: z.string(),
   serverId: id,
   creatorId: id,

@@ -117,7 +117,7 @@ function tooDeep(state: StateBlock, line: number): boolean {
 /** A list opens itself and its first item before any rule can step in. */
 const LEVELS_PER_LIST = 2;
 
-export function isSafeLink(url: string): boolean {
+function isSafeLink(url: string): boolean {
   return /^(?:https?:\/\/|mailto:)/i.test(url);
 }
 

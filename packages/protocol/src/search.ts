@@ -66,7 +66,7 @@ function phraseOf({ text, characters = [] }: Word): string[] {
     .map((_, at) => characters.slice(at, at + 2).join(""));
 }
 
-/** What a text is indexed under. The backend and on-device search share it, and so find the same things. */
+/** What a text is indexed under. */
 export function searchTokens(text: string): string[] {
   if (!BEYOND_ASCII.test(text))
     return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
@@ -79,13 +79,4 @@ export function searchTokens(text: string): string[] {
 /** A query as phrases, all of which must be found. A phrase is tokens in a row. */
 export function searchPhrases(query: string): string[][] {
   return wordsOf(query).map(phraseOf);
-}
-
-export function holdsPhrase(
-  tokens: readonly string[],
-  phrase: readonly string[],
-): boolean {
-  return tokens.some((_, start) =>
-    phrase.every((token, at) => tokens[start + at] === token),
-  );
 }

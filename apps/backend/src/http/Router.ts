@@ -26,7 +26,7 @@ type Handler<Name extends RouteName> = (
   call: RouteCall<Name>,
 ) => RouteAnswer<Name> | Promise<RouteAnswer<Name>>;
 
-export function bearerToken({ headers }: FastifyRequest): string {
+function bearerToken({ headers }: FastifyRequest): string {
   const [, token] = /^Bearer (\S+)$/i.exec(headers.authorization ?? "") ?? [];
   return token ?? refuse("unauthorized");
 }

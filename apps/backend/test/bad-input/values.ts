@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { z } from "zod";
 
 /** None of these is the address of anything. */
-export const AWKWARD_TEXT = [
+const AWKWARD_TEXT = [
   "",
   " ",
   "a\0b",

@@ -20,7 +20,7 @@ function node(script: string, ...flags: string[]): Programs["relay"] {
 }
 
 /** The real relay, for a backend that has not been built. */
-export const RELAY_FROM_SOURCE = node(
+const RELAY_FROM_SOURCE = node(
   "../../../../apps/backend/src/streams/relay/relay.ts",
   "--import",
   pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href,

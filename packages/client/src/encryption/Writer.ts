@@ -31,7 +31,7 @@ export async function untilFresh<T>(
 }
 
 /** The backend may leave a member out, as it does a deleted account. It cannot put one in. */
-export function audienceOf({ current, dm }: CheckedDm): Roster {
+function audienceOf({ current, dm }: CheckedDm): Roster {
   return { ...current, memberIds: dm.memberIds };
 }
 

@@ -9,7 +9,6 @@ export {
 } from "./formats/envelope";
 export { follows, isSignedByDevice } from "./formats/keyList";
 export { applyChange, isSignedChange, type Roster } from "./formats/roster";
-export type { SafetyCode } from "./formats/safetyCode";
 export type { LinkOffer } from "./linking";
 export type { Notice } from "./notices";
 export { Primitives } from "./Primitives";

@@ -42,7 +42,6 @@ export const boardSchema = z.object({
     cardFaceSchema.extend({ channelId: id, column: id, position }),
   ),
 });
-export type Board = z.infer<typeof boardSchema>;
 
 const cardTarget = z.object({
   column: id,

@@ -31,7 +31,6 @@ export const postForm = z.object({
   body: messageBody.min(1, orElse("post_empty")),
   tags: postTags,
 });
-export type PostFields = z.infer<typeof postForm>;
 
 /** A post is a thread with no parent message. */
 const postSchema = threadSchema.extend({

@@ -56,4 +56,3 @@ export const ingestForm = z
     else if (watchUrl.includes(ingest.key))
       fault("watchUrl", "stream_key_exposed");
   });
-export type IngestForm = z.infer<typeof ingestForm>;

@@ -12,7 +12,7 @@ import { id, instant, queryInteger } from "../values";
 const oneFile = z.object({ fileId: id });
 
 /** A file's own bytes, or the small picture that stands for it. */
-export const filePart = z.enum(["content", "preview"]);
+const filePart = z.enum(["content", "preview"]);
 export type FilePart = z.infer<typeof filePart>;
 
 const storageSchema = z.object({ usedBytes: z.int(), quotaBytes: z.int() });

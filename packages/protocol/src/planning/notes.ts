@@ -15,7 +15,7 @@ const versionSchema = z.object({
 export type NoteVersion = z.infer<typeof versionSchema>;
 
 /** A server has one, which shares its id. */
-export const noteSchema = versionSchema.extend({
+const noteSchema = versionSchema.extend({
   id,
   serverId: id,
   body: z.string(),

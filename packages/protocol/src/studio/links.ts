@@ -26,7 +26,7 @@ export const pairingForm = z.object({
     ),
 });
 
-export const linkTransportSchema = z.enum(["wifi", "usb"]);
+const linkTransportSchema = z.enum(["wifi", "usb"]);
 export type LinkTransport = z.infer<typeof linkTransportSchema>;
 
 export const desktopLinkSchema = z.object({

@@ -25,7 +25,7 @@ interface Props {
   onMenu?: PressHandler;
 }
 
-export function isPicture({ kind, mime }: Attachment): boolean {
+function isPicture({ kind, mime }: Attachment): boolean {
   const kinds = ["image", "gif", "sticker"];
   return kinds.includes(kind) && kinds.includes(kindOfMime(mime));
 }

@@ -9,7 +9,7 @@ const SPEAKING_HOLD_MS = 600;
 /** Fewer packets than this say nothing about loss. */
 const PACKETS_PER_SAMPLE = 100;
 
-export type Grade = "good" | "fair" | "poor";
+type Grade = "good" | "fair" | "poor";
 
 const GRADES = [
   { grade: "good", roundTripMs: 250, loss: 0.02 },

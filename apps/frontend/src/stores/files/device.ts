@@ -63,7 +63,7 @@ export interface Codecs {
   ) => Promise<{ durationSec: number; poster: Picture }>;
 }
 
-export interface UploadRequest extends Progress {
+interface UploadRequest extends Progress {
   url: string;
   token: string;
   file: LocalFile;

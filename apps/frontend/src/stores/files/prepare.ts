@@ -29,7 +29,7 @@ const NAMED_AS_IMAGE = /\.(jpe?g|png|gif|webp|hei[cf]|avif)$/i;
 const SAME_EXTENSIONS: Record<string, string> = { jpeg: "jpg", apng: "png" };
 
 /** Why something that was picked as a picture or a video goes as a plain file. */
-export type Fallback = "image" | "video";
+type Fallback = "image" | "video";
 
 interface Choice extends MediaDetails {
   kind: AttachmentKind;
