@@ -23,9 +23,9 @@ import {
   Row,
   SearchField,
 } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { addArt, artActions } from "./artForms";
 import { ArtGrid } from "./ArtGrid";
-import { Unloaded } from "./Unloaded";
 
 function GifButtons({ gif }: { gif: Gif }) {
   const { t } = useTranslation("media");

@@ -8,10 +8,10 @@ import { useAnswer, useServerEvent } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { Button, EmptyState, Section } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { SettingsPage } from "../Settings/SettingsPage";
 import { addArt } from "./artForms";
 import { ManagedGrid } from "./ManagedGrid";
-import { Unloaded } from "./Unloaded";
 
 const LIBRARIES = {
   emoji: { icon: SmileyIcon, most: ART_LIMITS.emojiPerServer },

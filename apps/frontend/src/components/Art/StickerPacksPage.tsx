@@ -4,8 +4,8 @@ import { useProfile } from "../../contexts/profile";
 import { useRefetch } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
 import { Button, Card, Column, Row, Text } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { ArtPicture } from "./ArtPicture";
-import { Unloaded } from "./Unloaded";
 import { useStickerPacks } from "./useStickerPacks";
 
 const SAMPLES = 5;

@@ -12,9 +12,9 @@ import {
   SearchField,
   Text,
 } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { ArtGrid } from "./ArtGrid";
 import { StickerPacksPage } from "./StickerPacksPage";
-import { Unloaded } from "./Unloaded";
 import { useStickerPacks } from "./useStickerPacks";
 
 interface Props {

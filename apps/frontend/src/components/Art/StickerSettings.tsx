@@ -22,10 +22,10 @@ import {
   useForm,
   type Anchor,
 } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { SettingsPage } from "../Settings/SettingsPage";
 import { addArt } from "./artForms";
 import { ManagedGrid } from "./ManagedGrid";
-import { Unloaded } from "./Unloaded";
 import { useStickerPacks } from "./useStickerPacks";
 
 const packForm = z.object({ name: artName });

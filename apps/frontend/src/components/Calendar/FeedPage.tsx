@@ -11,9 +11,9 @@ import {
   TARGET_PT,
   Text,
 } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { Discreet } from "../Live/Discreet";
 import { copyText } from "../Markdown/copyText";
-import { Unloaded } from "../Art/Unloaded";
 
 function FeedAddress() {
   const { t } = useTranslation("planning");

@@ -6,15 +6,8 @@ import { useMemo } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import {
-  Button,
-  Column,
-  EmptyState,
-  ErrorState,
-  OfflineState,
-  SkeletonRows,
-  SPACE_PT,
-} from "../../ui";
+import { Button, Column, EmptyState, SPACE_PT } from "../../ui";
+import { ServerPending } from "../Lists/ServerPending";
 import { CategoryRow } from "./CategoryRow";
 import { ChannelRow } from "./ChannelRow";
 import { listEntries, type Entry } from "./listEntries";
@@ -113,18 +106,9 @@ const Rows = observer(function Rows({ server, selectedId }: Props) {
 });
 
 const Body = observer(function Body(props: Props) {
-  const { servers, link } = useProfile();
   const { server } = props;
   if (server.isLoaded) return <Rows {...props} />;
-  if (link.isOffline) return <OfflineState compact />;
-  if (!server.loadError) return <SkeletonRows count={8} />;
-  return (
-    <ErrorState
-      compact
-      error={server.loadError}
-      onRetry={() => servers.load(server)}
-    />
-  );
+  return <ServerPending server={server} rows={8} />;
 });
 
 export function ChannelList(props: Props) {

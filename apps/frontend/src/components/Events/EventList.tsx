@@ -16,7 +16,7 @@ import {
   type Sheet,
 } from "../../ui";
 import { ListPending } from "../Friends/ListPending";
-import { Unloaded } from "../Art/Unloaded";
+import { Unloaded } from "../Lists/Unloaded";
 import { EventCard } from "./EventCard";
 import { eventFormPage } from "./EventFormPage";
 import { eventPage } from "./EventPage";

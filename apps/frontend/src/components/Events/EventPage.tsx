@@ -12,8 +12,8 @@ import {
   type PageOptions,
   type Sheet,
 } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { Markdown } from "../Markdown/Markdown";
-import { Unloaded } from "../Art/Unloaded";
 import { eventActions } from "./eventActions";
 import { EventButtons } from "./EventButtons";
 import { describeReminder } from "./EventFormPage";

@@ -8,8 +8,8 @@ import { usePages, useServerEvent } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
 import { Button, Column, Row, Skeleton, Tabs, Text } from "../../ui";
 import { PersonTag } from "../Lists/PersonTag";
+import { Unloaded } from "../Lists/Unloaded";
 import { useLiveRefetch } from "../Lists/useLiveRefetch";
-import { Unloaded } from "../Art/Unloaded";
 
 /** Who gave each answer. */
 export function Guests({

@@ -1,7 +1,7 @@
 import { observer } from "mobx-react";
 import { useTranslation } from "../../i18n";
 import { Notice, openSheet, type PressHandler } from "../../ui";
-import { Unloaded } from "../Art/Unloaded";
+import { Unloaded } from "../Lists/Unloaded";
 import { EventCard } from "./EventCard";
 import { eventPage } from "./EventPage";
 import { EventSkeleton } from "./EventSkeleton";

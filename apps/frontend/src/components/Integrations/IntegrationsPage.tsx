@@ -1,4 +1,4 @@
-import { ErrorState, SkeletonRows } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { SettingsPage } from "../Settings/SettingsPage";
 import { SECTIONS } from "./sections";
 import { useAuthorization } from "./useAuthorization";
@@ -7,11 +7,7 @@ import { useLinkedAccounts } from "./useLinkedAccounts";
 export function IntegrationsPage() {
   const { data, error, refetch } = useLinkedAccounts();
   const authorize = useAuthorization();
-  const pending = error ? (
-    <ErrorState error={error} onRetry={refetch} />
-  ) : (
-    <SkeletonRows count={4} />
-  );
+  const pending = <Unloaded query={{ error, refetch }} />;
   return (
     <SettingsPage>
       {data

@@ -4,7 +4,8 @@ import { useState } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useAnswer, useServerEvent } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
-import { ErrorState, ListGroup, Notice, SkeletonRows } from "../../ui";
+import { ListGroup, Notice } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { DeviceRow, type Removal } from "./DeviceRow";
 import { LinkRequests } from "./KeyNotice";
 import { KeysPending } from "./KeysPending";
@@ -20,11 +21,7 @@ export const LinkedDevices = observer(function LinkedDevices() {
   const own = keys.current?.own;
   if (!own?.list) return <KeysPending />;
   if (!data) {
-    return error ? (
-      <ErrorState error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonRows count={3} />
-    );
+    return <Unloaded rows={3} query={{ error, refetch }} />;
   }
 
   // The signed list says who can read. The host only puts names to it.

@@ -1,16 +1,11 @@
 import type { Channel } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
-import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import type { ReactNode } from "react";
-import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import { IconButton, Notice, Screen } from "../../ui";
-import { channelIcon } from "../Channels/channelIcons";
-import { ChatHeader } from "../Chat/ChatHeader";
+import { Notice, Screen } from "../../ui";
+import { ChannelHeader } from "../Chat/ChannelHeader";
 import { useChannelRules } from "../Chat/useChannelRules";
-import { SearchButton } from "../Search/SearchButton";
-import { useShell } from "../Shell/useShell";
 
 /** The frame of a forum or a board: its header, and why it cannot be changed if it cannot. */
 export const ChannelScreen = observer(function ChannelScreen({
@@ -25,30 +20,10 @@ export const ChannelScreen = observer(function ChannelScreen({
   readOnlyText: string;
   children: ReactNode;
 }) {
-  const { t } = useTranslation("chat");
-  const { areMembersVisible, toggleMembers } = useShell();
   const { lockedReason } = useChannelRules(server, channel);
   const notice = server.can("send", channel) ? lockedReason : readOnlyText;
 
-  const header = (
-    <ChatHeader
-      icon={channelIcon(channel)}
-      title={channel.name}
-      subtitle={channel.topic}
-      actions={
-        <>
-          <SearchButton server={server} channel={channel} />
-          <IconButton
-            icon={UsersIcon}
-            label={t("channel.members")}
-            intent={areMembersVisible ? "brand" : "neutral"}
-            aria-expanded={areMembersVisible}
-            onPress={toggleMembers}
-          />
-        </>
-      }
-    />
-  );
+  const header = <ChannelHeader server={server} channel={channel} />;
   return (
     <Screen edges={["bottom"]} header={header}>
       {!!notice && (

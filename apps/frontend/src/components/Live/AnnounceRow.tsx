@@ -7,14 +7,13 @@ import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import {
   EmptyState,
-  ErrorState,
   ListGroup,
   ListRow,
   openSheet,
   RadioRow,
-  SkeletonRows,
   type Sheet,
 } from "../../ui";
+import { ServerPending } from "../Lists/ServerPending";
 import { ServerIcon } from "../Servers/ServerIcon";
 
 interface Props {
@@ -39,17 +38,7 @@ const Channels = observer(function Channels({
   useEffect(() => servers.open(server), [servers, server]);
   const channels = channelsToAnnounceIn(server);
 
-  if (!server.isLoaded) {
-    return server.loadError ? (
-      <ErrorState
-        compact
-        error={server.loadError}
-        onRetry={() => servers.load(server)}
-      />
-    ) : (
-      <SkeletonRows count={3} />
-    );
-  }
+  if (!server.isLoaded) return <ServerPending server={server} rows={3} />;
   if (channels.length === 0)
     return <EmptyState compact icon={HashIcon} title={t("setup.noChannels")} />;
   return (

@@ -21,19 +21,18 @@ import {
   closeOverlays,
   Column,
   EmptyState,
-  ErrorState,
   Field,
   ListGroup,
   ListRow,
   Notice,
   OfflineState,
-  SkeletonRows,
   SubmitButton,
   SwitchRow,
   TextField,
   useForm,
 } from "../../ui";
 import { useLinkedAccounts } from "../Integrations/useLinkedAccounts";
+import { Unloaded } from "../Lists/Unloaded";
 import { AnnounceRow, channelsToAnnounceIn } from "./AnnounceRow";
 import { PLATFORM_ICONS } from "./platforms";
 
@@ -202,13 +201,7 @@ export const StreamSetupForm = observer(function StreamSetupForm(props: Props) {
   if (link.isOffline)
     return layout(<OfflineState description={t("setup.offline")} />);
   if (!accounts) {
-    return layout(
-      error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <SkeletonRows count={4} />
-      ),
-    );
+    return layout(<Unloaded query={{ error, refetch }} />);
   }
   if (accounts.length === 0) {
     return layout(

@@ -1,4 +1,4 @@
-import { blockedWordList, isRefusal } from "@bandstand/protocol";
+import { blockedWordList } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { HandPalmIcon } from "phosphor-react-native/src/icons/HandPalm";
 import { z } from "zod";
@@ -6,14 +6,13 @@ import { useProfile } from "../../contexts/profile";
 import { useAnswer, useServerEvent } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
 import {
-  ErrorState,
   ListGroup,
-  OfflineState,
   SkeletonRows,
   SwitchRow,
   TextField,
   UnsavedBar,
 } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { useLiveRefetch } from "../Lists/useLiveRefetch";
 import type { ServerPageProps } from "../ServerSettings/page.types";
 import { useLiveForm } from "../ServerSettings/useLiveForm";
@@ -56,9 +55,11 @@ export const SafetyPage = observer(function SafetyPage({
         />
       );
     }
-    if (isRefusal(error, "offline")) return <OfflineState compact />;
-    if (error) return <ErrorState compact error={error} onRetry={refetch} />;
-    return <SkeletonRows count={2} avatar={0} />;
+    return (
+      <Unloaded compact query={{ error, refetch }}>
+        <SkeletonRows count={2} avatar={0} />
+      </Unloaded>
+    );
   };
   return (
     <SettingsPage footer={<UnsavedBar form={form} />}>

@@ -17,7 +17,7 @@ import {
   SearchField,
   SPACE_PT,
 } from "../../ui";
-import { Unloaded } from "../Art/Unloaded";
+import { Unloaded } from "../Lists/Unloaded";
 import { SettingsPage } from "../Settings/SettingsPage";
 import { OwnFileRow } from "./OwnFileRow";
 import { UsageCard } from "./UsageCard";

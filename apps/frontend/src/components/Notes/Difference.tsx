@@ -5,7 +5,7 @@ import { useMemo } from "react";
 import { useAnswer } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
 import { Column, Icon, Row, Skeleton, Text } from "../../ui";
-import { Unloaded } from "../Art/Unloaded";
+import { Unloaded } from "../Lists/Unloaded";
 import { compare } from "./compare";
 
 const LOOKS = {

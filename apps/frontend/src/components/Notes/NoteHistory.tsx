@@ -19,7 +19,7 @@ import {
   type Sheet,
 } from "../../ui";
 import { PagedList } from "../Lists/PagedList";
-import { Unloaded } from "../Art/Unloaded";
+import { Unloaded } from "../Lists/Unloaded";
 import { Difference } from "./Difference";
 import { editorName } from "./editorName";
 import { NOTE_WIDTH_PT, NoteText } from "./NoteText";

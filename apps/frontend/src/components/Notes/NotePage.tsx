@@ -18,7 +18,7 @@ import {
   Text,
   type Sheet,
 } from "../../ui";
-import { Unloaded } from "../Art/Unloaded";
+import { Unloaded } from "../Lists/Unloaded";
 import { editorName } from "./editorName";
 import { NoteEditor } from "./NoteEditor";
 import { historyPage } from "./NoteHistory";

@@ -1,4 +1,3 @@
-import { isRefusal } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { DesktopIcon } from "phosphor-react-native/src/icons/Desktop";
 import { MusicNoteIcon } from "phosphor-react-native/src/icons/MusicNote";
@@ -7,19 +6,9 @@ import { Platform } from "react-native";
 import { useProfile } from "../../contexts/profile";
 import { useAnswer, useServerEvent } from "../../hooks/useApi";
 import { formatDate, useTranslation } from "../../i18n";
-import {
-  Card,
-  Column,
-  ErrorState,
-  Icon,
-  Notice,
-  OfflineState,
-  Row,
-  SkeletonRows,
-  Text,
-  useIsWide,
-} from "../../ui";
+import { Card, Column, Icon, Notice, Row, Text, useIsWide } from "../../ui";
 import { useHostInfo } from "../Auth/useHostInfo";
+import { Unloaded } from "../Lists/Unloaded";
 import { SettingsPage } from "../Settings/SettingsPage";
 import { ManagePlan } from "./ManagePlan";
 import { PlanTable } from "./PlanTable";
@@ -39,12 +28,7 @@ export const PlanPage = observer(function PlanPage() {
   function comparison() {
     if (data)
       return <PlanTable current={plan} paidQuotaBytes={data.paidQuotaBytes} />;
-    if (isRefusal(error, "offline")) return <OfflineState compact />;
-    return error ? (
-      <ErrorState compact error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonRows />
-    );
+    return <Unloaded compact query={{ error, refetch }} />;
   }
 
   return (

@@ -11,16 +11,15 @@ import {
   Chip,
   closeOverlays,
   Column,
-  ErrorState,
   IconButton,
   ListGroup,
   ListRow,
   Row,
-  SkeletonRows,
   Text,
   type Sheet,
 } from "../../ui";
 import { openPersonMenu } from "../Friends/friendActions";
+import { Unloaded } from "../Lists/Unloaded";
 import { MemberTools } from "../Moderation/MemberTools";
 import { goTo } from "../Shell/goTo";
 import { PersonAvatar } from "./PersonAvatar";
@@ -32,11 +31,7 @@ const About = observer(function About({ userId }: { userId: string }) {
   const profile = useProfile();
   const { data, error, refetch } = useAnswer("getProfile", { userId });
   if (!data) {
-    return error ? (
-      <ErrorState compact error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonRows count={2} />
-    );
+    return <Unloaded compact rows={2} query={{ error, refetch }} />;
   }
 
   const mutualIds = userId === profile.userId ? [] : data.mutualServerIds;

@@ -8,14 +8,8 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import {
-  EmptyState,
-  ErrorState,
-  Header,
-  OfflineState,
-  Screen,
-  SkeletonRows,
-} from "../../ui";
+import { EmptyState, Header, Screen } from "../../ui";
+import { ServerPending } from "../Lists/ServerPending";
 import { IdentityCard } from "../Settings/IdentityCard";
 import { SettingsFrame } from "../Settings/SettingsFrame";
 import { openDeleteServer } from "./DeleteServerPage";
@@ -29,7 +23,6 @@ const Unavailable = observer(function Unavailable({
   server: JoinedServer | undefined;
 }) {
   const { t } = useTranslation("community");
-  const { servers, link } = useProfile();
   if (server?.isLoaded) {
     return (
       <EmptyState
@@ -40,11 +33,7 @@ const Unavailable = observer(function Unavailable({
       />
     );
   }
-  if (link.isOffline) return <OfflineState />;
-  if (!server?.loadError) return <SkeletonRows />;
-  return (
-    <ErrorState error={server.loadError} onRetry={() => servers.load(server)} />
-  );
+  return <ServerPending server={server} compact={false} />;
 });
 
 export const ServerSettingsScreen = observer(function ServerSettingsScreen() {

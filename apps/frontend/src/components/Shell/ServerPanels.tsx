@@ -5,18 +5,11 @@ import { Suspense, type ReactNode } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  OfflineState,
-  Screen,
-  SkeletonRows,
-  useIsWide,
-} from "../../ui";
+import { Button, EmptyState, Screen, SkeletonRows, useIsWide } from "../../ui";
 import { channelIcon } from "../Channels/channelIcons";
 import { ChannelList } from "../Channels/ChannelList";
 import { ChatHeader } from "../Chat/ChatHeader";
+import { ServerPending } from "../Lists/ServerPending";
 import { MemberList } from "../Members/MemberList";
 import { ThreadView } from "../Threads/ThreadView";
 import { CHANNEL_VIEWS } from "./channelViews";
@@ -26,7 +19,7 @@ import type { Scene } from "./useScene";
 /** Why there is no channel to show. */
 const Absence = observer(function Absence({ server, channel, place }: Scene) {
   const { t } = useTranslation("shell");
-  const { link, servers } = useProfile();
+  const { link } = useProfile();
   if (server?.isLoaded) {
     const missing = place.channelId ? "noChannel" : "noChannels";
     const reason = channel ? "noView" : missing;
@@ -39,16 +32,8 @@ const Absence = observer(function Absence({ server, channel, place }: Scene) {
       />
     );
   }
-  if (link.isOffline) return <OfflineState />;
-  if (server?.loadError) {
-    return (
-      <ErrorState
-        error={server.loadError}
-        onRetry={() => servers.load(server)}
-      />
-    );
-  }
-  if (server || link.state === "starting") return <SkeletonRows />;
+  if (server || link.isOffline || link.state === "starting")
+    return <ServerPending server={server} compact={false} />;
   return (
     <EmptyState
       icon={EyeSlashIcon}

@@ -7,14 +7,13 @@ import {
   Button,
   Card,
   confirm,
-  ErrorState,
   Notice,
   Row,
   Section,
-  SkeletonRows,
   Text,
   toast,
 } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { Discreet } from "../Live/Discreet";
 import { copyText } from "../Markdown/copyText";
 
@@ -49,12 +48,7 @@ export function CameraPageSection() {
 
   return (
     <Section title={t("cameraPage.title")} description={t("cameraPage.hint")}>
-      {!data &&
-        (error ? (
-          <ErrorState compact error={error} onRetry={refetch} />
-        ) : (
-          <SkeletonRows count={1} />
-        ))}
+      {!data && <Unloaded compact rows={1} query={{ error, refetch }} />}
       {data?.createdAt === null && (
         <Button
           self="start"

@@ -5,14 +5,8 @@ import { useState } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useAnswer } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
-import {
-  EmptyState,
-  ErrorState,
-  ListGroup,
-  ListRow,
-  SearchField,
-  SkeletonRows,
-} from "../../ui";
+import { EmptyState, ListGroup, ListRow, SearchField } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 
 const MOST_SHOWN = 30;
 
@@ -33,11 +27,7 @@ export const ChannelChoices = observer(function ChannelChoices({
   const { data, error, refetch } = useAnswer("listPlaces", {});
   const [query, setQuery] = useState("");
   if (!data) {
-    return error ? (
-      <ErrorState compact error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonRows count={3} />
-    );
+    return <Unloaded compact rows={3} query={{ error, refetch }} />;
   }
   const found = data.channels
     .filter(({ type }) => type === "text")

@@ -5,19 +5,12 @@ import { useEffect } from "react";
 import { useAnswer } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import {
-  EmptyState,
-  ErrorState,
-  Header,
-  OfflineState,
-  Screen,
-  SkeletonRows,
-  useIsWide,
-} from "../../ui";
+import { EmptyState, Header, Screen, useIsWide } from "../../ui";
 import { SummariseThreadButton } from "../Ai/aiActions";
 import { ConversationPane } from "../Chat/ConversationPane";
 import { useChannelRules } from "../Chat/useChannelRules";
 import { PostMenuButton } from "../Forum/PostMenuButton";
+import { Unloaded } from "../Lists/Unloaded";
 import { PinsButton } from "../Pins/PinsButton";
 import { useShell } from "../Shell/useShell";
 import { ThreadIntro } from "./ThreadIntro";
@@ -50,12 +43,7 @@ function UnknownThread({ server, threadId }: Omit<Props, "channel">) {
       />
     );
   }
-  if (isRefusal(error, "offline")) return <OfflineState />;
-  return error ? (
-    <ErrorState error={error} onRetry={refetch} />
-  ) : (
-    <SkeletonRows />
-  );
+  return <Unloaded query={{ error, refetch }} />;
 }
 
 /** A thread or a forum post, in the shell's side slot. */

@@ -18,14 +18,13 @@ import {
   closeOverlays,
   Column,
   EmptyState,
-  ErrorState,
   Notice,
   openSheet,
   Row,
-  SkeletonRows,
   Text,
   useIsWide,
 } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { goTo } from "../Shell/goTo";
 import { hostOf } from "./looks";
 import { useWorkUpdates } from "./useWork";
@@ -82,11 +81,7 @@ function Details({ itemId, card }: { itemId: string; card?: WorkCard }) {
   const isGone = isRefusal(error, "not_found");
   const item = isGone ? undefined : data;
   const shown = item ?? card;
-  const pending = error ? (
-    <ErrorState compact error={error} onRetry={refetch} />
-  ) : (
-    <SkeletonRows count={3} />
-  );
+  const pending = <Unloaded compact rows={3} query={{ error, refetch }} />;
 
   if (!shown) {
     if (!isGone) return pending;

@@ -17,13 +17,11 @@ import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import {
   CheckboxRow,
   Chip,
-  ErrorState,
   Field,
   ListGroup,
   Notice,
   Row,
   Select,
-  SkeletonRows,
   SubmitButton,
   toast,
   useForm,
@@ -31,6 +29,7 @@ import {
 } from "../../ui";
 import { isPrivate } from "../Channels/privacy";
 import { toggled } from "../Channels/toggled";
+import { ServerPending } from "../Lists/ServerPending";
 import { PROVIDER_MARKS } from "../Work/looks";
 
 export interface Connection {
@@ -89,16 +88,7 @@ const ChannelField = observer(function ChannelField({
   const { t } = useTranslation("work");
   const { servers } = useProfile();
   useEffect(() => servers.open(server), [servers, server]);
-  if (!server.isLoaded) {
-    if (server.loadError === undefined) return <SkeletonRows count={1} />;
-    return (
-      <ErrorState
-        compact
-        error={server.loadError}
-        onRetry={() => servers.load(server)}
-      />
-    );
-  }
+  if (!server.isLoaded) return <ServerPending server={server} rows={1} />;
 
   const channels = server.channels.filter(
     (channel) =>

@@ -9,13 +9,12 @@ import {
   CheckboxRow,
   Column,
   EmptyState,
-  ErrorState,
   openSheet,
   SearchField,
-  SkeletonRows,
   type Sheet,
 } from "../../ui";
 import { toggled } from "../Channels/toggled";
+import { Unloaded } from "../Lists/Unloaded";
 import { TargetPage, type Connection } from "./TargetPage";
 
 /** A path or an address, which may name something that the list does not hold. */
@@ -46,11 +45,7 @@ function ProjectsPage({
     .filter((path) => !listed.some((project) => project.path === path))
     .map((path) => ({ path, about: t("follow.typed") }));
 
-  const pending = error ? (
-    <ErrorState compact error={error} onRetry={refetch} />
-  ) : (
-    <SkeletonRows />
-  );
+  const pending = <Unloaded compact query={{ error, refetch }} />;
   const goOn = () =>
     sheet.push({
       title: t("follow.where"),

@@ -3,15 +3,14 @@ import { useAnswer } from "../../hooks/useApi";
 import { formatRelative, t as translate, useTranslation } from "../../i18n";
 import {
   Column,
-  ErrorState,
   Field,
   IconButton,
   Notice,
   openSheet,
   Row,
-  SkeletonRows,
   Text,
 } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { Discreet } from "../Live/Discreet";
 import { copyText } from "../Markdown/copyText";
 import type { Connection } from "./TargetPage";
@@ -55,12 +54,7 @@ function WebhookPage({ account }: { account: Connection }) {
   const { data, error, refetch } = useAnswer("getWorkWebhook", {
     accountId: account.id,
   });
-  if (!data)
-    return error ? (
-      <ErrorState compact error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonRows count={4} />
-    );
+  if (!data) return <Unloaded compact query={{ error, refetch }} />;
 
   const { url, secret, lastDelivery: last } = data;
   const outcome = last?.isSigned ? "signed" : "unsigned";
