@@ -61,13 +61,18 @@ export class Drag {
     return !!this.held || Date.now() - this.endedAt < CLICK_FOLLOWS_MS;
   }
 
+  /** A press that starts after a drag is no tail of it, however soon it comes. */
+  startPress(): void {
+    this.endedAt = 0;
+  }
+
   /** Notes what the pointer went down on, since it has left by the time a drag is recognised. */
   touch({ x, y }: Point): void {
     const { layout } = this;
     const grip = { x, y };
     const lane = layout.nearestLane(this.board.lanes, grip);
     this.touched = undefined;
-    this.endedAt = 0;
+    this.startPress();
     if (!lane || !contains(layout.laneFrame(lane), grip)) return;
 
     const body = layout.laneFrame(lane, "body");

@@ -10,7 +10,7 @@ import { attempt, Column, useTheme } from "../../ui";
 import { useBoard } from "./boardContext";
 import { openCardMenu, openLaneMenu } from "./boardMenus";
 import { CardSummary } from "./CardTile";
-import { dragGesture, holdStillWhile } from "./dragGesture";
+import { dragGesture, guardSurface } from "./dragGesture";
 import type { Point } from "./geometry";
 import { LaneTitle } from "./LaneView";
 
@@ -103,7 +103,7 @@ export function DragSurface({ children }: { children: ReactNode }) {
   const holdSurface = useCallback(
     (view: View | null) => {
       drag.layout.holdSurface(view);
-      if (view) holdStillWhile(view, () => drag.swallowsPress);
+      if (view) guardSurface(view, drag);
     },
     [drag],
   );

@@ -1,5 +1,6 @@
 import type { View } from "react-native";
 import type { ComposedGesture, PanGesture } from "react-native-gesture-handler";
+import type { Drag } from "./Drag";
 
 /** A finger lifts what it has rested on. Moving sooner scrolls instead. */
 export function dragGesture(
@@ -10,9 +11,6 @@ export function dragGesture(
 }
 
 /** On phones, an active gesture already keeps scroll views still. */
-export function holdStillWhile(
-  _surface: View,
-  _isDragging: () => boolean,
-): void {
+export function guardSurface(_surface: View, _drag: Drag): void {
   // Only browsers need telling.
 }

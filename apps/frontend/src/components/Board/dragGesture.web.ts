@@ -5,6 +5,7 @@ import {
   type ComposedGesture,
   type PanGesture,
 } from "react-native-gesture-handler";
+import type { Drag } from "./Drag";
 
 const MOUSE_SLOP_PT = 8;
 
@@ -27,12 +28,14 @@ export function dragGesture(
  * Left alone, a browser answers a moving finger by scrolling and a resting one
  * with its own menu, and either cancels the drag. The listeners go with the element.
  */
-export function holdStillWhile(surface: View, isDragging: () => boolean): void {
+export function guardSurface(surface: View, drag: Drag): void {
   const element = surface as unknown as HTMLElement;
   const refuse = (event: Event) => {
-    if (isDragging() && event.cancelable) event.preventDefault();
+    if (drag.swallowsPress && event.cancelable) event.preventDefault();
   };
   for (const type of ["touchmove", "touchend", "contextmenu"]) {
     element.addEventListener(type, refuse, { passive: false });
   }
+  // The gesture hears nothing of the right button.
+  element.addEventListener("pointerdown", () => drag.startPress());
 }
