@@ -105,6 +105,16 @@ export default defineConfig(
       eqeqeq: ["error", "smart"],
     },
   },
+  {
+    // tsc proves these for the source, and ESLint would parse every import again to do so.
+    files: ["**/*.{ts,tsx}"],
+    ignores: [...TESTS, "**/*.config.ts"],
+    rules: {
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
   { files: ["{apps,packages}/*/src/**"], rules: { "no-console": "error" } },
 
   restrictImports(["apps/**/*.{ts,tsx}"], [DEV], [ALL_ICONS]),
