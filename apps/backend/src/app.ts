@@ -29,6 +29,8 @@ export interface App extends Scope {
   writeTogether: Writer["writeTogether"];
   /** Sends an event that follows from no stored change, such as typing. */
   announce: (to: Audience, event: ServerEvent) => Promise<void>;
+  /** Whether so many of this node's sockets are on a topic that they rest between writes. */
+  isCrowd: (topic: string) => boolean;
   /** Spends from a rate limit, or refuses. A negative amount gives back. */
   limit: (key: string, rate: Rate, amount?: number) => Promise<void>;
   /** Lets work run unawaited. Its failure is logged, and shutdown waits for it. */

@@ -13,6 +13,8 @@ import { JobQueue } from "./jobs/JobQueue";
 import { MIGRATIONS } from "./migrations";
 import { Commands } from "./realtime/Commands";
 import { Gateway } from "./realtime/Gateway";
+import { Hub } from "./realtime/Hub";
+import { toTextFrame } from "./realtime/Wire";
 import { Secrets } from "./Secrets";
 import type { Services } from "./services";
 import { eventNotice } from "./services/bus";
@@ -65,9 +67,11 @@ export async function createBackend(
   const http = await createHttp(settings, log, explain);
   const router = new Router(http, signIn);
   const commands = new Commands();
+  const hub = new Hub(toTextFrame);
 
   const app: App = {
     db: database.reader,
+    engine: database.engine,
     hooks,
     get now() {
       return clock.now();
@@ -84,6 +88,7 @@ export async function createBackend(
     write: writer.write,
     writeTogether: writer.writeTogether,
     announce: (to, event) => bus.publish([eventNotice(to, event)]),
+    isCrowd: hub.isCrowd,
     limit: rateLimiter(services.state, settings.RATE_LIMIT_FACTOR),
     background: background.add,
   };
@@ -93,7 +98,7 @@ export async function createBackend(
   const metrics = METRICS_PORT
     ? (await import("./metrics")).createMetricsServer(app)
     : undefined;
-  const gateway = new Gateway(app, commands, signIn, explain);
+  const gateway = new Gateway(app, hub, commands, signIn, explain);
   app.route("health", () => checkHealth(app));
   for (const feature of FEATURES) await feature.register(app);
   const unhandled = [...router.unhandled, ...commands.unhandled];

@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { ScriptedUser } from "@bandstand/dev-host";
-import { CompiledQuery } from "kysely";
+import { CompiledQuery, Kysely } from "kysely";
 import { expect, test } from "vitest";
 import { openSqlite } from "../src";
 import { sqliteDialect } from "../src/db/sqlite-dialect";
 import { caughtUp, ManualClock, startCommunity } from "./helpers";
 
+const TRANSACTION_STEP = /^(?:begin|savepoint|release|rollback|commit)/;
 /** Reading these through costs no more than the query's own input or limit. */
 const BOUNDED_SCAN =
   /^SCAN (json_each|CONSTANT ROW|\d+ CONSTANT ROWS|\d+-ROW VALUES|\(subquery|(unread|newest|searchStale)$)/;
@@ -13,26 +14,22 @@ const BOUNDED_SCAN =
 /** A community on a database that notes each statement. No timer runs, so every statement has a caller. */
 async function startWatched() {
   const database = openSqlite(":memory:");
-  const compiler = sqliteDialect(undefined).createQueryCompiler();
   const statements = [];
-  const built = new WeakMap();
-  const watcher = {
-    transformQuery({ node, queryId }) {
-      built.set(queryId, compiler.compileQuery(node, queryId));
-      return node;
-    },
-    async transformResult({ result, queryId }) {
-      if (built.has(queryId)) statements.push(built.get(queryId));
-      return result;
-    },
-  };
+  const watched = (db) =>
+    new Kysely({
+      dialect: sqliteDialect((sql, parameters) => {
+        const query = CompiledQuery.raw(sql, [...parameters]);
+        if (!TRANSACTION_STEP.test(sql)) statements.push(query);
+        return db.executeQuery(query);
+      }),
+    });
   const community = await startCommunity({
     clock: new ManualClock(),
     services: {
       database: {
         ...database,
-        reader: database.reader.withPlugin(watcher),
-        writer: database.writer.withPlugin(watcher),
+        reader: watched(database.reader),
+        writer: watched(database.writer),
       },
     },
   });

@@ -6,6 +6,7 @@ import {
 } from "@bandstand/protocol";
 import { byId, unique } from "../collections";
 import type { Tables } from "../db/database";
+import { prepared, type WithIds } from "../db/prepared";
 import type { Scope } from "../db/Tx";
 import { refuse } from "../failures";
 import type { MessageRow } from "../messages/tables";
@@ -42,8 +43,8 @@ export type ConversationAccess = Place & {
 
 export type MessageAccess = ConversationAccess & { row: MessageRow };
 
-function readConversations({ db }: Scope, ids: readonly string[]) {
-  return db
+const readConversations = prepared((db, { ids }: WithIds) =>
+  db
     .selectFrom("conversations as c")
     .leftJoin("servers as s", "s.id", "c.serverId")
     .select([
@@ -55,9 +56,8 @@ function readConversations({ db }: Scope, ids: readonly string[]) {
       "c.closed",
     ])
     .select(["s.rev as serverRev", "s.memberRev"])
-    .where("c.id", "in", ids)
-    .execute();
-}
+    .where("c.id", "in", ids),
+);
 
 type Row = Awaited<ReturnType<typeof readConversations>>[number];
 
@@ -65,13 +65,12 @@ function isInServer(row: Row): row is Row & ServerRevs & { channelId: string } {
   return row.serverId !== null;
 }
 
-function directMembers({ db }: Scope, conversationId: string) {
-  return db
+const directMembers = prepared((db, { id }: Pick<Conversation, "id">) =>
+  db
     .selectFrom("conversationMembers")
     .select(["userId", "sinceSeq"])
-    .where("conversationId", "=", conversationId)
-    .execute();
-}
+    .where("conversationId", "=", id),
+);
 
 async function enter(
   scope: Scope,
@@ -83,7 +82,7 @@ async function enter(
     const access = inServer && enterChannel(inServer, conversation.channelId);
     return access && Object.assign(access, { conversation, sinceSeq: 0 });
   }
-  const people = await directMembers(scope, conversation.id);
+  const people = await directMembers(scope, conversation);
   const own = people.find((person) => person.userId === userId);
   if (!own) return undefined;
   return {
@@ -104,7 +103,7 @@ export async function approachConversations(
   scope: Scope,
   ids: readonly string[],
 ): Promise<EnterConversation> {
-  const rows = byId(await readConversations(scope, unique(ids)));
+  const rows = byId(await readConversations(scope, { ids: unique(ids) }));
   return (userId, conversationId) => {
     const row = rows.get(conversationId);
     return row && enter(scope, userId, row);
@@ -117,7 +116,7 @@ export async function accessConversation(
   conversationId: string,
   needs?: Permission,
 ): Promise<ConversationAccess> {
-  const [row] = await readConversations(scope, [conversationId]);
+  const [row] = await readConversations(scope, { ids: [conversationId] });
   return demand(scope, row && (await enter(scope, userId, row)), needs);
 }
 
@@ -159,11 +158,11 @@ export async function loadPlace(
   scope: Scope,
   conversationId: string,
 ): Promise<Place> {
-  const [conversation = refuse("not_found")] = await readConversations(scope, [
-    conversationId,
-  ]);
+  const [conversation = refuse("not_found")] = await readConversations(scope, {
+    ids: [conversationId],
+  });
   if (!isInServer(conversation)) {
-    const people = await directMembers(scope, conversationId);
+    const people = await directMembers(scope, conversation);
     return {
       conversation,
       audience: people.map(({ userId }) => toUser(userId)),

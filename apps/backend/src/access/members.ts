@@ -1,13 +1,15 @@
 import type { Member } from "@bandstand/protocol";
 import type { InferResult } from "kysely";
 import { groupBy } from "../collections";
+import type { Db } from "../db/database";
+import { prepared, type OfUser, type WithIds } from "../db/prepared";
 import type { Scope } from "../db/Tx";
 import { toInstant } from "../services/clock";
 
 type MemberRow = InferResult<ReturnType<typeof selectMembers>>[number];
 
 /** A row for each role that a member holds, or one with no role. */
-function selectMembers({ db }: Scope) {
+function selectMembers(db: Db) {
   return db
     .selectFrom("members as m")
     .leftJoin("memberRoles as r", (join) =>
@@ -24,6 +26,22 @@ function selectMembers({ db }: Scope) {
       "roleId",
     ]);
 }
+
+const readMembers = prepared(
+  (db, { serverId, ids }: WithIds & { serverId: string }) =>
+    selectMembers(db)
+      .where("m.serverId", "=", serverId)
+      .where("m.userId", "in", ids),
+);
+
+const readMemberships = prepared((db, { userId }: OfUser) =>
+  selectMembers(db)
+    .innerJoin("servers", "servers.id", "m.serverId")
+    .select("servers.rev")
+    .where("m.userId", "=", userId)
+    .orderBy("joinedAt")
+    .orderBy("m.serverId"),
+);
 
 function toMember(rows: [MemberRow, ...MemberRow[]]): Member {
   const [{ serverId, userId, nickname, timeoutUntil, joinedAt }] = rows;
@@ -43,10 +61,7 @@ export async function loadMembers(
   serverId: string,
   userIds: readonly string[],
 ): Promise<Member[]> {
-  const rows = await selectMembers(scope)
-    .where("m.serverId", "=", serverId)
-    .where("m.userId", "in", userIds)
-    .execute();
+  const rows = await readMembers(scope, { serverId, ids: userIds });
   return Array.from(groupBy(rows, (row) => row.userId).values(), toMember);
 }
 
@@ -55,13 +70,7 @@ export async function loadMemberships(
   scope: Scope,
   userId: string,
 ): Promise<{ member: Member; serverRev: number }[]> {
-  const rows = await selectMembers(scope)
-    .innerJoin("servers", "servers.id", "m.serverId")
-    .select("servers.rev")
-    .where("m.userId", "=", userId)
-    .orderBy("joinedAt")
-    .orderBy("m.serverId")
-    .execute();
+  const rows = await readMemberships(scope, { userId });
   return Array.from(groupBy(rows, (row) => row.serverId).values(), (held) => ({
     member: toMember(held),
     serverRev: held[0].rev,

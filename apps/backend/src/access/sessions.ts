@@ -1,4 +1,5 @@
 import type { App } from "../app";
+import { prepared } from "../db/prepared";
 import { refuse } from "../failures";
 import { hashToken } from "../Secrets";
 
@@ -14,19 +15,29 @@ export interface Caller {
 
 export type Authenticate = (accessToken: string) => Promise<Caller>;
 
+const findSession = prepared(
+  (db, { accessHash, now }: { accessHash: string; now: number }) =>
+    db
+      .selectFrom("sessions")
+      .innerJoin("users", "users.id", "sessions.userId")
+      .select([
+        "sessions.id",
+        "userId",
+        "lastUsedAt",
+        "previousHash",
+        "username",
+      ])
+      .where("accessHash", "=", accessHash)
+      .where("accessExpiresAt", ">", now),
+);
+
 export async function authenticate(
   app: App,
   accessToken: string,
 ): Promise<Caller> {
   const now = app.clock.now();
   const accessHash = hashToken(accessToken);
-  const session = await app.db
-    .selectFrom("sessions")
-    .innerJoin("users", "users.id", "sessions.userId")
-    .select(["sessions.id", "userId", "lastUsedAt", "previousHash", "username"])
-    .where("accessHash", "=", accessHash)
-    .where("accessExpiresAt", ">", now)
-    .executeTakeFirst();
+  const [session] = await findSession(app, { accessHash, now });
   if (!session) refuse("unauthorized");
 
   // Using a new token proves that it arrived, so its refresh is not repeatable any more.

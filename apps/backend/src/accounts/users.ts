@@ -5,6 +5,7 @@ import {
   type User,
 } from "@bandstand/protocol";
 import { v7 as newId } from "uuid";
+import { prepared, type OfUser, type WithIds } from "../db/prepared";
 import type { Scope, Tx } from "../db/Tx";
 import { refuse } from "../failures";
 import { requirePicture } from "../pictures/pictures";
@@ -42,31 +43,36 @@ export async function createUser(
   return id;
 }
 
-/** What anyone may see of these people. Unknown ids are left out. */
-export async function loadUsers(
-  { db }: Scope,
-  userIds: readonly string[],
-): Promise<User[]> {
-  if (userIds.length === 0) return [];
-  return db
+const readUsers = prepared((db, { ids }: WithIds) =>
+  db
     .selectFrom("users")
     .select(["id", "username", "displayName", "avatarUrl"])
-    .where("id", "in", userIds)
+    .where("id", "in", ids)
     .where("username", "is not", null)
-    .$narrowType<{ username: string }>()
-    .execute();
+    .$narrowType<{ username: string }>(),
+);
+
+/** What anyone may see of these people. Unknown ids are left out. */
+export async function loadUsers(
+  scope: Scope,
+  ids: readonly string[],
+): Promise<User[]> {
+  return ids.length === 0 ? [] : readUsers(scope, { ids });
 }
 
-export async function loadAccount(
-  { db }: Scope,
-  userId: string,
-): Promise<Account> {
-  const row = await db
+const readAccount = prepared((db, { userId }: OfUser) =>
+  db
     .selectFrom("users")
     .select(["id", "username", "displayName", "avatarUrl", "email", "bio"])
     .select(["locale", "theme", "textPercent", "plan", "identityPublicKey"])
-    .where("id", "=", userId)
-    .executeTakeFirst();
+    .where("id", "=", userId),
+);
+
+export async function loadAccount(
+  scope: Scope,
+  userId: string,
+): Promise<Account> {
+  const [row] = await readAccount(scope, { userId });
   const { username, textPercent, ...rest } = row ?? refuse("unauthorized");
   return { ...rest, username: username ?? "", textScale: textPercent / 100 };
 }

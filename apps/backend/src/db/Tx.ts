@@ -2,11 +2,12 @@ import type { ServerEvent } from "@bandstand/protocol";
 import type { Hooks } from "../hooks";
 import { topicsOf, type Audience } from "../realtime/topics";
 import { eventNotice, type Notice } from "../services/bus";
-import type { Db } from "./database";
+import type { Database, Db } from "./database";
 
 /** Somewhere to read from: the app, or a transaction. */
 export interface Scope {
   readonly db: Db;
+  readonly engine: Database["engine"];
   readonly hooks: Hooks;
   readonly now: number;
 }
@@ -18,6 +19,7 @@ export class Tx implements Scope {
 
   constructor(
     readonly db: Db,
+    readonly engine: Database["engine"],
     readonly hooks: Hooks,
     readonly now: number,
   ) {}

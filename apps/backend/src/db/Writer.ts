@@ -124,7 +124,8 @@ export class Writer {
 
   /** A refusal is ordinary, so it undoes its own step and spares the batch. */
   private async run(db: Db, step: Step, outcome: Outcome): Promise<void> {
-    const tx = new Tx(db, this.hooks, this.services.clock.now());
+    const { database, clock } = this.services;
+    const tx = new Tx(db, database.engine, this.hooks, clock.now());
     await db.executeQuery(SAVE);
     try {
       const items = step.map((write) => write.item);

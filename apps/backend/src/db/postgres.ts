@@ -41,7 +41,7 @@ class Compiler extends PostgresQueryCompiler {
     }
     this.visitNode(node.leftOperand);
     this.append(test.operator === "in" ? " = any(" : " <> all(");
-    this.appendValue(test.values);
+    this.appendValue(test.list);
     this.append(")");
   }
 

@@ -20,7 +20,7 @@ class Compiler extends SqliteQueryCompiler {
     }
     this.visitNode(node.leftOperand);
     this.append(` ${test.operator} (select value from json_each(`);
-    this.appendValue(JSON.stringify(test.values));
+    this.appendValue(test.list);
     this.append("))");
   }
 }
@@ -29,6 +29,10 @@ class Adapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
   }
+}
+
+function toBindable(value: unknown): unknown {
+  return Array.isArray(value) ? JSON.stringify(value) : value;
 }
 
 type RunSql = (
@@ -43,7 +47,9 @@ type RunSql = (
 export function sqliteDialect(run: RunSql): Dialect {
   const connection: DatabaseConnection = {
     executeQuery: <Row>({ sql, parameters }: CompiledQuery) =>
-      Promise.resolve(run(sql, parameters)) as Promise<QueryResult<Row>>,
+      Promise.resolve(run(sql, parameters.map(toBindable))) as Promise<
+        QueryResult<Row>
+      >,
     streamQuery() {
       throw new Error("Page by key instead of streaming");
     },

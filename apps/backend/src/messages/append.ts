@@ -1,18 +1,17 @@
 import type { Message } from "@bandstand/protocol";
 import { v7 as newId } from "uuid";
 import { findMessageRow, loadPlace, type Place } from "../access";
-import { chunksOf, groupBy } from "../collections";
+import { groupBy } from "../collections";
+import { prepared } from "../db/prepared";
 import type { Tx } from "../db/Tx";
 import { refuse } from "../failures";
 import type { Peer } from "../realtime/Peer";
 import { toSocket } from "../realtime/topics";
 import { describeMessage, toMessage } from "./describe";
+import { insertMessages } from "./insert";
 import { storeMentions } from "./mentions";
 import { toJsonColumn } from "./parts";
 import type { MessageRow } from "./tables";
-
-/** Each size is a prepared statement of its own, so there are not many. */
-const ROWS_PER_INSERT = 32;
 
 declare module "../hooks" {
   interface HookTypes {
@@ -38,9 +37,22 @@ export interface Draft extends Content {
   place: Place;
 }
 
+const advance = prepared(
+  (db, { ids, count, now }: { ids: string[]; count: number; now: number }) =>
+    db
+      .updateTable("conversations")
+      .set((eb) => ({
+        rev: eb("rev", "+", count),
+        messageCount: eb("messageCount", "+", count),
+        activeAt: now,
+      }))
+      .where("id", "in", ids)
+      .returning(["id", "rev"]),
+);
+
 /** Moves each conversation's `rev` past its new messages, and gives the `rev` that it had. */
 async function reserveSeqs(
-  { db, now }: Tx,
+  tx: Tx,
   drafts: Draft[],
 ): Promise<Map<string, number>> {
   const byConversation = groupBy(drafts, ({ place }) => place.conversation.id);
@@ -49,20 +61,8 @@ async function reserveSeqs(
     byConversation,
     ([, own]) => own.length,
   )) {
-    const moved = await db
-      .updateTable("conversations")
-      .set((eb) => ({
-        rev: eb("rev", "+", count),
-        messageCount: eb("messageCount", "+", count),
-        activeAt: now,
-      }))
-      .where(
-        "id",
-        "in",
-        alike.map(([id]) => id),
-      )
-      .returning(["id", "rev"])
-      .execute();
+    const ids = alike.map(([id]) => id);
+    const moved = await advance(tx, { ids, count, now: tx.now });
     for (const { id, rev } of moved) revs.set(id, rev - count);
   }
   return revs;
@@ -99,12 +99,10 @@ export async function appendMessages(
     revs.set(conversationId, seq);
     return { draft, row: toRow(draft, seq, tx.now) };
   });
-  for (const chunk of chunksOf(entries, ROWS_PER_INSERT)) {
-    await tx.db
-      .insertInto("messages")
-      .values(chunk.map(({ row }) => row))
-      .execute();
-  }
+  await insertMessages(
+    tx,
+    entries.map(({ row }) => row),
+  );
 
   const messages: Message[] = [];
   for (const { draft, row } of entries) {

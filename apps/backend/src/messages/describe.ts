@@ -1,6 +1,7 @@
 import type { Message, MessageList } from "@bandstand/protocol";
 import type { Conversation } from "../access";
 import { byId, groupBy, unique } from "../collections";
+import { prepared, type WithIds } from "../db/prepared";
 import type { Scope } from "../db/Tx";
 import { loadPeople } from "../members/people";
 import { toInstant } from "../services/clock";
@@ -84,19 +85,17 @@ export async function describeMessages(
   return described.map(([, message]) => message);
 }
 
+const readMessages = prepared((db, { ids }: WithIds) =>
+  db.selectFrom("messages").selectAll().where("id", "in", ids),
+);
+
 /** These messages' rows, in the order given, tombstones included. */
 export async function loadMessageRows(
-  { db }: Scope,
+  scope: Scope,
   ids: readonly string[],
 ): Promise<MessageRow[]> {
   if (ids.length === 0) return [];
-  const rows = byId(
-    await db
-      .selectFrom("messages")
-      .selectAll()
-      .where("id", "in", ids)
-      .execute(),
-  );
+  const rows = byId(await readMessages(scope, { ids }));
   return rows.size === 0 ? [] : unique(ids).flatMap((id) => rows.get(id) ?? []);
 }
 

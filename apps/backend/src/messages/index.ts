@@ -4,6 +4,7 @@ import type { Feature } from "../app";
 import { deleteMessageAs, eraseSomeOf } from "./delete";
 import { describeMessage } from "./describe";
 import { editMessage } from "./edit";
+import { Gathering } from "./Gathering";
 import { listChanges, listMessages } from "./history";
 import { listPins, setPinned } from "./pins";
 import { sendMessages } from "./send";
@@ -12,10 +13,15 @@ const SCRUB_EVERY_MS = 10 * 60 * 1000;
 
 export const messages: Feature = {
   register(app) {
+    const gathering = new Gathering(app.isCrowd);
+    app.hooks.add("messagesAdded", (tx, added) =>
+      tx.afterCommit(() => gathering.restAfter(added)),
+    );
     app.command(
       "message.send",
       async (call) => {
         await app.limit(`messages:${call.userId}`, RATES.messages);
+        await gathering.restOf(call.input.conversationId);
         await app.writeTogether(sendMessages, call);
       },
       { overlaps: true },

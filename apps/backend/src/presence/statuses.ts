@@ -1,5 +1,6 @@
 import type { Status } from "@bandstand/protocol";
 import type { App } from "../app";
+import { prepared, type OfUser } from "../db/prepared";
 import type { Peer } from "../realtime/Peer";
 import type { SharedState } from "../services/shared-state";
 
@@ -12,6 +13,10 @@ const PRECEDENCE: Status[] = ["offline", "busy", "online", "idle"];
 /** Names both someone's statuses by socket, and the topic of those who watch them. */
 export const presenceOf = (userId: string): string => `presence:${userId}`;
 const onlineKey = (serverId: string): string => `online:${serverId}`;
+
+const serversOf = prepared((db, { userId }: OfUser) =>
+  db.selectFrom("members").select("serverId").where("userId", "=", userId),
+);
 
 /** What others see of someone. */
 export async function statusOf(
@@ -52,11 +57,7 @@ export async function recordStatus(
   if (chosen) await state.set(presenceOf(userId), peer.id, chosen, LIFE_MS);
   else await state.take(presenceOf(userId), peer.id);
 
-  const joined = await app.db
-    .selectFrom("members")
-    .select("serverId")
-    .where("userId", "=", userId)
-    .execute();
+  const joined = await serversOf(app, { userId });
   const status = await statusOf(state, userId);
   await Promise.all(
     joined.map(({ serverId }) => showInServer(state, serverId, userId, status)),

@@ -6,7 +6,7 @@ import type { App } from "../app";
 import { codeOf, refuse, type Explain } from "../failures";
 import { Client, type Switchboard } from "./Client";
 import type { Commands } from "./Commands";
-import { Hub } from "./Hub";
+import type { Hub } from "./Hub";
 import { Turnstile } from "./Turnstile";
 import { TRY_AGAIN_LATER, Wire } from "./Wire";
 
@@ -25,13 +25,14 @@ export class Gateway {
 
   constructor(
     app: App,
+    hub: Hub,
     commands: Commands,
     authenticate: Authenticate,
     explain: Explain,
   ) {
     this.board = {
       app,
-      hub: new Hub(),
+      hub,
       turnstile: new Turnstile(),
       commands,
       authenticate,
@@ -69,6 +70,7 @@ export class Gateway {
 
   private accept(wire: Wire, stream: Duplex): void {
     const { app } = this.board;
+    wire.stream = stream;
     const client = new Client(wire, stream, this.board);
     this.clients.add(client);
     wire.on("message", (data: Buffer) => client.receive(data));

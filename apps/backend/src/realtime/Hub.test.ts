@@ -15,7 +15,7 @@ function listener(hub, ...topics) {
 }
 
 test("a turn's events reach a socket in one frame, in order and once, in bytes that are shared", async () => {
-  const hub = new Hub();
+  const hub = new Hub(Buffer.from);
   const [both, one, other] = [
     listener(hub, "a", "b"),
     listener(hub, "a"),
@@ -33,7 +33,7 @@ test("a turn's events reach a socket in one frame, in order and once, in bytes t
 });
 
 test("a crowd is served in slices, which take in later events and hold up nobody else", async () => {
-  const hub = new Hub();
+  const hub = new Hub(Buffer.from);
   const crowd = Array.from({ length: 300 }, () => listener(hub, "hall"));
   const leaver = listener(hub, "hall", "leaver");
   const aside = listener(hub, "aside");
@@ -60,7 +60,7 @@ function stopTheClock() {
 
 test("a crowd gets about 25 writes a second each, however fast it talks", async () => {
   const pass = stopTheClock();
-  const hub = new Hub();
+  const hub = new Hub(Buffer.from);
   const crowd = Array.from({ length: 300 }, () => listener(hub, "hall"));
   const said = Array.from({ length: 500 }, (_, index) => index);
   for (const number of said) {
@@ -76,7 +76,7 @@ test("a crowd gets about 25 writes a second each, however fast it talks", async 
 
 test("in a crowd, what can wait shares the next write, or goes within a second", async () => {
   const pass = stopTheClock();
-  const hub = new Hub();
+  const hub = new Hub(Buffer.from);
   const [inCrowd] = Array.from({ length: 300 }, () => listener(hub, "hall"));
   const aside = listener(hub, "aside");
   const heard = () => [inCrowd, aside].map(({ frames }) => frames.join());
@@ -95,7 +95,7 @@ test("in a crowd, what can wait shares the next write, or goes within a second",
 });
 
 test("someone removed while their socket is connecting does not keep the topic", async () => {
-  const hub = new Hub();
+  const hub = new Hub(Buffer.from);
   const newcomer = listener(hub);
   await hub.admit(newcomer, async () => {
     hub.receive([{ kind: "move", to: ["ada"], leave: ["hall"], join: [] }]);

@@ -3,7 +3,7 @@ import type { Notice } from "../services/bus";
 /** A topic with more subscribers than this is written to in slices of this size. */
 const SOCKETS_PER_SLICE = 100;
 /** In a crowd, a socket rests this long between writes: 25 a second is as fast as anyone reads. */
-const CROWD_REST_MS = 40;
+export const CROWD_REST_MS = 40;
 /** How long an event that can wait is held for a write to share. */
 const CROWD_WAIT_MS = 1000;
 
@@ -13,7 +13,7 @@ export interface Subscriber {
   due?: Bundle;
   /** The hub's note of when its rest ends. */
   restsUntil?: number;
-  /** Takes a JSON array of events, which other subscribers share. */
+  /** Takes a framed JSON array of events, which other subscribers share. */
   deliver: (frame: Buffer) => void;
   signOut: () => void;
 }
@@ -40,14 +40,6 @@ function widen(bundle: Bundle, events: Event[]): Bundle {
   return bundleOf([...merged].sort((a, b) => a.order - b.order));
 }
 
-function deliverDue(subscriber: Subscriber): void {
-  const { due } = subscriber;
-  if (!due) return;
-  subscriber.due = undefined;
-  due.frame ??= Buffer.from(`[${due.events.map(({ json }) => json).join()}]`);
-  subscriber.deliver(due.frame);
-}
-
 /**
  * Knows which of this node's sockets are on which topics. A socket write costs
  * more than all else, so one write carries all that a socket is due, and those
@@ -66,6 +58,11 @@ export class Hub {
   private eventCount = 0;
   private flushIsDue = false;
   private sliceIsDue = false;
+
+  constructor(private readonly toFrame: (json: string) => Buffer) {}
+
+  readonly isCrowd = (topic: string): boolean =>
+    (this.subscribers.get(topic)?.size ?? 0) > SOCKETS_PER_SLICE;
 
   subscribe(subscriber: Subscriber, topics: Iterable<string>): void {
     for (const topic of topics) {
@@ -134,15 +131,25 @@ export class Hub {
   /** Sends one subscriber all that it is due, now. */
   settle(subscriber: Subscriber): void {
     this.sort();
-    deliverDue(subscriber);
+    this.deliverDue(subscriber);
   }
+
+  private readonly deliverDue = (subscriber: Subscriber): void => {
+    const { due } = subscriber;
+    if (!due) return;
+    subscriber.due = undefined;
+    due.frame ??= this.toFrame(
+      `[${due.events.map(({ json }) => json).join()}]`,
+    );
+    subscriber.deliver(due.frame);
+  };
 
   /** Hands each topic's new events to those who are on it at this moment. */
   private sort(): void {
     for (const [topic, events] of this.unsorted) {
       const subscribers = this.subscribers.get(topic);
       if (!subscribers) continue;
-      const isCrowd = subscribers.size > SOCKETS_PER_SLICE;
+      const isCrowd = this.isCrowd(topic);
       const alone = bundleOf(events);
       const line = alone.canWait ? this.unhurried : this.crowd;
       const widened = new Map<Bundle, Bundle>();
@@ -170,7 +177,7 @@ export class Hub {
   private readonly flush = (): void => {
     this.flushIsDue = false;
     this.sort();
-    this.few.splice(0).forEach(deliverDue);
+    this.few.splice(0).forEach(this.deliverDue);
     if (!this.sliceIsDue) this.serveSlice();
   };
 
@@ -184,7 +191,7 @@ export class Hub {
     }
     for (const subscriber of this.crowd.splice(0, SOCKETS_PER_SLICE)) {
       if (subscriber.due) subscriber.restsUntil = now + CROWD_REST_MS;
-      deliverDue(subscriber);
+      this.deliverDue(subscriber);
     }
     this.sliceIsDue = this.crowd.length > 0;
     if (this.sliceIsDue) setImmediate(this.serveSlice);

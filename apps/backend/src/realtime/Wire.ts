@@ -1,10 +1,11 @@
+import type { Duplex } from "node:stream";
 import {
   CLOSE_CODES,
   LIMITS,
   Refusal,
   type ServerEvent,
 } from "@bandstand/protocol";
-import { WebSocket } from "ws";
+import { Sender, WebSocket } from "ws";
 import { errorEvent } from "./frames";
 
 export const GOING_AWAY = 1001;
@@ -12,21 +13,35 @@ export const TOO_LARGE = 1009;
 export const TRY_AGAIN_LATER = 1013;
 
 const GOODBYE_WITHIN_MS = 3000;
-const AS_TEXT = { binary: false };
+const WHOLE_TEXT = { fin: true, opcode: 1 };
+
+// `ws` exports this, but its types leave it out.
+declare module "ws" {
+  export const Sender: {
+    frame: (data: Buffer, options: typeof WHOLE_TEXT) => Buffer[];
+  };
+}
+
+/** The very bytes that go on the wire, so that they are made once for any number of sockets. */
+export function toTextFrame(text: string): Buffer {
+  return Buffer.concat(Sender.frame(Buffer.from(text), WHOLE_TEXT));
+}
 
 /** A WebSocket that keeps to our limits: it never buffers without end, lingers, or dies unnoticed. */
 export class Wire extends WebSocket {
+  stream: Duplex | undefined;
   private silentBeats = 0;
 
-  write(frame: Buffer | string): void {
+  /** Without compression `ws` queues nothing itself, so its frames and ours stay in order. */
+  write(frame: Buffer): void {
     if (this.readyState !== WebSocket.OPEN) return;
     if (this.bufferedAmount > LIMITS.unsentSocketBytes)
       this.close(CLOSE_CODES.tooSlow);
-    else this.send(frame, AS_TEXT);
+    else this.stream?.write(frame);
   }
 
   writeEvent(event: ServerEvent): void {
-    this.write(JSON.stringify([event]));
+    this.write(toTextFrame(JSON.stringify([event])));
   }
 
   /** `ws` calls this too, as soon as a frame's header says that it is too large. */

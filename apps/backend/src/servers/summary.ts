@@ -2,6 +2,7 @@ import type { Server } from "@bandstand/protocol";
 import type { Selectable } from "kysely";
 import { byId } from "../collections";
 import type { Tables } from "../db/database";
+import { prepared, type WithIds } from "../db/prepared";
 import type { Scope } from "../db/Tx";
 import { refuse } from "../failures";
 import { toInstant } from "../services/clock";
@@ -22,13 +23,15 @@ export function describeServer(row: Selectable<Tables["servers"]>): Server {
   };
 }
 
+const readServers = prepared((db, { ids }: WithIds) =>
+  db.selectFrom("servers").selectAll().where("id", "in", ids),
+);
+
 export async function loadServers(
-  { db }: Scope,
+  scope: Scope,
   ids: readonly string[],
 ): Promise<Server[]> {
-  const rows = byId(
-    await db.selectFrom("servers").selectAll().where("id", "in", ids).execute(),
-  );
+  const rows = byId(await readServers(scope, { ids }));
   return ids.flatMap((id) => rows.get(id) ?? []).map(describeServer);
 }
 

@@ -1,17 +1,21 @@
 import type { AttentionLevel, CheckedInput } from "@bandstand/protocol";
 import { accessServer, demand, enterChannel } from "../access";
+import { prepared, type OfUser } from "../db/prepared";
 import type { Scope, Tx } from "../db/Tx";
 import { toUser } from "../realtime/topics";
 
-export async function loadAttention(
-  { db }: Scope,
-  userId: string,
-): Promise<Record<string, AttentionLevel>> {
-  const rows = await db
+const readLevels = prepared((db, { userId }: OfUser) =>
+  db
     .selectFrom("attention")
     .select(["targetId", "level"])
-    .where("userId", "=", userId)
-    .execute();
+    .where("userId", "=", userId),
+);
+
+export async function loadAttention(
+  scope: Scope,
+  userId: string,
+): Promise<Record<string, AttentionLevel>> {
+  const rows = await readLevels(scope, { userId });
   return Object.fromEntries(
     rows.map(({ targetId, level }) => [targetId, level]),
   );

@@ -4,7 +4,6 @@ import {
   type Member,
   type Unread,
 } from "@bandstand/protocol";
-import { sql } from "kysely";
 import {
   accessAllServers,
   viewableChannels,
@@ -12,6 +11,12 @@ import {
 } from "../access";
 import { unique } from "../collections";
 import type { Scope } from "../db/Tx";
+import {
+  countMessages,
+  directConversationsOf,
+  newestMentions,
+  threadsActiveIn,
+} from "./queries";
 
 /** The `targetId`s that mean this member: themselves, their roles, and everyone in the server. */
 export function targetsOf({ userId, roleIds, serverId }: Member): string[] {
@@ -34,16 +39,11 @@ export function rowsFor(
 
 /** The conversations that can be unread in some channels: their own, and their active threads. */
 export async function conversationsOf(
-  { db, now }: Scope,
+  scope: Scope,
   channelIds: readonly string[],
 ): Promise<string[]> {
-  const threads = await db
-    .selectFrom("conversations")
-    .select("id")
-    .where("kind", "=", sql.lit("thread"))
-    .where("channelId", "in", channelIds)
-    .where("activeAt", ">", now - THREAD_ACTIVE_MS)
-    .execute();
+  const since = scope.now - THREAD_ACTIVE_MS;
+  const threads = await threadsActiveIn(scope, { ids: channelIds, since });
   return [...channelIds, ...threads.map(({ id }) => id)];
 }
 
@@ -51,88 +51,17 @@ export function viewableIds(joined: readonly ServerAccess[]): string[] {
   return joined.flatMap(viewableChannels).map(({ id }) => id);
 }
 
-function countMessages(
-  { db }: Scope,
-  userId: string,
-  conversationIds: readonly string[],
-) {
-  const positions = db
-    .selectFrom("conversations as c")
-    .leftJoin("reads as r", (join) =>
-      join.onRef("r.conversationId", "=", "c.id").on("r.userId", "=", userId),
-    )
-    .leftJoin("conversationMembers as m", (join) =>
-      join.onRef("m.conversationId", "=", "c.id").on("m.userId", "=", userId),
-    )
-    .select(["c.id", "c.kind", "c.serverId", "c.channelId", "c.rev"])
-    .select((eb) => {
-      const read = eb.fn.coalesce("r.seq", eb.lit(0));
-      return eb
-        .case()
-        .when("m.sinceSeq", ">", read)
-        .then(eb.ref("m.sinceSeq").$notNull())
-        .else(read)
-        .end()
-        .as("readSeq");
-    })
-    .where("c.id", "in", conversationIds);
-
-  return db
-    .selectFrom(positions.as("p"))
-    .selectAll("p")
-    .select((eb) => {
-      const unread = eb
-        .selectFrom("messages")
-        .select("seq")
-        .whereRef("conversationId", "=", "p.id")
-        .whereRef("seq", ">", "p.readSeq")
-        .where("deletedAt", "is", null)
-        .where("authorId", "!=", userId)
-        .limit(eb.lit(LIMITS.unreadCount));
-      return sql<number>`(select count(*) from ${unread} as unread)`.as(
-        "count",
-      );
-    })
-    .execute();
-}
-
 async function addMentionSeqs(
-  { db }: Scope,
+  scope: Scope,
   userId: string,
   memberships: readonly Member[],
   unreads: Unread[],
 ): Promise<void> {
-  // What `targetsOf` gives, for whichever server each conversation is in.
-  const targets = sql<string>`(
-    select ${userId} union all select c."serverId" union all
-    select "roleId" from "memberRoles" as held where held."serverId" = c."serverId" and held."userId" = ${userId}
-  )`;
-  const rows = await db
-    .selectFrom("conversations as c")
-    .leftJoin("reads as r", (join) =>
-      join.onRef("r.conversationId", "=", "c.id").on("r.userId", "=", userId),
-    )
-    .select((eb) => {
-      const newest = eb
-        .selectFrom("mentions")
-        .select("mentions.seq")
-        .whereRef("mentions.conversationId", "=", "c.id")
-        .where("targetId", "in", targets)
-        .where("mentions.seq", ">", eb.fn.coalesce("r.seq", eb.lit(0)))
-        .where("authorId", "!=", userId)
-        .orderBy("mentions.seq", "desc")
-        .limit(rowsFor(LIMITS.unreadCount, memberships));
-      const seqs = sql<
-        string | null
-      >`(select string_agg(cast(seq as text), ',') from ${newest} as newest)`;
-      return ["c.id", seqs.as("seqs")];
-    })
-    .where(
-      "c.id",
-      "in",
-      unreads.map((unread) => unread.conversationId),
-    )
-    .execute();
+  const rows = await newestMentions(scope, {
+    userId,
+    ids: unreads.map((unread) => unread.conversationId),
+    most: rowsFor(LIMITS.unreadCount, memberships),
+  });
 
   const found = new Map(
     rows.map(({ id, seqs }) => [id, seqs?.split(",").map(Number)]),
@@ -151,7 +80,10 @@ export async function countUnreads(
   memberships: readonly Member[],
   conversationIds: readonly string[],
 ): Promise<Unread[]> {
-  const rows = await countMessages(scope, userId, unique(conversationIds));
+  const rows = await countMessages(scope, {
+    userId,
+    ids: unique(conversationIds),
+  });
   const unreads = rows.map((row): Unread => ({
     conversationId: row.id,
     serverId: row.serverId ?? undefined,
@@ -173,11 +105,7 @@ export async function countAllUnreads(
   userId: string,
 ): Promise<Unread[]> {
   const joined = await accessAllServers(scope, userId);
-  const direct = await scope.db
-    .selectFrom("conversationMembers")
-    .select("conversationId")
-    .where("userId", "=", userId)
-    .execute();
+  const direct = await directConversationsOf(scope, { userId });
   const ids = await conversationsOf(scope, viewableIds(joined));
   const unreads = await countUnreads(
     scope,

@@ -9,6 +9,7 @@ import {
 import type { Scope, Tx } from "../db/Tx";
 import { toUser } from "../realtime/topics";
 import { conversationsOf, countUnreads, viewableIds } from "./count";
+import { movePosition } from "./queries";
 
 async function readToTheEnd(
   { db }: Tx,
@@ -58,16 +59,8 @@ export async function setRead(
   );
   // A position past the end would swallow messages that are yet to come.
   const seq = Math.min(input.seq, conversation.rev);
-  await tx.db
-    .insertInto("reads")
-    .values({ userId, conversationId, seq })
-    .onConflict((conflict) => {
-      const move = conflict
-        .columns(["userId", "conversationId"])
-        .doUpdateSet({ seq });
-      return input.back ? move : move.where("reads.seq", "<", seq);
-    })
-    .execute();
+  const ifBefore = input.back ? Number.MAX_SAFE_INTEGER : seq;
+  await movePosition(tx, { userId, conversationId, seq, ifBefore });
   const unreads = await countUnreads(tx, userId, member ? [member] : [], [
     conversationId,
   ]);
