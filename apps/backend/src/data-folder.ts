@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 
@@ -15,6 +16,11 @@ export function pathsIn(
     files: join(folder, "files"),
     beforeUpgrade: join(folder, "before-upgrade"),
   };
+}
+
+/** Opening a database that is not there would make an empty one. */
+export function insistOnDatabase(path: string): void {
+  if (!existsSync(path)) throw new Error(`There is no database at ${path}.`);
 }
 
 export async function makePrivateFolder(folder: string): Promise<void> {

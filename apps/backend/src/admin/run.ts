@@ -1,6 +1,7 @@
 import type { App } from "../app";
 import { createBackend } from "../backend";
 import { closeServices, openServices } from "../configure";
+import { insistOnDatabase, pathsIn } from "../data-folder";
 import { scheduleJob } from "../jobs/schedule";
 import type { SearchIndex } from "../search/SearchIndex";
 import { LocalBus, type Notice } from "../services/bus";
@@ -25,6 +26,8 @@ interface Visit {
  * request would. What it announces is left as a job for the one that does.
  */
 async function visit(settings: Settings): Promise<Visit> {
+  if (!settings.DATABASE_URL)
+    insistOnDatabase(pathsIn(settings.DATA_DIR).database);
   const bus = new LocalBus();
   const notices: Notice[] = [];
   bus.listen((published) => notices.push(...published));

@@ -3,7 +3,7 @@ import { open, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { sql } from "kysely";
 import { z } from "zod";
-import { pathsIn } from "../data-folder";
+import { insistOnDatabase, pathsIn } from "../data-folder";
 import type { Database } from "../db/database";
 import { openSqlite } from "../db/sqlite";
 import { toInstant } from "../services/clock";
@@ -16,7 +16,7 @@ export async function withSqlite<T>(
   path: string,
   work: (database: Database) => Promise<T>,
 ): Promise<T> {
-  if (!existsSync(path)) throw new Error(`There is no database at ${path}.`);
+  insistOnDatabase(path);
   const database = openSqlite(path);
   try {
     return await work(database);

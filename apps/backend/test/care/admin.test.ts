@@ -1,25 +1,16 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readdir } from "node:fs/promises";
 import { join } from "node:path";
-import { expect, onTestFinished, test } from "vitest";
-import { openSqlite, readSettings } from "../../src";
-import { runAdmin } from "../../src/admin/run";
+import { expect, test } from "vitest";
+import { openSqlite } from "../../src";
 import { expectRefusal, startHost } from "../helpers";
+import { admin as adminIn, makeFolder } from "../upkeep/disk-host";
 
 /** A running host, and an operator who shares only its database file. */
 async function startOperatedHost() {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), "bandstand-"));
-  onTestFinished(() => rm(DATA_DIR, { recursive: true }));
-  const database = openSqlite(join(DATA_DIR, "bandstand.db"));
+  const dataDir = await makeFolder();
+  const database = openSqlite(join(dataDir, "bandstand.db"));
   const host = await startHost({ services: { database } });
-
-  async function admin(...words: string[]) {
-    const lines: string[] = [];
-    const settings = readSettings({ DATA_DIR, LOG_LEVEL: "warn" });
-    await runAdmin(words, { settings, print: (line) => lines.push(line) });
-    return lines.join("\n");
-  }
-  return { host, admin };
+  return { host, admin: (...words) => adminIn(dataDir, ...words) };
 }
 
 test("a suspension closes the sockets of a running backend, until it is lifted", async () => {
@@ -44,4 +35,12 @@ test("a mistyped command says what to type", async () => {
   await expect(admin("suspnd")).rejects.toThrow("There is no command");
   await expect(admin("suspend")).rejects.toThrow("suspend <user>");
   await expect(admin("suspend", "nobody")).rejects.toThrow("Nobody has");
+});
+
+test("a command given the wrong data folder says so, and starts no host there", async () => {
+  const elsewhere = await makeFolder();
+  await expect(adminIn(elsewhere, "plan-codes", "30")).rejects.toThrow(
+    `There is no database at ${elsewhere}`,
+  );
+  expect(await readdir(elsewhere)).toEqual([]);
 });
