@@ -81,10 +81,12 @@ export const restore: AdminCommand = {
 export const markRestored: AdminCommand = {
   takes: ["<time of the backup>"],
   summary: "After restoring with other tools, and before starting the backend",
-  async run({ open, print }, time) {
+  async run({ settings, open, print }, time) {
     if (!z.iso.datetime({ offset: true }).safeParse(time).success)
       throw new Error("Write the time like 2027-01-31T04:00:00Z.");
     await noteRestore((await open()).services.database, Date.parse(time));
+    // It holds the words of a later database, and is built again.
+    await removeSqlite(pathsIn(settings.DATA_DIR).searchIndex);
     print("Noted. Everyone must sign in again.");
   },
 };

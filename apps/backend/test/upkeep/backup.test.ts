@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { copyFile, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { expect, onTestFinished, test, vi } from "vitest";
@@ -50,6 +50,29 @@ test("a restore overwrites no database, rebuilds search, and revives no session"
   const again = await (await startOnDisk(dataDir)).signIn(ada.login);
   expect(await find(again)).toEqual(["heron before"]);
   expect(String(await bytesOf(again, file.url))).toBe("the route");
+  const withOldToken = { host: again.host, session: ada.session };
+  expect((await fetchAs(withOldToken, file.url)).status).toBe(401);
+});
+
+test("a database put back by other means is marked, which ends its sessions and rebuilds search", async () => {
+  const { dataDir, paths, host, ada, file, find } = await startLivedIn();
+  const saved = await makeFolder();
+  await admin(dataDir, "backup", saved);
+  const { id } = ada.heard("message.new").at(-1).message;
+  await ada.request({ type: "message.edit", id, body: "egret" });
+  expect(await find(ada)).toEqual([]);
+
+  await host.stop();
+  await copyFile(pathsIn(saved).database, paths.database);
+  await expect(admin(dataDir, "mark-restored", "Monday")).rejects.toThrow(
+    "Write the time like",
+  );
+  await admin(dataDir, "mark-restored", "2027-01-31T04:00:00Z");
+  const again = await (await startOnDisk(dataDir)).signIn(ada.login);
+  expect(again.heard("ready")[0].lastRestore.backupAt).toBe(
+    "2027-01-31T04:00:00.000Z",
+  );
+  expect(await find(again)).toEqual(["heron before"]);
   const withOldToken = { host: again.host, session: ada.session };
   expect((await fetchAs(withOldToken, file.url)).status).toBe(401);
 });
