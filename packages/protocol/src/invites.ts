@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { orElse } from "./errors";
+import { DAY_SEC } from "./limits";
 import { peopleSchema } from "./members";
 import { noAnswer, route } from "./route";
 import { inServer, serverDetailSchema, serverSchema } from "./servers";
@@ -7,7 +8,6 @@ import { tidyCode } from "./text";
 import { userSchema } from "./users";
 import { id, instant } from "./values";
 
-const DAY_SEC = 24 * 60 * 60;
 export const DEFAULT_INVITE_LIFE_SEC = 7 * DAY_SEC;
 
 const WEB_LINK = /(?<host>[^\s<("']+)\/invite\/(?<code>[\w-]+)/i;

@@ -1,5 +1,8 @@
 export const KIB = 1024;
 export const MIB = 1024 * KIB;
+export const MINUTE_SEC = 60;
+export const HOUR_SEC = 60 * MINUTE_SEC;
+export const DAY_SEC = 24 * HOUR_SEC;
 
 /** Lengths count what a reader sees as one character. */
 export const LIMITS = {

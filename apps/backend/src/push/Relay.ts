@@ -1,5 +1,10 @@
 import { createECDH } from "node:crypto";
-import type { Push, PushKind, TaggedPush } from "@bandstand/protocol";
+import {
+  DAY_SEC,
+  type Push,
+  type PushKind,
+  type TaggedPush,
+} from "@bandstand/protocol";
 import { generateRequestDetails } from "web-push";
 import type { App } from "../app";
 import { guardedFetch } from "../outbound/fetch";
@@ -8,7 +13,6 @@ const SENDERS = 16;
 const ANSWER_WITHIN_MS = 5000;
 const MAX_ANSWER_BYTES = 16 * 1024;
 const GONE = [404, 410];
-const DAY_SEC = 24 * 60 * 60;
 
 /** How long a relay keeps one for a browser that is away. */
 const LIFE_SEC: Record<PushKind, number> = {

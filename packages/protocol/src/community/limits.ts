@@ -1,7 +1,4 @@
-import type { Rate } from "../limits";
-
-const HOUR_SEC = 60 * 60;
-const DAY_SEC = 24 * HOUR_SEC;
+import { DAY_SEC, HOUR_SEC, type Rate } from "../limits";
 
 export const COMMUNITY_LIMITS = {
   channelNameLength: { min: 1, max: 100 },

@@ -1,4 +1,9 @@
-import { channelForm, type Channel } from "@bandstand/protocol";
+import {
+  channelForm,
+  HOUR_SEC,
+  MINUTE_SEC,
+  type Channel,
+} from "@bandstand/protocol";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
 import {
@@ -9,7 +14,7 @@ import {
   useForm,
   type Sheet,
 } from "../../ui";
-import { formatSpan, HOUR_SEC, MINUTE_SEC } from "../Moderation/spans";
+import { formatSpan } from "../Moderation/spans";
 import { channelIcon } from "./channelIcons";
 
 const SLOW_MODES_SEC = [

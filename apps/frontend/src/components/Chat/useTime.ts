@@ -1,4 +1,5 @@
 import { useCallback, useSyncExternalStore } from "react";
+import { usePolled } from "../../hooks/usePolled";
 
 const TICK_MS = 500;
 const DATE_CHECK_MS = 30_000;
@@ -28,11 +29,6 @@ export function useSecondsUntil(moment: number): number {
   return useUntil(moment, (leftMs) => Math.ceil(leftMs / 1000));
 }
 
-function watchDate(check: () => void): () => void {
-  const timer = setInterval(check, DATE_CHECK_MS);
-  return () => clearInterval(timer);
-}
-
 export function useToday(): string {
-  return useSyncExternalStore(watchDate, () => new Date().toDateString());
+  return usePolled(() => new Date().toDateString(), DATE_CHECK_MS);
 }

@@ -5,24 +5,20 @@ import {
   type RouteInput,
 } from "@bandstand/protocol";
 import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useAnswer, useServerEvent } from "../../hooks/useApi";
+import { useOpened } from "../../hooks/useOpened";
+import { usePolled } from "../../hooks/usePolled";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 
 const MINUTE_MS = 60_000;
 const CLOCK_CHECK_MS = 5000;
 
-function watchClock(check: () => void): () => void {
-  const timer = setInterval(check, CLOCK_CHECK_MS);
-  return () => clearInterval(timer);
-}
-
 /** The start of the current minute. */
 export function useMinute(): number {
-  return useSyncExternalStore(
-    watchClock,
+  return usePolled(
     () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS,
+    CLOCK_CHECK_MS,
   );
 }
 
@@ -87,8 +83,6 @@ export function useServerOf({
 }: Pick<PlannedEvent, "serverId">): JoinedServer | undefined {
   const { servers } = useProfile();
   const server = servers.get(serverId ?? undefined);
-  useEffect(() => {
-    if (server) servers.open(server);
-  }, [servers, server]);
+  useOpened(server);
   return server;
 }

@@ -1,10 +1,13 @@
-import { DEFAULT_INVITE_LIFE_SEC, ROUTES } from "@bandstand/protocol";
+import {
+  DAY_SEC,
+  DEFAULT_INVITE_LIFE_SEC,
+  HOUR_SEC,
+  ROUTES,
+} from "@bandstand/protocol";
 import type { z } from "zod";
 import { useTranslation } from "../../i18n";
 import { Chip, Field, Row, SubmitButton, useForm, type Choice } from "../../ui";
 
-const HOUR_SEC = 60 * 60;
-const DAY_SEC = 24 * HOUR_SEC;
 const LIVES_IN_HOURS = [1, 6];
 const LIVES_IN_DAYS = [1, 7, 30];
 const USE_LIMITS = [1, 5, 10, 25, 100];

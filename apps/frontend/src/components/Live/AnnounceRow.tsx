@@ -1,8 +1,8 @@
 import type { Channel } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { HashIcon } from "phosphor-react-native/src/icons/Hash";
-import { useEffect } from "react";
 import { useProfile } from "../../contexts/profile";
+import { useOpened } from "../../hooks/useOpened";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import {
@@ -34,8 +34,7 @@ const Channels = observer(function Channels({
   onChange,
 }: Props & { server: JoinedServer }) {
   const { t } = useTranslation("live");
-  const { servers } = useProfile();
-  useEffect(() => servers.open(server), [servers, server]);
+  useOpened(server);
   const channels = channelsToAnnounceIn(server);
 
   if (!server.isLoaded) return <ServerPending server={server} rows={3} />;

@@ -1,4 +1,9 @@
-import { timeoutForm } from "@bandstand/protocol";
+import {
+  DAY_SEC,
+  HOUR_SEC,
+  MINUTE_SEC,
+  timeoutForm,
+} from "@bandstand/protocol";
 import type { z } from "zod";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
@@ -13,7 +18,7 @@ import {
   toast,
   useForm,
 } from "../../ui";
-import { DAY_SEC, formatSpan, HOUR_SEC, MINUTE_SEC } from "./spans";
+import { formatSpan } from "./spans";
 
 type Order = z.output<typeof timeoutForm> & {
   serverId: string;

@@ -1,8 +1,5 @@
+import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from "@bandstand/protocol";
 import { t } from "../../i18n";
-
-export const MINUTE_SEC = 60;
-export const HOUR_SEC = 60 * MINUTE_SEC;
-export const DAY_SEC = 24 * HOUR_SEC;
 
 const UNITS = [
   ["days", DAY_SEC],

@@ -1,7 +1,7 @@
 import type { Message } from "@bandstand/protocol";
-import { useEffect } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useAnswer } from "../../hooks/useApi";
+import { useOpened } from "../../hooks/useOpened";
 import { useTranslation } from "../../i18n";
 
 /** "#general", or "#general › Saturday" in a thread. Absent until the channel is known. For an observer. */
@@ -13,9 +13,7 @@ export function usePlaceName({
   const { t } = useTranslation("boards");
   const { servers } = useProfile();
   const server = servers.get(serverId);
-  useEffect(() => {
-    if (server) servers.open(server);
-  }, [servers, server]);
+  useOpened(server);
 
   const known = server?.threads.get(conversationId);
   const { data: thread = known } = useAnswer(

@@ -3,8 +3,8 @@ import { observer } from "mobx-react";
 import { CrownSimpleIcon } from "phosphor-react-native/src/icons/CrownSimple";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import { useEffect } from "react";
 import { useProfile } from "../../contexts/profile";
+import { useOpened } from "../../hooks/useOpened";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
@@ -46,9 +46,7 @@ export const ServerSettingsScreen = observer(function ServerSettingsScreen() {
   const profile = useProfile();
   const { servers, link } = profile;
   const server = servers.get(serverId);
-  useEffect(() => {
-    if (server) servers.open(server);
-  }, [servers, server]);
+  useOpened(server);
 
   if (!server && link.state === "ready") return <Redirect href={paths.home} />;
   const pages = Object.values(SERVER_PAGES).flat();

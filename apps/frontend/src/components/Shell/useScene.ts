@@ -2,6 +2,7 @@ import type { Channel } from "@bandstand/protocol";
 import { useGlobalSearchParams, usePathname, useSegments } from "expo-router";
 import { useEffect, useState } from "react";
 import { useProfile } from "../../contexts/profile";
+import { useOpened } from "../../hooks/useOpened";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { placeOf, type Place } from "./place";
 import { useWhereabouts } from "./useWhereabouts";
@@ -50,9 +51,7 @@ export function useScene(): Scene {
     ? server?.channels.find(({ id }) => id === place.channelId)
     : server && openingChannel(server, whereabouts.last.channelIds[server.id]);
 
-  useEffect(() => {
-    if (server) servers.open(server);
-  }, [servers, server]);
+  useOpened(server);
 
   useEffect(() => {
     const { path, serverId, channelId } = place;

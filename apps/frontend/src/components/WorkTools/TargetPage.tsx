@@ -10,8 +10,9 @@ import { observer } from "mobx-react";
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
 import { HashIcon } from "phosphor-react-native/src/icons/Hash";
 import { LockIcon } from "phosphor-react-native/src/icons/Lock";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useProfile } from "../../contexts/profile";
+import { useOpened } from "../../hooks/useOpened";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import {
@@ -86,8 +87,7 @@ const ChannelField = observer(function ChannelField({
   onChange: (channelId: string) => void;
 }) {
   const { t } = useTranslation("work");
-  const { servers } = useProfile();
-  useEffect(() => servers.open(server), [servers, server]);
+  useOpened(server);
   if (!server.isLoaded) return <ServerPending server={server} rows={1} />;
 
   const channels = server.channels.filter(
