@@ -100,6 +100,23 @@ test("ten wrong passwords a minute stop further guesses, and right ones cost not
   await stranger.login(login);
 });
 
+test("an address gets sixty sign-ups an hour, times the operator's factor", async () => {
+  const clock = new ManualClock();
+  const { stranger } = await startHost({
+    clock,
+    settings: { RATE_LIMIT_FACTOR: "0.05" },
+  });
+  const signUp = (name) =>
+    stranger.register({ ...login, email: `${name}@example.test` });
+  await Promise.all(["ada", "ben", "cleo"].map(signUp));
+
+  await expectRefusal(signUp("dara"), "rate_limited", {
+    retryAfterMs: HOUR_MS / 3,
+  });
+  await clock.advance(HOUR_MS / 3);
+  expect(await signUp("dara")).toHaveProperty("accessToken");
+});
+
 test("a refresh can be repeated until its answer is used", async () => {
   const clock = new ManualClock();
   const host = await startHost({ clock });
