@@ -20,6 +20,7 @@ const PREVIEW_CODE_UNITS = 500;
  */
 export class MessagePushes {
   private turn: Promise<unknown> = Promise.resolve();
+  private readonly lastByPlace = new Map<string, Promise<unknown>>();
   private isStopped = false;
 
   constructor(private readonly app: App) {}
@@ -27,7 +28,8 @@ export class MessagePushes {
   add(messages: Message[]): void {
     this.app.clock.after(TIME_TO_READ_MS, () => {
       if (this.isStopped) return;
-      for (const message of messages) this.app.background(this.send(message));
+      for (const message of messages)
+        this.app.background(this.sendInOrder(message));
     });
   }
 
@@ -38,6 +40,18 @@ export class MessagePushes {
   /** All messages together get one page of people a turn, so chat never waits for more. */
   private takeTurn(): Promise<unknown> {
     return (this.turn = this.turn.then(() => nextTurn()));
+  }
+
+  /** A notification replaces the one before it, so a later one must not arrive first. */
+  private async sendInOrder(message: Message): Promise<void> {
+    const place = message.serverId ?? message.conversationId;
+    const sent = Promise.allSettled([this.lastByPlace.get(place)]).then(() =>
+      this.isStopped ? undefined : this.send(message),
+    );
+    this.lastByPlace.set(place, sent);
+    await sent.finally(() => {
+      if (this.lastByPlace.get(place) === sent) this.lastByPlace.delete(place);
+    });
   }
 
   private async send(message: Message): Promise<void> {
