@@ -112,11 +112,9 @@ export async function describeBoard(
 
   const byColumn = groupBy(rows, (row) => row.column);
   const cards = columns.flatMap(({ id }) =>
-    (byColumn.get(id) ?? []).map((row, position) => ({
-      ...row,
-      position,
-      work: links.get(row.id),
-    })),
+    (byColumn.get(id) ?? []).map((row, position) =>
+      Object.assign(row, { position, work: links.get(row.id) }),
+    ),
   );
   const assigneeIds = rows.flatMap((row) => row.assigneeId ?? []);
   const people = await loadPeople(scope, assigneeIds, board.server.id);

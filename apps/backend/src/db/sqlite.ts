@@ -6,7 +6,8 @@ import type { Database, Db } from "./database";
 import { sqliteDialect } from "./sqlite-dialect";
 
 const CACHED_STATEMENTS = 1000;
-const PAGE_CACHE_KIB = 64 * 1024;
+/** Enough for the pages in daily use. The system's own cache holds the rest. */
+const PAGE_CACHE_KIB = 8 * 1024;
 const CHECKPOINT_EVERY_PAGES = 10_000;
 /** Waiting for a lock stops the thread, so it is kept short. */
 const LOCK_WAIT_MS = 250;
@@ -18,20 +19,46 @@ function connect(path: string, readonly: boolean): Sqlite.Database {
   return connection;
 }
 
+interface Prepared {
+  statement: Sqlite.Statement;
+  /** Of its rows, if it gives any. */
+  columns?: string[];
+}
+
+function prepare(connection: Sqlite.Database, sql: string): Prepared {
+  const statement = connection.prepare(sql);
+  if (!statement.reader) return { statement };
+  const columns = statement.raw().columns();
+  return { statement, columns: columns.map(({ name }) => name) };
+}
+
+/** Naming the values here takes half the time that the native module does. */
+function toRow(columns: readonly string[], values: unknown[]): object {
+  const row: Record<string, unknown> = {};
+  let place = 0;
+  for (const column of columns) row[column] = values[place++];
+  return row;
+}
+
 function queriesOn(connection: Sqlite.Database, mayWrite: boolean): Db {
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, Prepared>({
     max: CACHED_STATEMENTS,
-    memoMethod: (sql) => connection.prepare(sql),
+    memoMethod: (sql) => prepare(connection, sql),
   });
   const run = (
     sql: string,
     values: readonly unknown[],
   ): QueryResult<unknown> => {
-    const statement = statements.memo(sql);
+    // A migration may change the columns of a `select *`.
+    if (sql.startsWith("alter ")) statements.clear();
+    const { statement, columns } = statements.memo(sql);
     if (!mayWrite && !statement.readonly) {
       throw new Error("The reader cannot write: use the transaction");
     }
-    if (statement.reader) return { rows: statement.all(values) };
+    if (columns) {
+      const found = statement.all(values) as unknown[][];
+      return { rows: found.map((one) => toRow(columns, one)) };
+    }
     return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
   };
   return new Kysely({ dialect: sqliteDialect(run) });

@@ -8,6 +8,7 @@ import { termsOf, tokensOf, type Indexable } from "./tokens";
 // spaces. With both kinds of secure delete and no WAL, deleted words leave the file.
 const SET_UP = `
   pragma journal_mode = truncate;
+  pragma cache_size = -2048;
   pragma secure_delete = on;
   create table if not exists progress as select 0 as cursor;
   create virtual table if not exists entries
