@@ -35,6 +35,10 @@ export class Tap {
     return Buffer.concat(this.streams.flat());
   }
 
+  count(text: string): number {
+    return this.bytes.toString("latin1").split(text).length - 1;
+  }
+
   close(): void {
     for (const socket of this.sockets) socket.destroy();
     this.server.close();

@@ -1,6 +1,7 @@
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { befriend } from "@bandstand/dev-host";
+import { cellsOf, letterF, UPRIGHT_F } from "../../apps/backend/test/samples";
 import {
   chooseAction,
   composer,
@@ -20,7 +21,14 @@ import {
   sheet,
 } from "../support/dms";
 import { expect, signIn, test as base } from "../support/fixtures";
-import { attach, save } from "../support/media";
+import {
+  attach,
+  filesKeptBy,
+  openPicker,
+  save,
+  shownBytes,
+  tray,
+} from "../support/media";
 import { button } from "../support/shell";
 import { Tap } from "./Tap";
 
@@ -42,6 +50,8 @@ const MARKERS = {
   fileName: "marker-in-a-name",
   fileBytes: "marker-in-the-bytes",
 };
+
+const JPEG_START = "\xFF\xD8\xFF";
 
 async function everyFileIn(folder: string): Promise<[string, Buffer][]> {
   const entries = await readdir(folder, {
@@ -97,10 +107,50 @@ test(
     await editMessage(bens, "a draft", MARKERS.edit);
     await expect(messageRow(adas, MARKERS.edit)).toBeVisible();
 
+    await chooseAction(adas, MARKERS.edit, "Pin");
+    await button(bens, "Pinned messages").click();
+    await sheet(bens).getByText(MARKERS.edit).click();
+
     const name = `${MARKERS.fileName}.txt`;
-    await attach(adas, { [name]: Buffer.from(MARKERS.fileBytes) }, "Files");
+    await attach(
+      adas,
+      { [name]: Buffer.from(MARKERS.fileBytes), "view.jpg": await letterF(6) },
+      "Files",
+    );
+    await shownBytes(tray(adas), "view.jpg");
+    const waiting = await filesKeptBy(adas);
+    expect(waiting).toHaveLength(3);
+    const records = await adas.context().storageState({ indexedDB: true });
+    expect(JSON.stringify(records)).toContain("/staged/");
+    expect(JSON.stringify([waiting, records])).not.toContain("marker-in-");
+    expect(waiting.filter((file) => file.startsWith(JPEG_START))).toEqual([]);
+
+    // As a tab leaves it that is closed while compressing.
+    await adas.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      const work = await root.getDirectoryHandle("transcoding", {
+        create: true,
+      });
+      await work.getFileHandle("video", { create: true });
+    });
+    await adas.reload();
+    const preview = await shownBytes(tray(adas), "view.jpg");
+    expect(await cellsOf(preview)).toBe(UPRIGHT_F);
+    await expect.poll(() => filesKeptBy(adas)).toHaveLength(3);
     await say(adas, "the file");
     expect(String(await save(bens, name))).toBe(MARKERS.fileBytes);
+
+    for (const kind of ["Sticker", "GIF"]) {
+      await openPicker(adas, `${kind}s`);
+      const piece = button(adas, "Hello").first();
+      await shownBytes(piece, "Hello");
+      const address = await piece.getByRole("img").last().getAttribute("src");
+      const before = tap.count(`GET ${new URL(address).pathname}`);
+      await piece.click();
+      await shownBytes(button(bens, `${kind}: Hello`), "Hello");
+      expect(before).toBeGreaterThan(0);
+      expect(tap.count(`GET ${new URL(address).pathname}`)).toBe(before);
+    }
 
     const code = await openSafetyCode(adas);
     expect(code).toMatch(/^(\d{5} ?){12}$/);
@@ -132,7 +182,9 @@ test(
     expect(placesOf(ada.login.username)).toEqual(
       expect.arrayContaining([expect.stringMatching(/-wal$/), "the wire"]),
     );
+    expect(placesOf("Content-Type: application/octet")).toContain("the wire");
     expect(placesOf("dm.respond")).toContain("sent frames");
+    expect(placesOf("Content-Type: image/jpeg")).toEqual([]);
     for (const marker of Object.values(MARKERS))
       expect(placesOf(marker), marker).toEqual([]);
 

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import { animation, transparentPng } from "../../apps/backend/test/samples";
 import {
   composer,
@@ -8,12 +7,7 @@ import {
   reactionChip,
 } from "../support/chat";
 import { expect, gather, test } from "../support/fixtures";
-import { button, choose, shownBytes } from "../support/media";
-
-async function openPicker(page: Page, tab: string) {
-  await button(page, "Emoji, GIFs and stickers").click();
-  await page.getByRole("tab", { name: tab }).click();
-}
+import { button, choose, openPicker, shownBytes } from "../support/media";
 
 test("a server's emoji, stickers and GIFs are made by its owner and used by a member @media", async ({
   newUser,

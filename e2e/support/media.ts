@@ -40,6 +40,24 @@ export async function attach(
   await choose(page.getByRole("menuitem", { name: way }), files);
 }
 
+export async function openPicker(page: Page, tab: string) {
+  await button(page, "Emoji, GIFs and stickers").click();
+  await page.getByRole("tab", { name: tab }).click();
+}
+
+/** Every file in the browser's storage for the app, with a letter for each byte. */
+export function filesKeptBy(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    const read = async (handle) =>
+      handle.kind === "file"
+        ? new TextDecoder("latin1").decode(
+            await (await handle.getFile()).arrayBuffer(),
+          )
+        : (await Array.fromAsync(handle.values(), read)).flat();
+    return read(await navigator.storage.getDirectory());
+  });
+}
+
 /** Sends what is in the tray, and waits until the host has it. */
 export async function sendTray(page: Page) {
   await expect(tray(page)).toBeVisible();

@@ -47,9 +47,12 @@ const noVideo = () => Promise.reject(new Error("This device decodes no video"));
 
 /** A device's file abilities in Node, with sharp for its picture codec. */
 export function memoryFiles() {
+  const scratch = memoryDisk();
   return {
     kept: memoryDisk(),
-    scratch: memoryDisk(),
+    scratch,
+    clearLeftovers: async () => scratch.files.clear(),
+    shownPicture: async () => undefined,
     codecs: {
       async redrawImage(file, _mime, { longSide, keepAlpha, quality }) {
         const { data, info } = await sharp(await bytesAt(file.uri))

@@ -9,6 +9,9 @@ import {
 } from "../stores/files/device";
 import { temporaryFile } from "./localFile";
 
+/** Android caches on disk what it hashes, so it is shown no more than a hash holds. */
+const HASHED: Redraw = { longSide: 12, keepAlpha: true, quality: 1 };
+
 type Source = Parameters<typeof ImageManipulator.manipulate>[0];
 
 /** The manipulator turns a picture upright as it loads it, and saves no metadata. */
@@ -35,5 +38,8 @@ export async function redraw(source: Source, how: Redraw): Promise<Picture> {
 
 export const imageCodec: Pick<Codecs, "redrawImage" | "hashImage"> = {
   redrawImage: (file, _mime, how) => redraw(file.uri, how),
-  hashImage: (file) => Image.generateThumbhashAsync(file.uri),
+  async hashImage({ uri }) {
+    const { file } = await redraw(uri, HASHED);
+    return Image.generateThumbhashAsync(file.uri).finally(file.release);
+  },
 };

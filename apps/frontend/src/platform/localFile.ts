@@ -1,6 +1,11 @@
 import { File, FileMode } from "expo-file-system";
 import type { LocalFile } from "../stores/files/device";
 
+/** Some libraries answer with a bare path. */
+export function asUri(path: string): string {
+  return path.replace(/^(file:)?\/+/, "file:///");
+}
+
 function readPart(file: File, start: number, length: number): Uint8Array {
   const available = Math.min(length, file.size - start);
   if (available <= 0) return new Uint8Array();

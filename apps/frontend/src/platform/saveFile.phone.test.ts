@@ -19,14 +19,18 @@ const ADDRESS = "https://host.test/api/files/1/signed";
 const decrypted = new File(Paths.cache, "content.pdf");
 
 beforeAll(() => decrypted.write("the report"));
+jest.useFakeTimers();
 
-test("a file is shared under its own name", async () => {
+test("a file is shared under its own name, from a copy that lasts a minute", async () => {
   await shareFile(report, decrypted.uri);
   const shared = new File(shareAsync.mock.calls[0][0]);
+  jest.advanceTimersByTime(59_000);
   expect([shared.name, await shared.text()]).toEqual([
     report.name,
     "the report",
   ]);
+  jest.advanceTimersByTime(1000);
+  expect(shared.exists).toBe(false);
 });
 
 test("a photo is saved to the gallery, asking only for leave to add to it", async () => {
@@ -35,6 +39,8 @@ test("a photo is saved to the gallery, asking only for leave to add to it", asyn
   expect(Asset.create).toHaveBeenCalledWith(
     expect.stringMatching(/^file:.*\/ridge\.jpg$/),
   );
+  jest.advanceTimersByTime(0);
+  expect(new File(Asset.create.mock.lastCall[0]).exists).toBe(false);
 
   requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await expect(saveFile(photo, ADDRESS)).rejects.toMatchObject({

@@ -6,20 +6,34 @@ import { shareAsync } from "expo-sharing";
 type Described = Pick<Attachment, "name" | "mime" | "kind">;
 type Share = (file: Described, uri: string) => Promise<void>;
 
-/** Other apps take a file's name from the disk. Only the latest copy is kept. */
-async function namedCopy({ name }: Described, uri: string): Promise<File> {
-  const folder = new Directory(Paths.cache, "outgoing");
-  if (folder.exists) folder.delete();
-  folder.create();
+/** The app that a file is shared with may read it after the sheet has closed. */
+const SHARED_FOR_MS = 60_000;
 
-  const copy = new File(folder, name);
-  if (uri.startsWith("file:")) await new File(uri).copy(copy);
-  else {
-    await File.downloadFileAsync(uri, copy).catch(() => {
-      throw new Refusal("download_failed");
-    });
+let copies = 0;
+
+/** Lends a copy under the file's own name, which other apps take from the disk. */
+async function lend(
+  { name }: Described,
+  uri: string,
+  borrower: (copy: File) => Promise<unknown>,
+  lingerMs = 0,
+): Promise<void> {
+  const folder = new Directory(Paths.cache, "files", `outgoing-${++copies}`);
+  folder.create({ intermediates: true, overwrite: true });
+  try {
+    const copy = new File(folder, name);
+    if (uri.startsWith("file:")) await new File(uri).copy(copy);
+    else {
+      await File.downloadFileAsync(uri, copy).catch(() => {
+        throw new Refusal("download_failed");
+      });
+    }
+    await borrower(copy);
+  } finally {
+    setTimeout(() => {
+      if (folder.exists) folder.delete();
+    }, lingerMs);
   }
-  return copy;
 }
 
 const isCancelled = (error: unknown) =>
@@ -32,12 +46,12 @@ export async function saveFile(file: Described, uri: string): Promise<boolean> {
   if (file.kind !== "file" && file.kind !== "voice") {
     const { granted } = await requestPermissionsAsync(true);
     if (!granted) throw new Refusal("photos_not_allowed");
-    await Asset.create((await namedCopy(file, uri)).uri);
+    await lend(file, uri, (copy) => Asset.create(copy.uri));
     return true;
   }
   try {
     const folder = await Directory.pickDirectoryAsync();
-    await (await namedCopy(file, uri)).copy(folder);
+    await lend(file, uri, (copy) => copy.copy(folder));
     return true;
   } catch (error) {
     if (isCancelled(error)) return false;
@@ -46,5 +60,5 @@ export async function saveFile(file: Described, uri: string): Promise<boolean> {
 }
 
 /** Opens the system's share sheet, where there is one. */
-export const shareFile: Share | undefined = async (file, uri) =>
-  shareAsync((await namedCopy(file, uri)).uri);
+export const shareFile: Share | undefined = (file, uri) =>
+  lend(file, uri, (copy) => shareAsync(copy.uri), SHARED_FOR_MS);

@@ -22,7 +22,7 @@ import {
   type Redraw,
 } from "../stores/files/device";
 import { BlobFile } from "./blobFile.web";
-import { locate } from "./disk.web";
+import { workFile } from "./leftovers.web";
 import { redraw } from "./redraw.web";
 
 const VIDEO_BITS_PER_SEC = 2_000_000;
@@ -30,7 +30,6 @@ const SOUND_BITS_PER_SEC = 128_000;
 const VOICE_BITS_PER_SEC = 64_000;
 /** A video that is lean already is given no more than this share of its own rate. */
 const SHARE_OF_SOURCE_RATE = 0.7;
-const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
 
 function inputOf(blob: Blob): Input {
   return new Input({ source: new BlobSource(blob), formats: ALL_FORMATS });
@@ -63,18 +62,6 @@ async function convert(options: ConversionOptions, progress?: Progress) {
   progress?.signal.addEventListener("abort", () => void conversion.cancel());
   conversion.onProgress = (fraction) => progress?.onProgress(fraction);
   await conversion.execute();
-}
-
-/** A video goes to disk as it is made, since it may not fit in memory. */
-async function workFile() {
-  const path = `transcoding/${Date.now()}-${crypto.randomUUID()}`;
-  const [folder, name] = await locate(path, true);
-  for await (const other of folder.keys()) {
-    const age = Date.now() - parseInt(other, 10);
-    if (age > ABANDONED_AFTER_MS) await folder.removeEntry(other);
-  }
-  const handle = await folder.getFileHandle(name, { create: true });
-  return { handle, remove: () => folder.removeEntry(name) };
 }
 
 export async function inspectVideo(

@@ -5,12 +5,7 @@ import {
 } from "react-native-compressor";
 import type { Codecs } from "../stores/files/device";
 import { redraw } from "./imageCodec";
-import { temporaryFile } from "./localFile";
-
-/** The compressor answers with a bare path on some systems. */
-function asUri(path: string): string {
-  return path.replace(/^(file:)?\/+/, "file:///");
-}
+import { asUri, temporaryFile } from "./localFile";
 
 export const videoCodec: Pick<Codecs, "compressVideo" | "inspectVideo"> = {
   async compressVideo(file, longSide, { signal, onProgress }) {

@@ -65,6 +65,7 @@ export class Device {
   async start(): Promise<void> {
     try {
       const { notifications, lifetime } = this;
+      lifetime.inBackground(this.services.files.clearLeftovers());
       const [{ signedIn, lapsed, activeId }] = await Promise.all([
         this.list.read(),
         this.appearance.restore(),

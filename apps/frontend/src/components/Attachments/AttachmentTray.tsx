@@ -66,7 +66,7 @@ const TrayItem = observer(function TrayItem({ file }: { file: StagedFile }) {
           bordered
           level="card"
         >
-          <StagedPicture uri={parts.preview.uri} name={info.name} />
+          <StagedPicture file={file} />
           {info.kind === "video" && (
             <Column p={1} radius="full" fill={colors.mediaScrim}>
               <Icon glyph={PlayIcon} size={12} tone="onMedia" />

@@ -22,7 +22,7 @@ const PendingFile = observer(function PendingFile({
   if (!parts?.preview) return <FileCard file={info} />;
   return (
     <Column radius="md" clip style={frameOf(info)}>
-      <StagedPicture uri={parts.preview.uri} name={info.name} />
+      <StagedPicture file={file} />
     </Column>
   );
 });

@@ -15,12 +15,19 @@ export function SaveButtons({
   onMedia?: boolean;
 }) {
   const { t } = useTranslation("media");
-  const { sources } = useProfile().files;
+  const { sources, plain } = useProfile().files;
   const { name } = file;
 
+  const handTo = <T,>(
+    receiver: (file: Attachment, uri: string) => Promise<T>,
+  ) =>
+    sources
+      .uriOf(file)
+      .then((uri) => receiver(file, uri))
+      .finally(plain.hold(file, "content"));
+
   async function save() {
-    const isSaved = await saveFile(file, await sources.uriOf(file));
-    if (isSaved) toast.success(t("saved", { name }));
+    if (await handTo(saveFile)) toast.success(t("saved", { name }));
   }
 
   return (
@@ -30,7 +37,7 @@ export function SaveButtons({
           icon={ShareNetworkIcon}
           label={t("share", { name })}
           onMedia={onMedia}
-          onPress={async () => shareFile?.(file, await sources.uriOf(file))}
+          onPress={() => shareFile && handTo(shareFile)}
         />
       )}
       <IconButton

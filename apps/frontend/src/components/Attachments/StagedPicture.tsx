@@ -1,14 +1,21 @@
 import { Image } from "expo-image";
+import { observer } from "mobx-react";
 import { StyleSheet } from "react-native";
+import type { StagedFile } from "../../stores/files/StagedFile";
+import { useStagedPreview } from "./useSource";
 
-/** Fills its parent with a picture that is on this device, and caches it nowhere else. */
-export function StagedPicture({ uri, name }: { uri: string; name: string }) {
+/** Fills its parent with the preview of a file that is not sent yet, and caches it nowhere. */
+export const StagedPicture = observer(function StagedPicture({
+  file,
+}: {
+  file: StagedFile;
+}) {
   return (
     <Image
-      source={uri}
-      accessibilityLabel={name}
+      source={useStagedPreview(file).data}
+      accessibilityLabel={file.info.name}
       cachePolicy="none"
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

@@ -20,6 +20,7 @@ import { FilePicture } from "./FilePicture";
 import { frameOf } from "./frame";
 import { MediaTag } from "./MediaTag";
 import { SaveButtons } from "./SaveButtons";
+import { useHold } from "./useSource";
 
 const PLAY_PT = 56;
 
@@ -40,6 +41,7 @@ export const VideoAttachment = observer(function VideoAttachment({
   const [isUnplayable, setUnplayable] = useState(false);
   const { aspectRatio, ...across } = frameOf(file);
   const arrived = files.sources.progress.get(file.id);
+  useHold(file, "content");
 
   function stop() {
     setPlayer(undefined);

@@ -5,6 +5,7 @@ import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import { useEffect, useState, type ReactNode } from "react";
 import { useProfile } from "../../contexts/profile";
 import { formatDuration, formatNumber, useTranslation } from "../../i18n";
+import type { FileRef } from "../../stores/files/PlainCopies";
 import type { StagedFile } from "../../stores/files/StagedFile";
 import { levelsOf } from "../../stores/files/VoiceRecording";
 import {
@@ -18,13 +19,14 @@ import {
   toast,
 } from "../../ui";
 import { CARD } from "./FileCard";
+import { useHold } from "./useSource";
 import { VoicePlayback } from "./VoicePlayback";
 import { Waveform } from "./Waveform";
 
 const SEEK_STEPS = 40;
 
 interface Props {
-  details: MediaDetails;
+  details: MediaDetails & FileRef;
   locate: () => Promise<string>;
   children?: ReactNode;
 }
@@ -39,6 +41,7 @@ const VoiceNote = observer(function VoiceNote({
     () => new VoicePlayback(locate, () => toast.error(t("voice.unplayable"))),
   );
   useEffect(() => () => playback.close(), [playback]);
+  useHold(details, "content");
   const { isPlaying, seconds } = playback;
   const length = Math.max(1, details.durationSec ?? seconds);
   const speed = t("voice.times", { speed: formatNumber(playback.speed) });
@@ -107,7 +110,7 @@ export function VoiceAttachment({ file }: { file: Attachment }) {
 }
 
 /** One that is recorded and not yet sent. */
-export function StagedVoiceNote({
+export const StagedVoiceNote = observer(function StagedVoiceNote({
   file,
   children,
 }: {
@@ -115,11 +118,8 @@ export function StagedVoiceNote({
   children?: ReactNode;
 }) {
   return (
-    <VoiceNote
-      details={file.info}
-      locate={async () => (await file.ready()).content.uri}
-    >
+    <VoiceNote details={file.info} locate={() => file.uriOf("content")}>
       {children}
     </VoiceNote>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { ENTITLEMENTS, type Entitlements } from "@bandstand/protocol";
 import type { Profile } from "../Profile";
 import { CustomEmojiStore } from "./CustomEmojiStore";
+import { PlainCopies } from "./PlainCopies";
 import { Sources } from "./Sources";
 import { Staging } from "./Staging";
 import { StorageStore } from "./StorageStore";
@@ -9,12 +10,14 @@ import { StorageStore } from "./StorageStore";
 export class FileStore {
   readonly staging: Staging;
   readonly sources: Sources;
+  readonly plain: PlainCopies;
   readonly storage: StorageStore;
   readonly emoji: CustomEmojiStore;
 
   constructor(private readonly profile: Profile) {
     this.staging = new Staging(profile);
     this.sources = new Sources(profile);
+    this.plain = new PlainCopies(profile);
     this.storage = new StorageStore(profile);
     this.emoji = new CustomEmojiStore(profile);
   }
@@ -23,13 +26,8 @@ export class FileStore {
     return ENTITLEMENTS[this.profile.account?.plan ?? "free"];
   }
 
-  /** Also clears what the last run decrypted. */
-  async restore(): Promise<void> {
-    const { id, services } = this.profile;
-    await Promise.all([
-      this.staging.restore(),
-      services.files.scratch.remove(id),
-    ]);
+  restore(): Promise<void> {
+    return this.staging.restore();
   }
 
   async erase(): Promise<void> {

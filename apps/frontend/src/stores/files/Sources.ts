@@ -1,36 +1,32 @@
 import { describeRequest, newId } from "@bandstand/client";
 import {
+  FILE_LIMITS,
   MIB,
-  openChunks,
   Refusal,
   ROUTES,
-  splitFileName,
+  sealedSize,
   type Attachment,
-  type Chunks,
   type FilePart,
-  FILE_LIMITS,
 } from "@bandstand/protocol";
 import { observable, runInAction } from "mobx";
 import type { Profile } from "../Profile";
+import { chunksOf } from "./bytes";
 import { download } from "./download";
 import { Passes } from "./Passes";
 
-const MOST_DECRYPTED_BYTES = 600 * MIB;
+const MOST_CACHED_BYTES = 400 * MIB;
+/** A larger file is not stored twice over while it is open. */
+const LARGEST_CACHED_BYTES = 50 * MIB;
 
-interface Decrypted {
-  folder: string;
-  /** Zero until it is whole. */
-  bytes: number;
-  uri: Promise<string>;
-}
+const nameOf = ({ id }: Attachment, part: FilePart) => `${id} ${part}`;
 
 /** Turns an attachment into an address that a picture, a player or a download can open. */
 export class Sources {
   /** How much of each encrypted file that is being fetched has arrived, by id. */
   readonly progress = observable.map<string, number>();
   private readonly passes: Passes;
-  /** Least recently asked for first. */
-  private readonly decrypted = new Map<string, Decrypted>();
+  /** What has been fetched, still encrypted. Least recently asked for first. */
+  private readonly cached = new Map<string, { folder: string; size: number }>();
 
   constructor(private readonly profile: Profile) {
     this.passes = new Passes(profile);
@@ -40,11 +36,26 @@ export class Sources {
     return describeRequest(this.profile.host, ROUTES.getArt, { artId }).url;
   }
 
-  /** It goes by the id alone: in a DM, `url` is whatever the sender wrote. */
+  /**
+   * It goes by the id alone: in a DM, `url` is whatever the sender wrote.
+   * An encrypted file's address works only while `files.plain` holds it.
+   */
   async uriOf(file: Attachment, part: FilePart = "content"): Promise<string> {
-    if (file.removed) throw new Refusal("file_removed");
-    if (file.key) return this.decryptOnce(file, file.key, part);
-    return file.art ? this.artAddress(file.id) : this.signed(file.id, part);
+    const { id, key, art, removed } = file;
+    if (removed) throw new Refusal("file_removed");
+    if (!key) return art ? this.artAddress(id) : this.signed(id, part);
+
+    const { plain } = this.profile.files;
+    const sealed =
+      part === "content" && file.bytes > LARGEST_CACHED_BYTES
+        ? this.fetchSealed(file, part)
+        : this.fetchSealedOnce(file, part);
+    try {
+      return (await plain.open({ ...file, key }, part, sealed)).uri;
+    } catch (error) {
+      this.forget(nameOf(file, part));
+      throw error;
+    }
   }
 
   private async signed(fileId: string, part: FilePart): Promise<string> {
@@ -52,67 +63,17 @@ export class Sources {
     return describeRequest(this.profile.host, ROUTES.getSignedFile, input).url;
   }
 
-  private decryptOnce(file: Attachment, key: string, part: FilePart) {
-    const name = `${file.id} ${part} ${key}`;
-    let entry = this.decrypted.get(name);
-    if (!entry) {
-      const { id, services } = this.profile;
-      const folder = `${id}/${newId(services.randomBytes)}`;
-      const made: Decrypted = {
-        folder,
-        bytes: 0,
-        uri: this.decrypt(file, key, part, folder).then(
-          ({ uri, size }) => {
-            this.makeRoom(size);
-            made.bytes = size;
-            return uri;
-          },
-          (error: unknown) => {
-            this.decrypted.delete(name);
-            throw error;
-          },
-        ),
-      };
-      entry = made;
-    }
-    this.decrypted.delete(name);
-    this.decrypted.set(name, entry);
-    return entry.uri;
-  }
-
-  private async decrypt(
-    file: Attachment,
-    key: string,
-    part: FilePart,
-    folder: string,
-  ) {
-    const { services, conversations } = this.profile;
-    const cipher = await conversations.courierFor({}).loadFileCipher?.();
-    if (!cipher) throw new Refusal("file_unverified");
-
-    const sealed = download(services, await this.signed(file.id, part));
-    const plain = this.counted(
-      file,
-      part,
-      openChunks(cipher, key, part, sealed),
-    );
-    const [name, mime] =
-      part === "content"
-        ? [part + splitFileName(file.name)[1], file.mime]
-        : [part];
-    return services.files.scratch.write(`${folder}/${name}`, plain, mime);
-  }
-
   /** A file is fetched unasked because it claims to be small, so it is held to that. */
-  private async *counted(file: Attachment, part: FilePart, chunks: Chunks) {
+  private async *fetchSealed(file: Attachment, part: FilePart) {
     const isContent = part === "content";
-    const most = isContent ? file.bytes : FILE_LIMITS.previewBytes;
+    const most = sealedSize(isContent ? file.bytes : FILE_LIMITS.previewBytes);
+    const address = await this.signed(file.id, part);
     let bytes = 0;
     try {
-      for await (const chunk of chunks) {
+      for await (const chunk of download(this.profile.services, address)) {
         bytes += chunk.length;
         if (bytes > most) throw new Refusal("file_unverified");
-        const share = Math.round((100 * bytes) / Math.max(1, most)) / 100;
+        const share = Math.round((100 * bytes) / most) / 100;
         if (isContent) runInAction(() => this.progress.set(file.id, share));
         yield chunk;
       }
@@ -121,14 +82,35 @@ export class Sources {
     }
   }
 
-  private makeRoom(forBytes: number): void {
-    const { services, lifetime } = this.profile;
-    let total = forBytes;
-    for (const [name, { bytes, folder }] of [...this.decrypted].reverse()) {
-      total += bytes;
-      if (bytes === 0 || total <= MOST_DECRYPTED_BYTES) continue;
-      this.decrypted.delete(name);
-      lifetime.inBackground(services.files.scratch.remove(folder));
+  private async *fetchSealedOnce(file: Attachment, part: FilePart) {
+    const { id, services } = this.profile;
+    const { scratch } = services.files;
+    const name = nameOf(file, part);
+    const folder =
+      this.cached.get(name)?.folder ?? `${id}/${newId(services.randomBytes)}`;
+    const path = `${folder}/sealed`;
+    const sealed =
+      (await scratch.open(path)) ??
+      (await scratch.write(path, this.fetchSealed(file, part)));
+
+    this.cached.delete(name);
+    this.cached.set(name, { folder, size: sealed.size });
+    this.makeRoom();
+    yield* chunksOf(sealed);
+  }
+
+  private makeRoom(): void {
+    let total = 0;
+    for (const [name, { size }] of [...this.cached].reverse()) {
+      total += size;
+      if (total > MOST_CACHED_BYTES) this.forget(name);
     }
+  }
+
+  private forget(name: string): void {
+    const { services, lifetime } = this.profile;
+    const folder = this.cached.get(name)?.folder;
+    this.cached.delete(name);
+    if (folder) lifetime.inBackground(services.files.scratch.remove(folder));
   }
 }

@@ -5,7 +5,7 @@ import {
   isRefusal,
   MIB,
   Refusal,
-  splitFileName,
+  type FilePart,
 } from "@bandstand/protocol";
 import {
   action,
@@ -19,13 +19,14 @@ import type { Profile } from "../Profile";
 import type { Shelf } from "../storage/Shelf";
 import { chunksOf } from "./bytes";
 import type { LocalFile } from "./device";
+import { KeptParts } from "./KeptParts";
 import { prepare } from "./prepare";
 
 const LONG_JOB_BYTES = 15 * MIB;
 const FETCH_DECODER_EVERY_MS = 2000;
 
 export const stagedSchema = attachmentSchema
-  .omit({ ownerId: true, url: true, art: true, removed: true, key: true })
+  .omit({ ownerId: true, url: true, art: true, removed: true })
   .extend({
     conversationId: id,
     serverId: id.optional(),
@@ -38,7 +39,8 @@ export const stagedSchema = attachmentSchema
   });
 export type Staged = z.infer<typeof stagedSchema>;
 
-interface Parts {
+/** As they are kept and uploaded: encrypted, if the file has a key. */
+export interface Parts {
   content: LocalFile;
   preview?: LocalFile;
 }
@@ -50,7 +52,7 @@ export class StagedFile {
   parts: Parts | undefined = undefined;
   /** How far its compression, and then its upload, has come. */
   progress = 0;
-  private readonly folder: string;
+  private readonly kept: KeptParts;
   private readonly discarding = new AbortController();
   private readying: Promise<Parts> | undefined;
 
@@ -60,7 +62,7 @@ export class StagedFile {
     public info: Staged,
   ) {
     this.id = info.id;
-    this.folder = `${profile.id}/${info.id}`;
+    this.kept = new KeptParts(profile, info.id);
     makeObservable(this, {
       info: observableRef,
       parts: observableRef,
@@ -78,13 +80,12 @@ export class StagedFile {
    */
   ready(picked?: LocalFile): Promise<Parts> {
     return (this.readying ??= this.exclusively(async () => {
-      if (picked) await this.keep(picked).finally(() => picked.release());
-      const stored = await this.shelf.get(this.id);
-      if (!stored) throw new Refusal("file_unreadable");
-
-      const info = stored.sends ? stored : await this.prepareInTurn(stored);
-      const content = await this.open(this.pathOf(info), info.mime);
-      const preview = info.hasPreview && (await this.open(this.previewPath));
+      const info = await this.bringUpToDate(picked).finally(() =>
+        picked?.release(),
+      );
+      const content = await this.kept.open(info, "content");
+      const preview =
+        info.hasPreview && (await this.kept.open(info, "preview"));
       runInAction(() => {
         this.info = info;
         this.parts = { content, preview };
@@ -92,6 +93,12 @@ export class StagedFile {
       });
       return { content, preview };
     }));
+  }
+
+  /** An encrypted file's address works only while `files.plain` holds it. */
+  async uriOf(part: FilePart): Promise<string> {
+    await this.ready();
+    return (await this.kept.openPlain(this.info, part)).uri;
   }
 
   async discard(): Promise<void> {
@@ -102,84 +109,99 @@ export class StagedFile {
       this.parts?.content.release();
       this.parts?.preview?.release();
       // The record goes last, so that no crash leaves bytes that nothing knows of.
-      await this.disk.remove(this.folder);
+      await this.kept.removeAll();
       await this.shelf.remove(this.id);
     });
   }
 
+  private async bringUpToDate(picked?: LocalFile): Promise<Staged> {
+    if (picked) await this.keep(picked);
+    const stored = await this.shelf.get(this.id);
+    if (!stored) throw new Refusal("file_unreadable");
+    if (stored.sends) return stored;
+    // Codecs cannot read an encrypted copy, so the original stays until they are done.
+    if (stored.key) return this.prepareInTurn(stored, picked);
+    picked?.release();
+    return this.prepareInTurn(stored);
+  }
+
   private async keep(picked: LocalFile): Promise<void> {
-    await this.shelf.put(this.id, this.info);
+    const info = { ...this.info, key: await this.newKey() };
+    await this.shelf.put(this.id, info);
     try {
-      await this.disk.write(this.pathOf(this.info), chunksOf(picked));
+      await this.kept.write(info, "content", chunksOf(picked));
     } catch (error) {
       throw error instanceof Refusal ? error : new Refusal("file_unreadable");
     }
   }
 
   /** Ten photos decoded at once would fill a phone's memory. Long jobs queue apart. */
-  private async prepareInTurn(before: Staged): Promise<Staged> {
-    const { services, lifetime } = this.profile;
+  private async prepareInTurn(
+    before: Staged,
+    original?: LocalFile,
+  ): Promise<Staged> {
+    const { services, lifetime, files } = this.profile;
     const queue = `preparing.${before.bytes > LONG_JOB_BYTES ? "long" : "short"}`;
+    const letGo = files.plain.hold(before, "content");
     try {
-      return await services.withLock(queue, () => this.prepare(before));
+      return await services.withLock(queue, () =>
+        this.prepare(before, original),
+      );
     } catch (error) {
+      // On a PC the original is the user's own file, which they may have moved.
+      if (original && !(error instanceof Refusal))
+        return await this.prepareInTurn(before);
       if (!isRefusal(error, "offline") || lifetime.hasEnded) throw error;
       await pause(services.clock, FETCH_DECODER_EVERY_MS);
-      return this.prepareInTurn(before);
+      return await this.prepareInTurn(before, original);
+    } finally {
+      letGo();
     }
   }
 
-  private async prepare(before: Staged): Promise<Staged> {
-    const file = await this.open(this.pathOf(before));
-    if (file.size !== before.bytes || this.discarding.signal.aborted) {
+  private async prepare(before: Staged, original?: LocalFile): Promise<Staged> {
+    const { kept } = this;
+    const { signal } = this.discarding;
+    if ((await kept.plainSizeOf(before)) !== before.bytes || signal.aborted) {
       throw new Refusal("file_unreadable");
     }
 
+    const file = original ?? (await kept.openPlain(before, "content"));
     const made: LocalFile[] = [];
     try {
       const { content, preview, ...found } = await prepare(
         { name: before.name, file },
         {
           codecs: this.profile.services.files.codecs,
-          signal: this.discarding.signal,
+          signal,
           onProgress: this.setProgress,
           made,
         },
       );
-      const sends = content ? "prepared" : "picked";
-      const info: Staged = { ...before, ...found, sends };
-      if (content) {
-        info.bytes = (await this.disk.write(this.pathOf(info), content)).size;
+      const info: Staged = { ...before, ...found, sends: "picked" };
+      // A key seals each part once, and a run that was cut short may have sealed a preview.
+      if (content ?? (preview && before.key)) {
+        info.sends = "prepared";
+        info.key = await this.newKey();
+        await kept.write(info, "content", content ?? chunksOf(file));
+        info.bytes = await kept.plainSizeOf(info);
       }
       if (preview) {
-        await this.disk.write(this.previewPath, chunksOf(preview));
+        await kept.write(info, "preview", chunksOf(preview));
         info.hasPreview = true;
       }
       await this.shelf.put(this.id, info);
-      if (content) await this.disk.remove(`${this.folder}/picked`);
+      if (info.sends === "prepared") await kept.removePicked();
       return info;
     } finally {
       for (const each of made) each.release();
     }
   }
 
-  private async open(path: string, mime?: string): Promise<LocalFile> {
-    const file = await this.disk.open(path, mime);
-    if (!file) throw new Refusal("file_unreadable");
-    return file;
-  }
-
-  /** It keeps its extension, which is how iOS tells what a local file is. */
-  private pathOf({ sends = "picked", name }: Staged): string {
-    return `${this.folder}/${sends}/content${splitFileName(name)[1]}`;
-  }
-
-  private get previewPath(): string {
-    return `${this.folder}/preview`;
-  }
-
-  private get disk() {
-    return this.profile.services.files.kept;
+  /** Only a direct conversation's files have one. Their records are encrypted too. */
+  private async newKey(): Promise<string | undefined> {
+    const courier = this.profile.conversations.courierFor(this.info);
+    return (await courier.loadFileCipher?.())?.newKey();
   }
 
   private exclusively<T>(work: () => Promise<T>): Promise<T> {

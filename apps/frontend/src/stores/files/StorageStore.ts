@@ -26,7 +26,7 @@ export class StorageStore {
 
   /** What is still being compressed has no size yet, and is left to the host. */
   hasRoomFor(files: StagedFile[]): boolean {
-    const sizes = files.map(({ parts }) => parts?.content.size ?? 0);
+    const sizes = files.map(({ parts, info }) => (parts ? info.bytes : 0));
     const total = sizes.reduce((sum, size) => sum + size, 0);
     return total <= (this.freeBytes ?? Infinity);
   }

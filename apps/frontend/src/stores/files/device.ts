@@ -84,6 +84,10 @@ export interface FileServices {
   kept: Disk;
   /** Holds what is needed only while the app runs, such as decrypted files. */
   scratch: Disk;
+  /** For the app's start: removes the temporary copies that an earlier run left. */
+  clearLeftovers: () => Promise<void>;
+  /** A picture that has been on screen, where `fetch` would ask the host for it again. */
+  shownPicture: (url: string) => Promise<LocalFile | undefined>;
   codecs: Codecs;
   /** Posts a file from disk as multipart. Fails only when no answer comes. */
   upload: (request: UploadRequest) => Promise<{ status: number; body: string }>;

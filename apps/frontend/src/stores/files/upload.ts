@@ -2,7 +2,9 @@ import { describeRequest, readAnswer } from "@bandstand/client";
 import {
   artAsAttachment,
   attachmentSchema,
+  KIB,
   mediaDetailsSchema,
+  MIB,
   ROUTES,
   sealChunks,
   type Art,
@@ -13,11 +15,11 @@ import {
   type RouteInput,
 } from "@bandstand/protocol";
 import type { Profile } from "../Profile";
-import { chunksOf } from "./bytes";
+import { chunksOf, zeros } from "./bytes";
 import type { LocalFile } from "./device";
 import { download } from "./download";
 import { offline } from "./offline";
-import type { StagedFile } from "./StagedFile";
+import type { Parts, StagedFile } from "./StagedFile";
 import { watchForStall } from "./watchForStall";
 
 export interface Sending {
@@ -66,26 +68,38 @@ function post(
   });
 }
 
-/** The host is told nothing but the id. Each attempt has a new key, so no nonce repeats. */
+type Described = Omit<Attachment, "ownerId" | "url">;
+
+/** The host is told nothing but the id. */
 async function postSealed(
   sending: Sending,
-  cipher: FileCipher,
-  described: Omit<Attachment, "ownerId" | "url">,
-  parts: { content: Chunks; preview?: Chunks },
+  described: Described,
+  { content, preview }: Parts,
 ): Promise<Attachment> {
-  const { id } = described;
+  const upload: Upload = { id: described.id, as: "sealed" };
+  const { ownerId, url } = await post(sending, upload, "content", content);
+  if (preview) await post(sending, upload, "preview", preview);
+  return attachmentSchema.parse({ ...described, ownerId, url });
+}
+
+/** For what is not kept encrypted. Each attempt has a new key, so no nonce repeats. */
+async function sealAndPost(
+  sending: Sending,
+  cipher: FileCipher,
+  described: Described,
+  { content, preview }: { content: Chunks; preview?: Chunks },
+): Promise<Attachment> {
   const { scratch } = sending.profile.services.files;
-  const folder = `${sending.profile.id}/${id}`;
+  const folder = `${sending.profile.id}/${described.id}`;
   const key = cipher.newKey();
-  const send = async (part: FilePart, plain: Chunks) => {
-    const sealed = sealChunks(cipher, key, part, plain);
-    const file = await scratch.write(`${folder}/${part}`, sealed);
-    return post(sending, { id, as: "sealed" }, part, file);
-  };
+  const seal = (part: FilePart, plain: Chunks) =>
+    scratch.write(`${folder}/${part}`, sealChunks(cipher, key, part, plain));
   try {
-    const { ownerId, url } = await send("content", parts.content);
-    if (parts.preview) await send("preview", parts.preview);
-    return attachmentSchema.parse({ ...described, ownerId, url, key });
+    const parts = {
+      content: await seal("content", content),
+      preview: preview && (await seal("preview", preview)),
+    };
+    return await postSealed(sending, { ...described, key }, parts);
   } finally {
     await scratch.remove(folder);
   }
@@ -97,8 +111,9 @@ export async function uploadStaged(
 ): Promise<Attachment> {
   const { content, preview } = await file.ready();
   const { info } = file;
+  if (info.key) return postSealed(sending, info, { content, preview });
   if (sending.cipher) {
-    return postSealed(sending, sending.cipher, info, {
+    return sealAndPost(sending, sending.cipher, info, {
       content: chunksOf(content),
       preview: preview && chunksOf(preview),
     });
@@ -109,6 +124,12 @@ export async function uploadStaged(
   const upload: Upload = { ...mediaDetailsSchema.parse(info), id, name, as };
   const stored = await post(sending, upload, "content", content);
   return preview ? post(sending, upload, "preview", preview) : stored;
+}
+
+/** Every starter sticker and GIF fits in the first step. */
+function paddedSize(bytes: number): number {
+  const step = bytes > MIB ? MIB : 128 * KIB;
+  return Math.ceil(bytes / step) * step;
 }
 
 /**
@@ -124,8 +145,17 @@ export async function uploadArt(
   const attachment = artAsAttachment(art, profile.userId);
   if (!cipher) return attachment;
 
-  const address = profile.files.sources.artAddress(art.id);
-  const copy = { ...attachment, id: copyId, art: undefined };
-  const content = download(profile.services, address);
-  return postSealed(sending, cipher, copy, { content });
+  const { services, files } = profile;
+  const address = files.sources.artAddress(art.id);
+  // Neither a request for it now, nor its exact size, may give it away.
+  const shown = await services.files.shownPicture(address);
+  const picture =
+    shown?.size === art.bytes ? chunksOf(shown) : download(services, address);
+  const bytes = paddedSize(art.bytes);
+  async function* padded() {
+    yield* picture;
+    yield* zeros(bytes - art.bytes);
+  }
+  const copy = { ...attachment, id: copyId, bytes, art: undefined };
+  return sealAndPost(sending, cipher, copy, { content: padded() });
 }
