@@ -4,6 +4,9 @@ export const CHANNELS = 2;
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
 /** Further than this from the clock, sound is dropped or silence put in. */
 const JUMP_PAST_MS = 150;
+/** The same when it stays this far for a second, since stretching would take up to a minute. */
+const REALIGN_PAST_MS = 30;
+const REALIGN_EVERY_MS = 1000;
 /** Further than this on average, it is stretched too slightly to hear. */
 const STRETCH_PAST_MS = 10;
 const SMOOTHING = 0.02;
@@ -34,6 +37,8 @@ function resample(
 export class Soundtrack {
   private written = 0;
   private usualLeadMs = 0;
+  private spell = { endsAtMs: REALIGN_EVERY_MS, mostLeadMs: -Infinity };
+  private dropsUntilMs = 0;
 
   constructor(private readonly write: (stereo: Int16Array) => void) {}
 
@@ -43,18 +48,35 @@ export class Soundtrack {
       (samples.length / channelCount) * (SAMPLE_RATE / sampleRate),
     );
     const leadMs = (this.written + length) / SAMPLES_PER_MS - nowMs;
-    if (leadMs > JUMP_PAST_MS) return;
+    if (leadMs > JUMP_PAST_MS || nowMs < this.dropsUntilMs) return;
 
     this.usualLeadMs += (leadMs - this.usualLeadMs) * SMOOTHING;
     const hasDrifted = Math.abs(this.usualLeadMs) > STRETCH_PAST_MS;
     const excess = hasDrifted ? Math.sign(this.usualLeadMs) : 0;
     this.put(resample(sound, length - excess));
+    this.realign(leadMs, nowMs);
   }
 
   fillGap(nowMs: number): void {
-    const missing = Math.floor(nowMs * SAMPLES_PER_MS) - this.written;
-    if (missing > JUMP_PAST_MS * SAMPLES_PER_MS)
-      this.put(new Int16Array(missing * CHANNELS));
+    const missingMs = nowMs - this.written / SAMPLES_PER_MS;
+    if (missingMs > JUMP_PAST_MS) this.putSilence(missingMs);
+  }
+
+  /** A busy machine only makes sound seem late, so its greatest lead is the true one. */
+  private realign(leadMs: number, nowMs: number): void {
+    const offMs = Math.max(this.spell.mostLeadMs, leadMs);
+    this.spell.mostLeadMs = offMs;
+    if (nowMs < this.spell.endsAtMs) return;
+    this.spell = { endsAtMs: nowMs + REALIGN_EVERY_MS, mostLeadMs: -Infinity };
+    if (Math.abs(offMs) <= REALIGN_PAST_MS) return;
+
+    this.usualLeadMs = 0;
+    if (offMs > 0) this.dropsUntilMs = nowMs + offMs;
+    else this.putSilence(-offMs);
+  }
+
+  private putSilence(ms: number): void {
+    this.put(new Int16Array(Math.floor(ms * SAMPLES_PER_MS) * CHANNELS));
   }
 
   private put(stereo: Int16Array): void {

@@ -58,6 +58,28 @@ test("silence fills a gap, and the burst that follows is dropped", () => {
   expect(writtenMs).toBeLessThanOrEqual(2150);
 });
 
+test.each([
+  ["comes all at once", true],
+  ["is lost", false],
+])(
+  "after a stall whose sound %s, lips are in step again within two seconds",
+  (_, isKept) => {
+    let [writtenMs, held] = [0, 0];
+    const soundtrack = new Soundtrack(
+      (stereo) => (writtenMs += stereo.length / 96),
+    );
+    const samples = new Int16Array(480);
+    for (let nowMs = 10; nowMs <= 3500; nowMs += 10) {
+      held = isKept ? held + 1 : 1;
+      const isStalled = nowMs > 1200 && nowMs < 1500;
+      for (; held > 0 && !isStalled; held--)
+        soundtrack.add({ samples, sampleRate: 48_000, channelCount: 1 }, nowMs);
+      soundtrack.fillGap(nowMs);
+    }
+    expect(Math.abs(writtenMs - 3500)).toBeLessThan(15);
+  },
+);
+
 test("an offer loses its addresses and its rotation; an answer gains the public address", () => {
   const candidate = "a=candidate:7 1 udp 99 10.0.0.5 5000 typ host";
   const sdp = `v=0\r\n${candidate}\r\na=extmap:3 urn:3gpp:video-orientation\r\na=mid:0\r\n`;
