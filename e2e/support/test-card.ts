@@ -69,10 +69,10 @@ export function colourAt(video: Locator, x = 0.5, y = 0.5) {
   );
 }
 
-/** The median age, in milliseconds, of the test card over a video's next frames. */
-export function delayOf(video: Locator, frames = 15) {
+/** The median age, in milliseconds, of the test card over a video's next frames, or those that come in time. */
+export function delayOf(video: Locator, frames = 15, withinMs = Infinity) {
   return video.evaluate(
-    async (element: HTMLVideoElement, [bits, frames]) => {
+    async (element: HTMLVideoElement, [bits, frames, withinMs]) => {
       const [track] = element.srcObject.getVideoTracks();
       const reader = new MediaStreamTrackProcessor({
         track,
@@ -82,7 +82,8 @@ export function delayOf(video: Locator, frames = 15) {
       });
       pen.imageSmoothingEnabled = false;
       const ages = [];
-      while (ages.length < frames) {
+      const until = Date.now() + withinMs;
+      while (ages.length < frames && Date.now() < until) {
         const { value: frame } = await reader.read();
         const now = Date.now();
         pen.drawImage(
@@ -104,8 +105,8 @@ export function delayOf(video: Locator, frames = 15) {
         ages.push((now - filmedAt) % 2 ** bits);
       }
       await reader.cancel();
-      return ages.sort((a, b) => a - b)[frames >> 1];
+      return ages.sort((a, b) => a - b)[ages.length >> 1];
     },
-    [CLOCK_BITS, frames],
+    [CLOCK_BITS, frames, withinMs],
   );
 }

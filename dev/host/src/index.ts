@@ -9,3 +9,4 @@ export * from "./ScriptedDms";
 export * from "./ScriptedUser";
 export * from "./streaming";
 export * from "./work-tool";
+export { StandInObs } from "./streaming/StandInObs";

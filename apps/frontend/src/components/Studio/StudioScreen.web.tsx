@@ -9,6 +9,7 @@ import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import { openEngine } from "../../platform/studio/engine.web";
 import { isLoopbackDenied } from "../../platform/studio/loopback.web";
+import { preferH264 } from "../../platform/studio/preferH264.web";
 import { canRunStudio } from "../../platform/studio/support";
 import { Studio } from "../../stores/studio/desktop/Studio";
 import { runningStudios } from "../../stores/studio/running";
@@ -39,6 +40,7 @@ const RunningStudioScreen = observer(function RunningStudioScreen() {
       Studio.open(profile, {
         openEngine,
         isLoopbackDenied,
+        chooseCameraCodec: preferH264,
         readChat: chatReader(profile),
         firstSceneName: t("scenes.first"),
       }),

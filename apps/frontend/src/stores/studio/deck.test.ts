@@ -1,68 +1,11 @@
+import { StandInObs } from "@bandstand/dev-host";
 import { Refusal } from "@bandstand/protocol";
 import { when } from "mobx";
-import { expect, onTestFinished, test, vi } from "vitest";
-import {
-  expectRefusal,
-  ManualClock,
-  startHost,
-} from "../../../../backend/test/helpers";
-import { connected, TestDevice } from "../../../test/device";
-import { Wire } from "../../../test/wire";
+import { expect, onTestFinished, test } from "vitest";
+import { expectRefusal } from "../../../../backend/test/helpers";
+import { connected } from "../../../test/device";
+import { openStudio, pairedStudio } from "../../../test/studio";
 import { MICROPHONE, PHONE } from "./desktop/Mixer";
-import { Studio } from "./desktop/Studio";
-import { Remote } from "./phone/Remote";
-import { runningStudios } from "./running";
-
-const ENGINE_CALLS =
-  "resize show setStill clear setSound setVolume setBuffering setRecording saveClip listTakes close";
-const rtc = { openMicrophone: async () => new EventTarget(), release: vi.fn() };
-
-/** The real stores, over an engine that only notes what it is asked. */
-async function openStudio(profile) {
-  const engine = Object.fromEntries(
-    ENGINE_CALLS.split(" ").map((name) => [name, vi.fn(async () => [])]),
-  );
-  await Studio.open(profile, {
-    openEngine: (options) => Object.assign(engine, options),
-    isLoopbackDenied: async () => false,
-    readChat: () => [],
-    firstSceneName: "Main",
-  });
-  return { studio: runningStudios.get(profile.id), engine };
-}
-
-async function pairedStudio() {
-  const host = await startHost();
-  const ada = await host.person("Ada");
-  const [clock, wire] = [new ManualClock(), new Wire()];
-  const pc = new TestDevice({ clock, rtc, openSocket: wire.openSocket });
-  const phone = new TestDevice({ clock });
-  const { studio, engine } = await openStudio(await pc.signIn(ada));
-  const interval = {
-    kind: "scene",
-    sceneId: studio.setup.addScene("Interval"),
-  };
-
-  const remote = new Remote(await phone.signIn(ada));
-  await remote.pair((await pc.profile.api.createPairingCode()).code);
-  const becomes = (state) => when(() => remote.state === state);
-  const openDeck = () => {
-    onTestFinished(remote.open());
-    return becomes("connected");
-  };
-  return {
-    pc,
-    phone,
-    clock,
-    wire,
-    studio,
-    engine,
-    remote,
-    interval,
-    openDeck,
-    becomes,
-  };
-}
 
 test("a deck opened late shows what was done without it, and Clip saves one clip", async () => {
   const { studio, engine, remote, interval, openDeck } = await pairedStudio();
@@ -140,6 +83,34 @@ test("the deck is told of a stopped replay buffer, a deleted scene and a full di
   await when(() => remote.deck.fault === "studio_disk_full");
   expect(remote.deck.recordingSince).toBeNull();
   expect(pc.errors.splice(0)).toEqual([full]);
+});
+
+test("OBS's full disk is named on the deck, until there is room again", async () => {
+  const { clock, studio, remote, openDeck } = await pairedStudio();
+  const obs = await StandInObs.start();
+  onTestFinished(() => obs.stop());
+  studio.setup.change({ target: "obs" });
+  await studio.connectObs({ port: String(obs.port), password: "" });
+  await openDeck();
+  const record = () => remote.press({ kind: "record", on: true });
+  const expectFault = (fault) =>
+    expect
+      .poll(() => (clock.advance(500), remote.deck))
+      .toMatchObject({ fault, recordingSince: null });
+
+  obs.freeMb = 20;
+  await expectRefusal(record(), "studio_disk_full");
+  await expectRefusal(remote.press({ kind: "clip" }), "studio_disk_full");
+  await expectFault("studio_disk_full");
+
+  obs.freeMb = 5000;
+  await expectFault(null);
+  await record();
+  await when(() => remote.deck.recordingSince !== null);
+
+  obs.freeMb = 20;
+  obs.setRecording(false);
+  await expectFault("studio_disk_full");
 });
 
 test("mute covers the phone's microphone too, and unmute opens only what it closed", async () => {

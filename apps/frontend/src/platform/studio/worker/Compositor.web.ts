@@ -15,11 +15,14 @@ function sizeOf(picture: ImageBitmap | VideoFrame): Size {
 
 /** Holds the newest picture of each source, and draws the scene from them. */
 export class Compositor {
+  /** Called at each new frame of the scene's front camera or screen. */
+  onLeadFrame: (() => void) | undefined;
   private readonly program = newSurface({ width: 1280, height: 720 }, false);
   private readonly incoming = newSurface(this.program.canvas, false);
   private readonly slots = new Map<string, Slot>();
   private layers: Layer[] = [];
   private fade: { from: Layer[]; start: number; ms: number } | undefined;
+  private hasChanged = true;
 
   get size(): Size {
     const { width, height } = this.program.canvas;
@@ -29,11 +32,13 @@ export class Compositor {
   resize(size: Size): void {
     Object.assign(this.program.canvas, size);
     Object.assign(this.incoming.canvas, size);
+    this.hasChanged = true;
   }
 
   show(layers: Layer[], ms: number): void {
     if (ms > 0) this.fade = { from: this.layers, start: performance.now(), ms };
     this.layers = layers;
+    this.hasChanged = true;
   }
 
   setPicture(
@@ -42,6 +47,7 @@ export class Compositor {
   ): void {
     const old = this.slots.get(key);
     void old?.frames?.cancel();
+    this.hasChanged = true;
     if (next instanceof ReadableStream) {
       // The old picture stays until the new stream has one.
       const slot = { picture: old?.picture, frames: next.getReader() };
@@ -63,8 +69,9 @@ export class Compositor {
       program.globalAlpha = progress;
       program.drawImage(incoming.canvas, 0, 0);
       program.globalAlpha = 1;
-    } else {
+    } else if (this.hasChanged) {
       this.paint(program, layers);
+      this.hasChanged = false;
     }
     return program.canvas;
   }
@@ -79,6 +86,11 @@ export class Compositor {
       }
       slot.picture?.close();
       slot.picture = frame;
+      const moving = this.layers
+        .map((layer) => layer.key)
+        .filter((each) => this.slots.get(each)?.frames);
+      this.hasChanged ||= moving.includes(key);
+      if (moving.at(-1) === key) this.onLeadFrame?.();
     }
   }
 

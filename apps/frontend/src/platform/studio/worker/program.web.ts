@@ -1,10 +1,17 @@
 // The program is made in a worker, whose timers keep their pace when the window is minimised.
-import { PROGRAM_FRAME_RATE } from "../../../stores/studio/desktop/engine";
+import type { Clock } from "@bandstand/client";
 import { Compositor } from "./Compositor.web";
 import { failure, type Call, type Reply, type WorkerCalls } from "./messages";
+import { Pacer } from "./Pacer";
 import { Recorder } from "./Recorder.web";
 
-const FRAME_MS = 1000 / PROGRAM_FRAME_RATE;
+const steadyClock: Clock = {
+  now: () => performance.now(),
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
 
 const compositor = new Compositor();
 let recorder: Recorder;
@@ -18,19 +25,15 @@ function describe(error: unknown): string {
     : message;
 }
 
-/** Frames fall on a fixed grid of the clock, so lateness never adds up. */
 function keepDrawing(program: WritableStreamDefaultWriter<VideoFrame>): void {
-  let slot = 0;
-  const tick = () => {
-    slot = Math.max(slot + 1, Math.floor(performance.now() / FRAME_MS));
-    setTimeout(tick, (slot + 1) * FRAME_MS - performance.now());
-    const timestamp = Math.round(slot * FRAME_MS * 1000);
+  const pacer = new Pacer(steadyClock, (stampMs) => {
+    const timestamp = Math.round(stampMs * 1000);
     const frame = new VideoFrame(compositor.draw(), { timestamp });
     recorder.encoder?.addFrame(frame);
     if ((program.desiredSize ?? 0) > 0) void program.write(frame);
     else frame.close();
-  };
-  tick();
+  });
+  compositor.onLeadFrame = pacer.hurry;
 }
 
 const calls: WorkerCalls = {

@@ -52,6 +52,7 @@ export class Downlink {
   constructor(
     private readonly profile: Profile,
     lifetime: Lifetime,
+    private readonly chooseCodec: (connection: RTCPeerConnection) => void,
   ) {
     makeObservable<this, "end">(this, { camera: observableRef, end: action });
     const { events } = profile;
@@ -90,6 +91,7 @@ export class Downlink {
       this.tell(reception, { kind: "candidate", candidate });
     });
     await connection.setRemoteDescription(offer);
+    this.chooseCodec(connection);
     await connection.setLocalDescription();
     const sdp = connection.localDescription?.sdp ?? "";
     const description = { type: "answer", sdp } as const;

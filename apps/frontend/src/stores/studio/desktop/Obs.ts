@@ -177,8 +177,9 @@ export class Obs implements DeckTarget {
   /** On a full disk OBS accepts the request, and only then complains in a dialog. */
   private async checkDisk(obs: OBSWebSocket): Promise<void> {
     const { availableDiskSpace } = await obs.call("GetStats");
-    if (availableDiskSpace < LEAST_FREE_MB)
-      throw new Refusal("studio_disk_full");
+    if (availableDiskSpace >= LEAST_FREE_MB) return;
+    await this.read();
+    throw new Refusal("studio_disk_full");
   }
 
   /** Everything is read again at each change, so that no missed event can leave it wrong. */
@@ -189,10 +190,11 @@ export class Obs implements DeckTarget {
     const view = await readObs(socket, this.microphone, this.services.clock);
     if (socket !== this.socket || turn !== this.reads) return;
     this.show(view, null);
-    if (view) return;
-    this.services.clock.after(RECONNECT_AFTER_MS, () =>
-      this.lifetime.inBackground(this.read()),
-    );
+    // No event says that OBS has finished starting, or that its disk has room again.
+    if (view && view.freeMb >= LEAST_FREE_MB) return;
+    this.services.clock.after(RECONNECT_AFTER_MS, () => {
+      if (turn === this.reads) this.lifetime.inBackground(this.read());
+    });
   }
 
   private async faultOf(error: unknown): Promise<ErrorCode> {

@@ -16,6 +16,7 @@ import { Setup } from "./Setup";
 export interface StudioTools {
   openEngine: (options: EngineOptions) => Engine;
   isLoopbackDenied: () => Promise<boolean>;
+  chooseCameraCodec: (connection: RTCPeerConnection) => void;
   readChat: ReadChat;
   firstSceneName: string;
 }
@@ -39,7 +40,7 @@ export class Studio {
   ) {
     makeObservable(this, { production: observableRef });
     this.logins = profile.keys.vault.shelf("obs", obsLoginForm);
-    this.downlink = new Downlink(profile, lifetime);
+    this.downlink = new Downlink(profile, lifetime, tools.chooseCameraCodec);
     this.obs = new Obs(profile.services, lifetime, tools.isLoopbackDenied);
     serveCameraPages(profile, lifetime, this.downlink);
     if (!setup.scene) setup.addScene(tools.firstSceneName);

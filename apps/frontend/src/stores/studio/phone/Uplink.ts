@@ -33,6 +33,8 @@ export class Uplink {
   desktopAddresses: string[] = [];
   private attempt: Attempt | undefined;
   private isSeekingCable: boolean;
+  /** The last that carried the picture, so that one picked by hand is picked only once. */
+  private knownCable: string | undefined;
 
   constructor(
     private readonly profile: Profile,
@@ -130,7 +132,9 @@ export class Uplink {
     if (!this.isSeekingCable || theirs.length === 0) return false;
     this.isSeekingCable = false;
     this.desktopAddresses = addressesOf(theirs);
-    const address = findCable(ours, theirs);
+    const address =
+      findCable(ours, theirs) ??
+      this.desktopAddresses.find((each) => each === this.knownCable);
     if (address) this.pinTo(address);
     else this.notice = "noCable";
     return !!address;
@@ -143,6 +147,7 @@ export class Uplink {
   ): void {
     if (this.movesToCable(attempt)) return;
     const transport = agreedAddress === attempt.pin?.address ? "usb" : "wifi";
+    if (transport === "usb") this.knownCable = attempt.pin?.address;
     if (transport === "usb" || this.notice === "unreachable")
       this.notice = undefined;
     this.status = { transport, bitsPerSec, delayMs };
