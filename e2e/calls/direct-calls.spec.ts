@@ -14,6 +14,7 @@ import {
   withTone,
 } from "../support/calls";
 import { say } from "../support/chat";
+import { homeRow } from "../support/dms";
 import { expect, test } from "../support/fixtures";
 import { button, isWide } from "../support/shell";
 import { pictureOf } from "../support/webrtc";
@@ -97,5 +98,41 @@ test(
       await expect(ben.getByText(/^Ada called · \d:\d\d/)).toBeVisible();
       await expectTones(ben, 0);
     });
+  },
+);
+
+test(
+  "a group's call rings everyone, outlasts a refusal, and can be joined late",
+  { tag: ["@calls", "@pc-only"] },
+  async ({ newUser, openAs }) => {
+    const users = await Promise.all(["Ada", "Ben", "Cleo"].map(newUser));
+    for (const friend of users.slice(1)) await befriend(users[0], friend);
+    const [ada, ben, cleo] = await Promise.all(
+      users.map((user) => openAs(user, "/", { reducedMotion: "reduce" })),
+    );
+    await Promise.all(users.map(expectKeys));
+    await button(ada, "New message").click();
+    for (const name of [/Ben/, /Cleo/])
+      await ada.getByRole("checkbox", { name }).click();
+    await button(ada, "Create group").click();
+
+    await button(ada, "Call").click();
+    for (const page of [ben, cleo])
+      await expect(ringing(page)).toContainText(/Ada.*is calling/);
+    await expect(tile(ada, "Cleo")).toContainText("Ringing…");
+    await button(cleo, "Decline").click();
+    await expect(tile(ada, "Cleo")).toBeHidden();
+    await button(ben, "Accept").click();
+
+    await homeRow(cleo, "Ada, Ben").click();
+    await expect(cleo.getByText("with 2 people in it")).toBeVisible();
+    await button(cleo, "Join").click();
+    await control(cleo, "Mute").click();
+    await expectTones(cleo, 2);
+    await expect(floor(cleo)).toContainText("End-to-end encrypted");
+
+    await control(ada, "Leave call").click();
+    await expect(tile(cleo, "Ada")).toBeHidden();
+    await expectTones(cleo, 1);
   },
 );
