@@ -1,14 +1,16 @@
-import styled from "@emotion/native";
-import { View } from "react-native";
-import { BOX_OPTIONS, boxStyle, type BoxProps } from "./boxStyle";
+import type { ComponentPropsWithRef } from "react";
+import type { View } from "react-native";
+import { useTheme } from "../theme/useTheme";
+import { splitBoxProps, type BoxProps } from "./boxStyle";
+import { drawBox } from "./drawBox";
 
-const box = (defaults: BoxProps) =>
-  styled(
-    View,
-    BOX_OPTIONS,
-  )<BoxProps>((props) => ({ ...boxStyle({ ...defaults, ...props }) }));
+const box = (defaults?: BoxProps) =>
+  function Box(props: BoxProps & ComponentPropsWithRef<typeof View>) {
+    const all = defaults ? { ...defaults, ...props } : props;
+    return drawBox(...splitBoxProps(all, useTheme()));
+  };
 
-export const Column = box({});
+export const Column = box();
 export const Row = box({ row: true });
 export const Surface = box({ level: "surface" });
 export const Card = box({

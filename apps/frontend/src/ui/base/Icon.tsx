@@ -1,4 +1,5 @@
 import type { Icon as Glyph, IconWeight } from "phosphor-react-native";
+import { memo } from "react";
 import { View } from "react-native";
 import type { Tone } from "../theme/theme";
 import { useTheme } from "../theme/useTheme";
@@ -20,7 +21,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Shape,
   size = 20,
   tone = "secondary",
@@ -45,4 +46,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

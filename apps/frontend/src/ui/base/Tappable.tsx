@@ -1,4 +1,3 @@
-import styled from "@emotion/native";
 import { useState, type ReactNode, type Ref } from "react";
 import {
   Platform,
@@ -16,17 +15,12 @@ import { withAlpha } from "../theme/contrast";
 import { RADII } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import type { PressHandler } from "./anchor";
-import { BOX_OPTIONS, boxStyle, type BoxProps } from "./boxStyle";
+import { splitBoxProps, type BoxProps } from "./boxStyle";
 import { anchorOf, keyProps, rightClickProps, signalHold } from "./pointer";
 import { Tooltip } from "./Tooltip";
 
 const LONG_PRESS_MS = 350;
 const DISABLED_OPACITY = 0.45;
-
-const PressableBox = styled(
-  Pressable,
-  BOX_OPTIONS,
-)<BoxProps>((props) => ({ ...boxStyle(props) }));
 
 export interface TappableProps
   extends
@@ -73,9 +67,14 @@ export function Tappable({
   children,
   onHoverIn,
   onHoverOut,
-  ...rest
+  ...props
 }: TappableProps) {
-  const { colors } = useTheme();
+  const theme = useTheme();
+  const { colors } = theme;
+  const [boxStyle, rest] = splitBoxProps(
+    selected && !props.tint ? { fill: colors.selected, ...props } : props,
+    theme,
+  );
   const [hovered, setHovered] = useState(false);
   const run = (handler: PressHandler) => (event?: GestureResponderEvent) => {
     void attempt(() => handler(anchorOf(event)));
@@ -85,19 +84,18 @@ export function Tappable({
     inset,
     pointerEvents: "none",
     borderRadius:
-      StyleSheet.flatten([style]).borderRadius ?? RADII[rest.radius ?? "none"],
+      StyleSheet.flatten([style]).borderRadius ?? RADII[props.radius ?? "none"],
     backgroundColor: ink
       ? withAlpha(ink, pressed ? 0.18 : 0.08)
       : colors[pressed ? "pressed" : "hover"],
   });
 
   return (
-    <PressableBox
+    <Pressable
       role={role}
       accessible={onPress !== undefined}
       aria-label={label}
       disabled={disabled}
-      fill={selected && !rest.tint ? colors.selected : undefined}
       onPress={onPress && run(onPress)}
       // A held mouse button is a slow click, or the start of a selection.
       onLongPress={
@@ -118,6 +116,7 @@ export function Tappable({
         onHoverOut?.(event);
       }}
       style={[
+        boxStyle,
         disabled && { opacity: DISABLED_OPACITY },
         !onPress && { cursor: "auto" },
         style,
@@ -144,6 +143,6 @@ export function Tappable({
           )}
         </>
       )}
-    </PressableBox>
+    </Pressable>
   );
 }

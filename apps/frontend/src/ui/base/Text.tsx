@@ -1,3 +1,4 @@
+import { css } from "@emotion/native";
 import { createContext, use, useMemo, type Ref } from "react";
 import {
   Platform,
@@ -132,7 +133,7 @@ export function Text({
           lines && theme.largeText ? lines * LARGE_TEXT_LINES : lines
         }
         android_hyphenationFrequency={theme.largeText ? "normal" : "none"}
-        style={[own, style]}
+        style={[css(own), style]}
         {...rest}
       />
     </Enclosing>

@@ -1,3 +1,4 @@
+import { css } from "@emotion/native";
 import type { DimensionValue, ViewStyle } from "react-native";
 import { RADII, SPACE_PT, type Radius } from "../theme/metrics";
 import type { Intent, Level } from "../theme/theme";
@@ -83,16 +84,10 @@ const BOX_PROPS = new Set<string>([
   "bordered",
   "shadow",
   "clip",
-  "theme",
-] satisfies (keyof BoxProps | "theme")[]);
+] satisfies (keyof BoxProps)[]);
 
-/** Emotion options that keep our props off the native view. */
-export const BOX_OPTIONS = {
-  shouldForwardProp: (name: string): boolean => !BOX_PROPS.has(name),
-};
-
-export function boxStyle(props: BoxProps & { theme: Theme }): ViewStyle {
-  const { colors, intents, shadow } = props.theme;
+function boxStyle(props: BoxProps, theme: Theme): ViewStyle {
+  const { colors, intents, shadow } = theme;
   const style: ViewStyle = {};
   for (const name of SPACINGS) {
     const steps = props[name];
@@ -122,4 +117,27 @@ export function boxStyle(props: BoxProps & { theme: Theme }): ViewStyle {
     style.borderColor = colors.border;
   }
   return style;
+}
+
+const stylesByTheme = new WeakMap<Theme, Map<string, ViewStyle>>();
+
+/** Parts the box props from the rest. Boxes that are laid out alike share one style. */
+export function splitBoxProps<Props extends BoxProps>(
+  props: Props,
+  theme: Theme,
+): [ViewStyle, Omit<Props, keyof BoxProps>] {
+  const rest = {} as Props;
+  let key = "";
+  for (const name in props) {
+    if (BOX_PROPS.has(name)) key += `${name}:${String(props[name])};`;
+    else rest[name] = props[name];
+  }
+
+  const styles = stylesByTheme.get(theme) ?? new Map<string, ViewStyle>();
+  let style = styles.get(key);
+  if (!style) {
+    style = css(boxStyle(props, theme));
+    stylesByTheme.set(theme, styles.set(key, style));
+  }
+  return [style, rest];
 }
