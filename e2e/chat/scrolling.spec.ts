@@ -109,6 +109,12 @@ test(
     ).toBeInViewport();
     await say(page, "Back to today");
     await expect(messageRow(page, "Back to today")).toBeInViewport();
+
+    // A flood arrives screenfuls at a time, and is followed to its end.
+    await fill(general.id, [ben], 300);
+    await ben.say(general.id, "That was all");
+    await expect(messageRow(page, "That was all")).toBeInViewport();
+    await expect.poll(() => unreadCount(ada)).toBe(0);
   },
 );
 

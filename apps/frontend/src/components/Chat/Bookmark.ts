@@ -5,6 +5,7 @@ import {
   makeObservable,
   observable,
   observableRef,
+  observableStruct,
   reaction,
   runInAction,
 } from "mobx";
@@ -40,7 +41,7 @@ export class Bookmark {
     makeObservable<this, "isHeld" | "hasSeenLine" | "visibleRowIds">(this, {
       afterSeq: observable,
       count: observable,
-      mentionSeqs: observableRef,
+      mentionSeqs: observableStruct,
       hasSeenLine: observable,
       isOnScreen: observable,
       isHeld: observable,

@@ -2,6 +2,7 @@ import type { Conversation } from "../../stores/conversations/Conversation";
 import type { Profile } from "../../stores/Profile";
 import type { Editor } from "../Composer/Editor";
 import type { Bookmark } from "./Bookmark";
+import type { Pace } from "./Pace";
 import type { Viewport } from "./Viewport";
 
 /** What differs between a channel, a thread and a direct conversation. */
@@ -25,6 +26,7 @@ export interface Chat {
   readonly conversation: Conversation;
   /** Observable. */
   readonly rules: ChatRules;
+  readonly pace: Pace;
   readonly viewport: Viewport;
   readonly bookmark: Bookmark;
   readonly editor: Editor;

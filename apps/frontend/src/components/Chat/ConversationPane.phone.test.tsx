@@ -21,7 +21,8 @@ jest.mock("expo-router", () => ({
   useGlobalSearchParams: () => ({}),
   usePathname: () => "/",
 }));
-// Recording and playback have native modules, and tests, of their own.
+// Saving, recording and playback have native modules, and tests, of their own.
+jest.mock("../../platform/saveFile", () => ({}));
 jest.mock("../Attachments/MessageAttachments", () => ({
   MessageAttachments: () => null,
 }));

@@ -74,7 +74,8 @@ const Pane = observer(function Pane({
 
   useServerEvent("message.new", ({ message }) => {
     const held = chat.conversation.history.get(message.id);
-    if (!held || held.isMine || !chat.bookmark.isOnScreen) return;
+    const isHeard = chat.bookmark.isOnScreen && !chat.pace.isFlooded;
+    if (!held || held.isMine || !isHeard) return;
     announce(
       t("common:labelled", {
         label: nameOf(chat.profile, message.authorId, message.serverId),

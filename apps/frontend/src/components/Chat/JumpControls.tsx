@@ -1,4 +1,5 @@
 import { LIMITS } from "@bandstand/protocol";
+import { computed } from "mobx";
 import { observer } from "mobx-react";
 import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
@@ -28,8 +29,9 @@ export const UnreadBar = observer(function UnreadBar({
 }) {
   const { t } = useTranslation(["chat", "account"]);
   const { fill, on } = useTheme().intents.brand;
-  const { afterSeq, count, mentionSeqs, isLineAbove } = bookmark;
+  const { afterSeq, isLineAbove } = bookmark;
   if (!isLineAbove || afterSeq === undefined) return null;
+  const { count, mentionSeqs } = bookmark;
   return (
     <Row
       align="stretch"
@@ -106,11 +108,21 @@ export const UnreadBar = observer(function UnreadBar({
   );
 });
 
-export const JumpToPresent = observer(function JumpToPresent({
-  chat: { profile, conversation, viewport, bookmark },
+const UnreadCount = observer(function UnreadCount({
+  chat: { profile, conversation },
 }: {
   chat: Chat;
 }) {
+  const count = computed(() => profile.unreads.in(conversation.id)?.count);
+  return <Badge count={count.get() ?? 0} />;
+});
+
+export const JumpToPresent = observer(function JumpToPresent({
+  chat,
+}: {
+  chat: Chat;
+}) {
+  const { viewport, bookmark } = chat;
   const { t } = useTranslation("chat");
   // The list leaves its end for a moment whenever a tall row arrives.
   const wasAtPresent = useDebounced(viewport.isAtPresent);
@@ -139,7 +151,7 @@ export const JumpToPresent = observer(function JumpToPresent({
           pointerEvents: "none",
         }}
       >
-        <Badge count={profile.unreads.in(conversation.id)?.count ?? 0} />
+        <UnreadCount chat={chat} />
       </Column>
     </Column>
   );

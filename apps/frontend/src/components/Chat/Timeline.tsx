@@ -2,12 +2,14 @@ import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { compareShallow } from "mobx";
 import { observer } from "mobx-react";
 import {
+  useCallback,
   useEffect,
   useLayoutEffect,
   useRef,
   useState,
   type ReactNode,
 } from "react";
+import { useTranslation } from "../../i18n";
 import { useTheme } from "../../ui";
 import { MessageRow } from "../Message/MessageRow";
 import type { Chat } from "./Chat.types";
@@ -18,7 +20,7 @@ import { layOut, type Entry, type TimelineNotice } from "./rows";
 import { useToday } from "./useTime";
 import { LANDING_SHARE } from "./Viewport";
 
-const TYPICAL_ROW_PT = 52;
+const TYPICAL_ROW_PT = 64;
 const PAGE_WITHIN_SCREENS = 1;
 const FOLLOW_WITHIN_SCREENS = 0.07;
 /** More changes than this at once are a catch-up. */
@@ -45,11 +47,11 @@ export const Timeline = observer(function Timeline({
   intro: ReactNode;
   notices?: readonly TimelineNotice[];
 }) {
-  const { profile, conversation, viewport, bookmark } = chat;
+  const { profile, conversation, pace, viewport, bookmark } = chat;
   const { textScale } = useTheme();
-  // At midnight every "Today" becomes "Yesterday".
-  const today = useToday();
-  const entries = layOut(conversation.history, {
+  // Rows follow neither the language nor the date themselves. At midnight every "Today" becomes "Yesterday".
+  const wording = `${useTranslation().i18n.language} ${useToday()}`;
+  const entries = layOut(pace.shown, {
     intro,
     notices,
     unsent: profile.outbox.in(conversation.id),
@@ -82,7 +84,7 @@ export const Timeline = observer(function Timeline({
   }, [isPlaced, viewport]);
 
   // The list does not follow rows that arrive while it is still finding its first position.
-  const { messages, hasNewer } = conversation.history;
+  const { messages, hasNewer } = pace.shown;
   const presentSeq = hasNewer ? undefined : messages.at(-1)?.seq;
   const followedSeq = useRef(presentSeq);
   useEffect(() => {
@@ -92,27 +94,32 @@ export const Timeline = observer(function Timeline({
     if (leap > LEAP_REVS && viewport.isAtPresent) void viewport.showPresent();
   }, [isPlaced, presentSeq, viewport]);
 
+  const renderItem = useCallback(
+    ({ item }: { item: Entry }) => {
+      if (item.kind === "message")
+        return <MessageRow key={wording} chat={chat} {...item} />;
+      if (item.kind === "notice") return <>{item.content}</>;
+      return <PagingEdge chat={chat} edge={item.kind} />;
+    },
+    [chat, wording],
+  );
+
   return (
     <>
       <LegendList
         ref={list}
         data={entries}
-        extraData={today}
+        extraData={wording}
         itemsAreEqual={compareShallow}
         keyExtractor={keyOf}
         getItemType={typeOf}
         estimatedItemSize={TYPICAL_ROW_PT * textScale}
         recycleItems={false}
-        renderItem={({ item }) => {
-          if (item.kind === "message")
-            return <MessageRow key={today} chat={chat} {...item} />;
-          if (item.kind === "notice") return <>{item.content}</>;
-          return <PagingEdge chat={chat} edge={item.kind} />;
-        }}
+        renderItem={renderItem}
         alignItemsAtEnd
         initialScrollAtEnd={!landing}
         initialScrollIndex={landing}
-        maintainScrollAtEnd={!conversation.history.hasNewer}
+        maintainScrollAtEnd={!hasNewer}
         maintainScrollAtEndThreshold={FOLLOW_WITHIN_SCREENS}
         maintainVisibleContentPosition={ANCHORING}
         onStartReached={() => void viewport.page("older")}

@@ -6,7 +6,7 @@ import type { Unsent } from "../../stores/outbox/Unsent";
 /** Messages from one author, no further apart than this, share a header. */
 const GROUP_WITHIN_MS = 10 * 60_000;
 
-type Run = Pick<History, "messages" | "hasOlder" | "hasNewer">;
+export type Run = Pick<History, "messages" | "hasOlder" | "hasNewer">;
 
 export interface MessageEntry {
   kind: "message";
@@ -45,6 +45,17 @@ export function firstAfter(run: Run, seq: number): HeldMessage | undefined {
   return index === 0 && run.hasOlder ? undefined : run.messages[index];
 }
 
+const moments = new WeakMap<object, { day: string; at: number }>();
+
+function momentOf(source: MessageEntry["source"]) {
+  const known = moments.get(source);
+  if (known) return known;
+  const date = new Date(source.createdAt);
+  const moment = { day: date.toDateString(), at: date.getTime() };
+  moments.set(source, moment);
+  return moment;
+}
+
 /** Lays out the timeline from what never changes in a message, so an edit or reaction costs nothing here. */
 export function layOut(
   run: Run,
@@ -70,12 +81,7 @@ export function layOut(
 
   let previous = { authorId: "", day: "", at: 0 };
   const place = (source: MessageEntry["source"], authorId: string) => {
-    const date = new Date(source.createdAt);
-    const current = {
-      authorId,
-      day: date.toDateString(),
-      at: date.getTime(),
-    };
+    const current = { authorId, ...momentOf(source) };
     const startsDay = current.day !== previous.day;
     const startsUnread = source.id === firstUnreadId;
     entries.push({

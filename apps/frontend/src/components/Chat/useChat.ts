@@ -5,6 +5,7 @@ import type { ConversationRef } from "../../stores/conversations/Conversation";
 import { Editor } from "../Composer/Editor";
 import { Bookmark } from "./Bookmark";
 import type { Chat, ChatRules } from "./Chat.types";
+import { Pace } from "./Pace";
 import { Viewport } from "./Viewport";
 
 /** Opens a conversation for as long as the component lives. The result never changes identity. */
@@ -28,6 +29,7 @@ export function useChat(
     return {
       profile,
       conversation,
+      pace: new Pace(conversation.history, profile.services.clock),
       viewport,
       bookmark,
       editor,
@@ -40,9 +42,10 @@ export function useChat(
   useLayoutEffect(() => runInAction(() => currentRules.set(rules)));
   useEffect(() => chat.bookmark.setOnScreen(isOnScreen), [chat, isOnScreen]);
   useEffect(() => {
-    const { conversation, viewport, bookmark } = chat;
+    const { conversation, pace, viewport, bookmark } = chat;
     const stops = [
       profile.conversations.show(conversation),
+      pace.follow(),
       viewport.keepTrimmed(),
       bookmark.follow(),
     ];

@@ -4,6 +4,7 @@ import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
+import { memo } from "react";
 import { useTranslation } from "../../i18n";
 import {
   attempt,
@@ -60,8 +61,18 @@ function pressKey(
   return true;
 }
 
-const Capsule = observer(function Capsule({ chat, placeholder }: Props) {
+const EmojiButton = memo(function EmojiButton({ chat }: { chat: Chat }) {
   const { t } = useTranslation("chat");
+  return (
+    <IconButton
+      icon={SmileyIcon}
+      label={t("picker.open")}
+      onPress={(anchor) => openPicker(chat, anchor)}
+    />
+  );
+});
+
+const Capsule = observer(function Capsule({ chat, placeholder }: Props) {
   const theme = useTheme();
   const autocomplete = useAutocomplete(chat);
   const { lineHeight = 0 } = typeStyle(theme, "body");
@@ -78,11 +89,7 @@ const Capsule = observer(function Capsule({ chat, placeholder }: Props) {
           onLeave={autocomplete.dismiss}
           onKey={(key) => autocomplete.pressKey(key) || pressKey(chat, key)}
         />
-        <IconButton
-          icon={SmileyIcon}
-          label={t("picker.open")}
-          onPress={(anchor) => openPicker(chat, anchor)}
-        />
+        <EmojiButton chat={chat} />
       </Row>
     </>
   );

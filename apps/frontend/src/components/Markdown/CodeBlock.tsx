@@ -1,10 +1,11 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
-import { ScrollView } from "react-native-gesture-handler";
 import { useTranslation } from "../../i18n";
 import { Column, IconButton, Row, Text } from "../../ui";
+import { colour } from "./colour";
 import { copyText } from "./copyText";
 import { grammarFor } from "./grammars";
+import { Sideways } from "./Sideways";
 
 const WIDEST_PT = 720;
 
@@ -20,9 +21,7 @@ export function CodeBlock({
   const grammar = grammarFor(language);
   const { data: pieces } = useQuery({
     queryKey: ["highlight", language, code],
-    queryFn: grammar
-      ? async () => (await import("./highlight")).highlight(code, grammar)
-      : skipToken,
+    queryFn: grammar ? () => colour(code, grammar) : skipToken,
     staleTime: "static",
   });
 
@@ -39,8 +38,7 @@ export function CodeBlock({
           onPress={() => copyText(code)}
         />
       </Row>
-      {/* The gesture library's scroll view keeps a sideways drag from the panels. */}
-      <ScrollView horizontal dir="ltr" tabIndex={0}>
+      <Sideways>
         <Column px={3} pb={3}>
           <Text variant="code">
             {pieces?.map(({ text, tone }, index) =>
@@ -54,7 +52,7 @@ export function CodeBlock({
             ) ?? code}
           </Text>
         </Column>
-      </ScrollView>
+      </Sideways>
     </Column>
   );
 }

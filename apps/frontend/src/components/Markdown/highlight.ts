@@ -28,10 +28,15 @@ const highlighter = createHighlighterCoreSync({
   engine: createJavaScriptRegexEngine({ forgiving: true }),
 });
 
+export interface Piece {
+  text: string;
+  tone?: Tone;
+}
+
 export async function highlight(
   code: string,
   { names: [lang], load }: Grammar,
-): Promise<{ text: string; tone?: Tone }[]> {
+): Promise<Piece[]> {
   await highlighter.loadLanguage(load);
   return highlighter
     .codeToTokensBase(code, {

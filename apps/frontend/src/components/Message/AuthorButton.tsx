@@ -1,7 +1,7 @@
 import { observer } from "mobx-react";
-import type { GestureResponderEvent } from "react-native";
+import { StyleSheet, type GestureResponderEvent } from "react-native";
 import { useProfile } from "../../contexts/profile";
-import { useTranslation } from "../../i18n";
+import { t } from "../../i18n";
 import { Tappable, TARGET_PT, type PressHandler } from "../../ui";
 import { openProfile } from "../Profile/openProfile";
 import { AuthorAvatar, nameOf } from "./Author";
@@ -9,6 +9,7 @@ import { AVATAR_PT } from "./metrics";
 
 /** The part of the target that lies around the avatar. */
 const RIM_PT = (TARGET_PT - AVATAR_PT) / 2;
+const styles = StyleSheet.create({ rim: { padding: RIM_PT, margin: -RIM_PT } });
 
 /** The `onPress` of a name in running text. */
 export function profileOpener(userId: string, serverId: string | undefined) {
@@ -28,13 +29,12 @@ export const AuthorButton = observer(function AuthorButton({
   serverId,
   onMenu,
 }: Props) {
-  const { t } = useTranslation("chat");
   const name = nameOf(useProfile(), userId, serverId);
   return (
     <Tappable
       radius="full"
-      style={{ padding: RIM_PT, margin: -RIM_PT }}
-      label={t("message.profileOf", { name })}
+      style={styles.rim}
+      label={t("chat:message.profileOf", { name })}
       onPress={(anchor) => openProfile(userId, { serverId, anchor })}
       onMenu={onMenu}
     >

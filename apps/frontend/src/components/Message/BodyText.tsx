@@ -3,8 +3,21 @@ import { Text } from "../../ui";
 import { Markdown } from "../Markdown/Markdown";
 import type { BodyProps } from "./Body.types";
 
-export function BodyText({ message, unsent }: BodyProps) {
+function EditedMark() {
   const { t } = useTranslation("chat");
+  return (
+    <Text
+      variant="caption"
+      tone="muted"
+      selectable={false}
+      style={{ lineHeight: undefined }}
+    >
+      {t("message.edited")}
+    </Text>
+  );
+}
+
+export function BodyText({ message, unsent }: BodyProps) {
   const { body, serverId, mentions, editedAt } = message;
   if (!body) return null;
   return (
@@ -13,18 +26,7 @@ export function BodyText({ message, unsent }: BodyProps) {
       serverId={serverId}
       mentions={mentions}
       tone={unsent && "muted"}
-      suffix={
-        !!editedAt && (
-          <Text
-            variant="caption"
-            tone="muted"
-            selectable={false}
-            style={{ lineHeight: undefined }}
-          >
-            {t("message.edited")}
-          </Text>
-        )
-      }
+      suffix={!!editedAt && <EditedMark />}
     />
   );
 }

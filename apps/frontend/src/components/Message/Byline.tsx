@@ -11,9 +11,20 @@ interface Props {
   opensProfile?: boolean;
 }
 
+function PinMark() {
+  const { t } = useTranslation("chat");
+  return (
+    <Icon
+      glyph={PushPinIcon}
+      size={12}
+      tone="accent"
+      label={t("message.pinned")}
+    />
+  );
+}
+
 /** Who wrote a message, and when. */
 export function Byline({ message, opensProfile }: Props) {
-  const { t } = useTranslation("chat");
   const { authorId, serverId } = message;
   return (
     <Row wrap align="baseline" style={{ columnGap: 8 }}>
@@ -26,14 +37,7 @@ export function Byline({ message, opensProfile }: Props) {
         <Text variant="caption" tone="muted">
           {formatMessageTime(message.createdAt)}
         </Text>
-        {message.pinned && (
-          <Icon
-            glyph={PushPinIcon}
-            size={12}
-            tone="accent"
-            label={t("message.pinned")}
-          />
-        )}
+        {message.pinned && <PinMark />}
       </Row>
     </Row>
   );

@@ -54,6 +54,11 @@ function mentionsMe(
   );
 }
 
+function UnreadLine() {
+  const { t } = useTranslation("chat");
+  return <Divider label={t("timeline.firstUnread")} intent="danger" />;
+}
+
 /** One message, sent or not, with the dividers above it. */
 export const MessageRow = observer(function MessageRow({
   chat,
@@ -62,7 +67,6 @@ export const MessageRow = observer(function MessageRow({
   startsGroup,
   startsUnread,
 }: MessageEntry & { chat: Chat }) {
-  const { t } = useTranslation("chat");
   const isHeld = source instanceof HeldMessage;
   const unsent = isHeld ? undefined : source;
   const [wasUnsent] = useState(!isHeld);
@@ -79,9 +83,7 @@ export const MessageRow = observer(function MessageRow({
       {(startsDay || startsUnread) && (
         <Column gap={2} px={4} pt={1} pb={2.5}>
           {startsDay && <Divider label={formatDay(createdAt)} tone="accent" />}
-          {startsUnread && (
-            <Divider label={t("timeline.firstUnread")} intent="danger" />
-          )}
+          {startsUnread && <UnreadLine />}
         </Column>
       )}
       <RowFrame

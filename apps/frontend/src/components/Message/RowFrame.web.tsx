@@ -1,4 +1,4 @@
-import { useState, type MouseEvent } from "react";
+import { useState, type MouseEvent, type PointerEvent } from "react";
 import { Pressable } from "react-native";
 import { useTheme } from "../../ui";
 import type { RowFrameProps } from "./RowFrame.types";
@@ -22,6 +22,11 @@ export function RowFrame({ onMenu, toolbar, children }: RowFrameProps) {
   const [isFocused, setFocused] = useState(false);
   const [width, setWidth] = useState(0);
   const isActive = isHovered || isFocused;
+  const hover = ({ pointerType, currentTarget }: PointerEvent) => {
+    if (isHovered || pointerType !== "mouse") return;
+    setWidth(currentTarget.clientWidth);
+    setHovered(true);
+  };
 
   return (
     <div
@@ -32,11 +37,10 @@ export function RowFrame({ onMenu, toolbar, children }: RowFrameProps) {
         userSelect: isTouched ? "none" : "text",
         WebkitUserSelect: isTouched ? "none" : "text",
       }}
-      onPointerEnter={({ pointerType, currentTarget }) => {
-        setWidth(currentTarget.clientWidth);
-        setTouched(pointerType !== "mouse");
-        setHovered(pointerType === "mouse");
-      }}
+      onPointerEnter={({ pointerType }) => setTouched(pointerType !== "mouse")}
+      // Not on entering, or each row that scrolls past a resting mouse would build a toolbar.
+      onPointerMove={hover}
+      onPointerDown={hover}
       onPointerLeave={() => setHovered(false)}
       onFocus={({ target, currentTarget }) => {
         setWidth(currentTarget.clientWidth);

@@ -1,4 +1,3 @@
-import type { ComponentType } from "react";
 import { MessageAttachments } from "../Attachments/MessageAttachments";
 import { UnreadablePart } from "../Dms/UnreadablePart";
 import { StreamPart } from "../Live/StreamSummary";
@@ -8,17 +7,18 @@ import { PollPart } from "../Polls/PollPart";
 import type { BodyProps } from "./Body.types";
 import { BodyText } from "./BodyText";
 
-/** What a message can hold, from the top. Each draws nothing when the message has none of its kind. */
-const BODY_PARTS: ComponentType<BodyProps>[] = [
-  UnreadablePart,
-  BodyText,
-  WorkPart,
-  PollPart,
-  EventPart,
-  MessageAttachments,
-  StreamPart,
-];
-
+/** What a message holds, from the top. */
 export function Body(props: BodyProps) {
-  return BODY_PARTS.map((Part, index) => <Part key={index} {...props} />);
+  const { message, unsent } = props;
+  return (
+    <>
+      {message.unreadable && <UnreadablePart {...props} />}
+      <BodyText {...props} />
+      {message.work && <WorkPart {...props} />}
+      {(message.poll ?? unsent?.poll) && <PollPart {...props} />}
+      {!!message.eventId && <EventPart {...props} />}
+      {(unsent ?? message.attachments[0]) && <MessageAttachments {...props} />}
+      {message.stream && <StreamPart {...props} />}
+    </>
+  );
 }
