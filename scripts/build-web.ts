@@ -9,6 +9,8 @@ import { expo, FRONTEND } from "./expo";
 const OUTPUT = join(FRONTEND, "dist");
 const COMPRESSIBLE = /\.(?:js|css|html|json|wasm|ttf|svg)$/;
 const CHUNK_SUFFIX = /-[0-9a-f]{32}\.js$/;
+// Metro names a chunk after its first file, and starts its own with "__".
+const STARTING_CHUNK = /^(?:__|index-|signedIn-)/;
 const MAX_PRECACHED_BYTES = 16 * 1024 * 1024;
 const ICONS = [
   { name: "full-192.png", source: "icon.png", pixels: 192 },
@@ -32,17 +34,10 @@ async function drawIcons(): Promise<void> {
   }
 }
 
-/** The routes and fonts are stored at once, so that the app starts offline. The rest is kept once used. */
+/** The screens and fonts are stored at once, so that the app starts offline. The rest is kept once used. */
 async function writeServiceWorker(): Promise<void> {
-  const routes = await readdir(join(FRONTEND, "src/app"), { recursive: true });
-  // Metro names a chunk after its first file, and starts its own with "__".
-  const routeNames = new Set(routes.map((path) => basename(path, ".tsx")));
-  const isNeededToStart = ({ url }: { url: string }): boolean => {
-    const name = basename(url).replace(CHUNK_SUFFIX, "");
-    return (
-      !CHUNK_SUFFIX.test(url) || name.startsWith("__") || routeNames.has(name)
-    );
-  };
+  const isNeededToStart = ({ url }: { url: string }): boolean =>
+    !CHUNK_SUFFIX.test(url) || STARTING_CHUNK.test(basename(url));
 
   const { warnings } = await generateSW({
     swDest: join(OUTPUT, "service-worker.js"),

@@ -115,9 +115,10 @@ test(
     await signIn(page, maya.login);
     await expect(page).toHaveURL("/");
 
+    // A page that loads just as the worker takes over is left without it.
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await page.goto(path);
     await expect(page.getByText("Welcome to")).toBeVisible();
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await page.context().setOffline(true);
     await say(page, "Not sent yet");
     await showList(page);

@@ -78,13 +78,12 @@ test(
       serviceWorkers: "block",
     });
     await expect(heading(page, "Join or create a server")).toBeVisible();
-    await page.route("**/discover-*.js", (route) => route.abort(), {
+    await page.route("**/signedIn-*.js", (route) => route.abort(), {
       times: 1,
     });
-    await button(page, "Discover").first().click();
+    await page.reload();
     await expect(heading(page, "Bandstand hit a wrong note")).toBeVisible();
     await button(page, "Restart").click();
-    await button(page, "Discover").first().click();
-    await expect(heading(page, "Discover")).toBeVisible();
+    await expect(heading(page, "Join or create a server")).toBeVisible();
   },
 );

@@ -34,6 +34,7 @@ export const deviceServices: Services = {
   withLock,
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
   loadSodium,
+  loadMarkdown: () => import("./signedIn"),
   reportError: (error) => toast.failure(error),
   deviceName,
   host,

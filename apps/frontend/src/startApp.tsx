@@ -1,7 +1,9 @@
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
+import { when } from "mobx";
 import type { ComponentProps } from "react";
+import { fetchSignedInScreens } from "./components/Root/signedInRoute";
 import { DeviceContext } from "./contexts/device";
 // For its effect: `useTranslation` finds the instance that this sets up.
 import "./i18n/i18n";
@@ -15,6 +17,7 @@ export function startApp(
 ): Device {
   preventAutoHideAsync().catch(services.reportError);
   const device = new Device(services);
+  when(() => device.profiles.length > 0, fetchSignedInScreens);
   device.start().catch(services.reportError);
 
   registerRootComponent(() => (

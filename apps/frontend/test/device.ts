@@ -90,6 +90,7 @@ export class TestDevice {
       },
       randomBytes,
       loadSodium: () => sodium.ready.then(() => sodium),
+      loadMarkdown: () => import("@bandstand/protocol/markdown"),
       reportError: (error) => this.errors.push(error),
       deviceName: "Test device",
       host: { initial: undefined, isFixed: false, allowsPlainHttp: false },

@@ -30,6 +30,7 @@ import type { Services } from "./services";
 import { keepSnapshot } from "./snapshot";
 import { Shelf } from "./storage/Shelf";
 import { UnreadStore } from "./unreads/UnreadStore";
+import { Whereabouts } from "./Whereabouts";
 
 /** A profile as the device's list keeps it. */
 export const profileEntrySchema = z.object({
@@ -66,6 +67,7 @@ export class Profile {
   readonly outbox: Outbox;
   readonly live: LiveStore;
   readonly calls: CallStore;
+  readonly whereabouts: Whereabouts;
 
   /** Absent until the cache or the host has given it. */
   account: Account | undefined = undefined;
@@ -115,6 +117,7 @@ export class Profile {
     this.outbox = new Outbox(this);
     this.live = new LiveStore(this);
     this.calls = new CallStore(this);
+    this.whereabouts = new Whereabouts(this);
   }
 
   get user(): User {
@@ -154,7 +157,9 @@ export class Profile {
         this.outbox.restore(),
         this.live.restore(),
         this.calls.preferences.restore(),
+        this.whereabouts.restore(),
       ]);
+      this.whereabouts.prepare();
     } finally {
       runInAction(() => (this.isRestored = true));
       this.link.open(this.lifetime);

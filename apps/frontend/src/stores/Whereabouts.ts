@@ -1,4 +1,4 @@
-import { action, makeObservable, observableRef, runInAction } from "mobx";
+import { action, makeObservable, observable, runInAction } from "mobx";
 import { z } from "zod";
 import type { Profile } from "./Profile";
 import type { Shelf } from "./storage/Shelf";
@@ -19,28 +19,40 @@ type Memory = z.infer<typeof memorySchema>;
 
 /** Where a profile was on this device, and how its panels were arranged. */
 export class Whereabouts {
-  last: Memory = { channelIds: {}, widths: {}, showsMembers: { text: true } };
+  /** Observable part by part, so that noting a visit redraws only what shows it. */
+  readonly last = observable<Memory>({
+    channelIds: {},
+    widths: {},
+    showsMembers: { text: true },
+  });
   private readonly shelf: Shelf<Memory>;
 
   constructor(private readonly profile: Profile) {
     this.shelf = profile.shelf("whereabouts", memorySchema);
-    makeObservable(this, { last: observableRef, note: action });
+    makeObservable(this, { note: action });
   }
 
   async restore(): Promise<void> {
     const stored = await this.shelf.get(KEY);
-    if (stored) runInAction(() => (this.last = stored));
+    if (stored) runInAction(() => Object.assign(this.last, stored));
   }
 
-  note(changes: Partial<Memory>): void {
+  /** Starts reading the last channel from the cache, so that it is there by the time its screen is. */
+  prepare(): void {
+    const { servers, conversations } = this.profile;
+    const server = servers.get(this.last.serverId);
+    if (!server) return;
+    servers.open(server);
+    const id = this.last.channelIds[server.id];
+    if (id) conversations.get({ id, serverId: server.id });
+  }
+
+  note({ channelIds, widths, showsMembers, ...place }: Partial<Memory>): void {
     const { last } = this;
-    this.last = {
-      ...last,
-      ...changes,
-      channelIds: { ...last.channelIds, ...changes.channelIds },
-      widths: { ...last.widths, ...changes.widths },
-      showsMembers: { ...last.showsMembers, ...changes.showsMembers },
-    };
+    Object.assign(last, place);
+    Object.assign(last.channelIds, channelIds);
+    Object.assign(last.widths, widths);
+    Object.assign(last.showsMembers, showsMembers);
     const { lifetime } = this.profile;
     if (lifetime.hasEnded) return;
     lifetime.inBackground(this.shelf.put(KEY, this.last));

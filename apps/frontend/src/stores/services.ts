@@ -43,6 +43,7 @@ export interface Services extends HttpTransport, SocketTransport {
   withLock: WithLock;
   randomBytes: RandomBytes;
   loadSodium: () => Promise<Sodium>;
+  loadMarkdown: () => Promise<{ findHandles: (body: string) => string[] }>;
   /** Tells the user of a failure in work that no screen is waiting for. */
   reportError: (error: unknown) => void;
   deviceName: string;

@@ -66,6 +66,7 @@ export async function renderApp(
     withLock,
     randomBytes,
     loadSodium: () => sodium.ready.then(() => sodium),
+    loadMarkdown: () => import("@bandstand/protocol/markdown"),
     files: memoryFiles(),
     push: new FakePushGateway(),
     reportError: (error) => failures.push(error),

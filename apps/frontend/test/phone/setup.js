@@ -17,6 +17,11 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: jest.requireActual("react-native").View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],

@@ -1,1 +1,3 @@
-export { GoLiveScreen as default } from "../../components/Live/GoLiveScreen";
+import { signedInRoute } from "../../components/Root/signedInRoute";
+
+export default signedInRoute("GoLiveScreen");

@@ -1,1 +1,3 @@
-export { StudioScreen as default } from "../../components/Studio/StudioScreen";
+import { signedInRoute } from "../../components/Root/signedInRoute";
+
+export default signedInRoute("StudioScreen");

@@ -14,7 +14,7 @@ import {
   useTheme,
   type Anchor,
 } from "../../ui";
-import { loadCallScreens } from "./lazy";
+import { openParticipant } from "./openParticipant";
 import { HANDFUL, lineUp } from "./lineUp";
 import { MARK, SoundMarks } from "./Marks";
 import { useWho } from "./useWho";
@@ -31,8 +31,7 @@ const Occupant = observer(function Occupant({
   const { userId, video, screen, away } = participant;
   const who = useWho(userId, serverId);
   const speaks = useProfile().calls.sessionIn(roomId)?.isSpeaking(participant);
-  const open = async (anchor: Anchor) =>
-    (await loadCallScreens()).openParticipant({ roomId, who, anchor });
+  const open = (anchor: Anchor) => openParticipant({ roomId, who, anchor });
   const mark = { ...MARK, tone: "muted" } as const;
   return (
     <Tappable

@@ -4,7 +4,10 @@ import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
 import { toast } from "../../ui";
-import { CallCompanion, CallStrip, DmCall, Ringing } from "./lazy";
+import { CallCompanion } from "./CallCompanion";
+import { CallStrip } from "./CallStrip";
+import { DmCall } from "./DmCall";
+import { Ringing } from "./Ringing";
 
 /** Above the panels: rings for any of the device's profiles, and the way back to a call. */
 export const CallLayer = observer(function CallLayer() {

@@ -16,7 +16,7 @@ import {
   useIsWide,
   type Anchor,
 } from "../../ui";
-import { loadCallScreens } from "../Calls/lazy";
+import { openLobby } from "../Calls/Lobby";
 import { Occupants } from "../Calls/Occupants";
 import { goTo } from "../Shell/goTo";
 import { channelIcon } from "./channelIcons";
@@ -55,10 +55,10 @@ export const ChannelRow = observer(function ChannelRow({
   const wide = useIsWide();
   // For the keyboard, and for those who would not think to right-click.
   const hasButton = wide && selected;
-  const open = async () => {
+  const open = () => {
     if (wide || channel.type !== "voice")
       goTo(paths.channel(server.id, channel.id));
-    else (await loadCallScreens()).openLobby(profile, { server, channel });
+    else openLobby(profile, { server, channel });
   };
 
   return (

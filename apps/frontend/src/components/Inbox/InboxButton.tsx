@@ -3,6 +3,7 @@ import { BellIcon } from "phosphor-react-native/src/icons/Bell";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { Badge, IconButton } from "../../ui";
+import { openInbox } from "./openInbox";
 
 /** The bell, with the unread mentions of every server. */
 export const InboxButton = observer(function InboxButton() {
@@ -21,10 +22,7 @@ export const InboxButton = observer(function InboxButton() {
       }
       tooltip={label}
       badge={<Badge count={count} />}
-      onPress={async (anchor) => {
-        const { openInbox } = await import("./openInbox");
-        openInbox(anchor);
-      }}
+      onPress={openInbox}
     />
   );
 });

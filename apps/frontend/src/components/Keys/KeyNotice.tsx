@@ -7,6 +7,7 @@ import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import { Notice, openSheet } from "../../ui";
 import { goTo } from "../Shell/goTo";
+import { ApproveLinkPage } from "./ApproveLinkPage";
 
 /** Other devices that are waiting for this one to let them in. */
 export const LinkRequests = observer(function LinkRequests() {
@@ -14,8 +15,7 @@ export const LinkRequests = observer(function LinkRequests() {
   const { keys } = useProfile();
   if (keys.status !== "linked") return null;
   return keys.links.requests.map((request) => {
-    async function review() {
-      const { ApproveLinkPage } = await import("./ApproveLinkPage");
+    function review() {
       openSheet({
         title: t("approve.title"),
         content: (sheet) => <ApproveLinkPage asked={request} sheet={sheet} />,

@@ -4,7 +4,6 @@ import { useEffect } from "react";
 import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { paths } from "../../paths";
-import { toast } from "../../ui";
 import { switchTo } from "../Account/switchTo";
 import { goTo } from "../Shell/goTo";
 
@@ -31,7 +30,7 @@ export function useTappedNotification(): void {
         );
         // It stays tapped through the switch, and that profile's screens finish the job.
         if (profile && profile !== onScreen) {
-          switchTo(profile, pathOf(tapped)).catch(toast.failure);
+          switchTo(profile, pathOf(tapped));
           return;
         }
         notifications.setTapped(undefined);

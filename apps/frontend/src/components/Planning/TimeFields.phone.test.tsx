@@ -5,12 +5,6 @@ import { Platform } from "react-native";
 import { renderInKit } from "../../../test/phone/renderInKit";
 import { PeriodFields } from "./TimeFields";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: jest.requireActual("react-native").View,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 /** What the system's picker is given: in place on iOS, and on opening its dialog on Android. */
 function pickerFor(label: RegExp) {
   const control = screen.getByLabelText(label);

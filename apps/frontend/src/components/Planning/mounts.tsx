@@ -4,46 +4,28 @@ import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank
 import { CalendarStarIcon } from "phosphor-react-native/src/icons/CalendarStar";
 import { ChartBarHorizontalIcon } from "phosphor-react-native/src/icons/ChartBarHorizontal";
 import { NotebookIcon } from "phosphor-react-native/src/icons/Notebook";
-import { lazy, Suspense } from "react";
 import { useProfile } from "../../contexts/profile";
 import { t as translate, useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import type { Unsent } from "../../stores/outbox/Unsent";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import { Badge, Column, Divider, SkeletonRows, type MenuItem } from "../../ui";
+import { Badge, Column, Divider, type MenuItem } from "../../ui";
 import { SidebarRow } from "../Channels/SidebarRow";
 import type { Chat } from "../Chat/Chat.types";
-import { EventSkeleton } from "../Events/EventSkeleton";
+import { openServerEvents } from "../Events/EventList";
+import { SharedEvent } from "../Events/SharedEvent";
 import type { BodyProps } from "../Message/Body.types";
+import { openNote } from "../Notes/NotePage";
+import { openPollForm } from "../Polls/PollFormPage";
 import { goTo } from "../Shell/goTo";
 
 const CARD_WIDTH_PT = 440;
-
-/** One chunk holds these screens with their date, recurrence and difference libraries. */
-const loadScreens = () => import("./screens");
-
-const Calendar = lazy(async () => ({
-  default: (await loadScreens()).CalendarScreen,
-}));
-const SharedEvent = lazy(async () => ({
-  default: (await loadScreens()).SharedEvent,
-}));
-
-export function CalendarRoute() {
-  return (
-    <Suspense fallback={<SkeletonRows />}>
-      <Calendar />
-    </Suspense>
-  );
-}
 
 export function EventPart({ message: { eventId }, onMenu }: BodyProps) {
   if (!eventId) return null;
   return (
     <Column maxWidth={CARD_WIDTH_PT} py={1}>
-      <Suspense fallback={<EventSkeleton />}>
-        <SharedEvent eventId={eventId} onMenu={onMenu} />
-      </Suspense>
+      <SharedEvent eventId={eventId} onMenu={onMenu} />
     </Column>
   );
 }
@@ -56,12 +38,12 @@ export function PlanningShortcuts({ server }: { server: JoinedServer }) {
       <SidebarRow
         icon={CalendarStarIcon}
         name={t("events.title")}
-        onPress={async () => (await loadScreens()).openServerEvents(server)}
+        onPress={() => openServerEvents(server)}
       />
       <SidebarRow
         icon={NotebookIcon}
         name={t("notes.title")}
-        onPress={async () => (await loadScreens()).openNote(profile, server)}
+        onPress={() => openNote(profile, server)}
       />
       <Column px={2} py={1.5}>
         <Divider />
@@ -89,12 +71,12 @@ export function pollEntry(chat: Chat): MenuItem {
   return {
     label: translate("planning:poll.title"),
     icon: ChartBarHorizontalIcon,
-    onPress: async () => (await loadScreens()).openPollForm(chat),
+    onPress: () => openPollForm(chat),
   };
 }
 
 /** Words go back into the composer, and a poll back into its form. */
 export async function editUnsent(chat: Chat, unsent: Unsent): Promise<void> {
-  if (unsent.poll) (await loadScreens()).openPollForm(chat, unsent);
+  if (unsent.poll) openPollForm(chat, unsent);
   else await chat.editor.takeBack(unsent);
 }

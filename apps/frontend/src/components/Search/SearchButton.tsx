@@ -4,6 +4,7 @@ import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { IconButton } from "../../ui";
 import { useShell } from "../Shell/useShell";
+import { SearchPanel } from "./SearchPanel";
 
 export function SearchButton(place: {
   server: JoinedServer;
@@ -11,15 +12,11 @@ export function SearchButton(place: {
 }) {
   const { t } = useTranslation("boards");
   const { openSide } = useShell();
-  const open = async () => {
-    const { SearchPanel } = await import("./SearchPanel");
-    openSide(<SearchPanel {...place} />);
-  };
   return (
     <IconButton
       icon={MagnifyingGlassIcon}
       label={t("search.title")}
-      onPress={open}
+      onPress={() => openSide(<SearchPanel {...place} />)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { OtherAccountBanners } from "../Account/OtherAccountBanners";
 import { CallLayer } from "../Calls/mounts";
 import { LiveBanner } from "../Live/LiveBanner";
@@ -6,12 +7,15 @@ import { useQuickSwitcher } from "../QuickSwitcher/useQuickSwitcher";
 import { StudioBanner } from "../Studio/mounts";
 import { ExpiredToolBanner } from "../Work/mounts";
 import { OfflineBanner, UpdateBanner } from "./Banners";
-import type { Place } from "./place";
 import { RollbackBanner } from "./RollbackBanner";
 
 /** Mounted above the panels for as long as a profile is active. */
-export function AlwaysOn({ place }: { place: Place }) {
-  useQuickSwitcher(place.serverId);
+export const AlwaysOn = memo(function AlwaysOn({
+  serverId,
+}: {
+  serverId?: string;
+}) {
+  useQuickSwitcher(serverId);
   return (
     <>
       <OfflineBanner />
@@ -25,4 +29,4 @@ export function AlwaysOn({ place }: { place: Place }) {
       <CallLayer />
     </>
   );
-}
+});

@@ -10,7 +10,7 @@ import { InboxButton } from "../Inbox/InboxButton";
 import { destinationsOf } from "./destinations";
 import { goTo } from "./goTo";
 import { OwnRow } from "./OwnRow";
-import { placeOf, type Place } from "./place";
+import { placeOf } from "./place";
 import { useWhereabouts } from "./useWhereabouts";
 
 const Destinations = observer(function Destinations({
@@ -37,7 +37,7 @@ const Destinations = observer(function Destinations({
 });
 
 /** The user's own corner. On phones it is the tab bar too. */
-export const Dock = observer(function Dock({ place }: { place: Place }) {
+export const Dock = observer(function Dock({ area }: { area: string }) {
   const { t } = useTranslation("shell");
   const wide = useIsWide();
   return (
@@ -46,7 +46,7 @@ export const Dock = observer(function Dock({ place }: { place: Place }) {
       {!wide && (
         <Row gap={1}>
           <Column flex>
-            <Destinations area={place.area} />
+            <Destinations area={area} />
           </Column>
           <InboxButton />
         </Row>

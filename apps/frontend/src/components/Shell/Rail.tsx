@@ -22,7 +22,6 @@ import { openJoin } from "../Invites/openJoin";
 import { openCreateServer } from "../Servers/openCreateServer";
 import { ServerIcon } from "../Servers/ServerIcon";
 import { goTo } from "./goTo";
-import type { Place } from "./place";
 import { RAIL_ICON_PT, RailItem } from "./RailItem";
 import { waitingFor } from "./waiting";
 
@@ -62,13 +61,18 @@ function Disc({ icon }: { icon: Glyph }) {
   );
 }
 
-export const Rail = observer(function Rail({ place }: { place: Place }) {
+export const Rail = observer(function Rail({
+  serverId,
+  isDiscover,
+}: {
+  serverId?: string;
+  isDiscover: boolean;
+}) {
   const { t } = useTranslation("shell");
   const { brand } = useTheme().intents;
   const profile = useProfile();
   const { direct } = waitingFor(profile);
-  const isDiscover = place.path === paths.discover;
-  const isHome = !place.serverId && !isDiscover;
+  const isHome = !serverId && !isDiscover;
   const offerWaysIn = (anchor: Anchor) =>
     openMenu({
       anchor,
@@ -111,7 +115,7 @@ export const Rail = observer(function Rail({ place }: { place: Place }) {
           <RailServer
             key={server.id}
             server={server}
-            isSelected={server.id === place.serverId}
+            isSelected={server.id === serverId}
           />
         ))}
         <RailItem name={t("rail.add")} isSelected={false} onPress={offerWaysIn}>

@@ -1,11 +1,10 @@
 import { observer } from "mobx-react";
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
 import { HashIcon } from "phosphor-react-native/src/icons/Hash";
-import { Suspense, type ReactNode } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
-import { Button, EmptyState, Screen, SkeletonRows, useIsWide } from "../../ui";
+import { Button, EmptyState, Screen, useIsWide } from "../../ui";
 import { channelIcon } from "../Channels/channelIcons";
 import { ChannelList } from "../Channels/ChannelList";
 import { ChatHeader } from "../Chat/ChatHeader";
@@ -60,7 +59,9 @@ export const ServerCentre = observer(function ServerCentre(scene: Scene) {
 
   const { server, channel } = scene;
   const View = channel && CHANNEL_VIEWS[channel.type];
-  const framed = (content: ReactNode) => (
+  if (server && View)
+    return <View key={channel.id} server={server} channel={channel} />;
+  return (
     <Screen
       scroll
       edges={["bottom"]}
@@ -70,14 +71,8 @@ export const ServerCentre = observer(function ServerCentre(scene: Scene) {
         />
       }
     >
-      {content}
+      <Absence {...scene} />
     </Screen>
-  );
-  if (!server || !channel || !View) return framed(<Absence {...scene} />);
-  return (
-    <Suspense key={channel.id} fallback={framed(<SkeletonRows />)}>
-      <View server={server} channel={channel} />
-    </Suspense>
   );
 });
 

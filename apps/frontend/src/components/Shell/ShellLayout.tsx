@@ -2,6 +2,7 @@ import { Slot } from "expo-router";
 import { observer } from "mobx-react";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useProfile } from "../../contexts/profile";
+import { paths } from "../../paths";
 import { Column, useTheme } from "../../ui";
 import { HomeList } from "../Home/HomeList";
 import { AlwaysOn } from "./AlwaysOn";
@@ -42,8 +43,13 @@ export const ShellLayout = observer(function ShellLayout() {
   const { shell, panel, guest, isSideOpen, slideTo } = usePanels(scene);
 
   const panels = {
-    rail: <Rail place={place} />,
-    dock: <Dock place={place} />,
+    rail: (
+      <Rail
+        serverId={place.serverId}
+        isDiscover={place.path === paths.discover}
+      />
+    ),
+    dock: <Dock area={place.area} />,
     list: place.serverId ? <ServerList {...scene} /> : <HomeList />,
     centre: (
       <Column flex role="main">
@@ -69,7 +75,7 @@ export const ShellLayout = observer(function ShellLayout() {
           edges={["top", "left", "right"]}
           style={{ flex: 1, backgroundColor: ground }}
         >
-          <AlwaysOn place={place} />
+          <AlwaysOn serverId={place.serverId} />
           {wide ? (
             <ColumnFrame
               {...panels}

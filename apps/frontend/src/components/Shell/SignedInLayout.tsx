@@ -3,15 +3,14 @@ import { observer } from "mobx-react";
 import { use, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { useDevice } from "../../contexts/device";
-import { ProfileContext, useProfile } from "../../contexts/profile";
+import { ProfileContext } from "../../contexts/profile";
 import { paths } from "../../paths";
 import type { Profile } from "../../stores/Profile";
-import { Whereabouts } from "../../stores/Whereabouts";
 import { useTheme } from "../../ui";
 import { authLink } from "../Auth/errand";
 import { useTappedNotification } from "../Notifications/useTappedNotification";
 import { isColdStart } from "./coldStart";
-import { useWhereabouts, WhereaboutsContext } from "./useWhereabouts";
+import { useWhereabouts } from "./useWhereabouts";
 
 /** The profile whose screens are mounted. A change of profile mounts them anew, at the same address. */
 let onStage: string | undefined;
@@ -67,26 +66,8 @@ function Screens({ arrival }: { arrival: Arrival }) {
   );
 }
 
-const Restored = observer(function Restored({ arrival }: { arrival: Arrival }) {
-  const profile = useProfile();
-  const [whereabouts, setWhereabouts] = useState<Whereabouts>();
-  useEffect(() => {
-    const store = new Whereabouts(profile);
-    profile.lifetime.inBackground(
-      store.restore().finally(() => setWhereabouts(store)),
-    );
-  }, [profile]);
-
-  if (!whereabouts || !profile.isRestored) return null;
-  return (
-    <WhereaboutsContext value={whereabouts}>
-      <Screens arrival={arrival} />
-    </WhereaboutsContext>
-  );
-});
-
 /** Lets in those who have signed up, and sends the rest to do so and come back. */
-export function SignedInLayout() {
+export const SignedInLayout = observer(function SignedInLayout() {
   const profile = use(ProfileContext);
   const address = useUnstableGlobalHref();
   const [arrival] = useState(() => arrivalAt(address, profile));
@@ -98,7 +79,8 @@ export function SignedInLayout() {
     };
   }, [profile]);
 
-  if (profile?.hasFinishedSignUp) return <Restored arrival={arrival} />;
+  if (profile?.hasFinishedSignUp)
+    return profile.isRestored && <Screens arrival={arrival} />;
   const next = arrival.isInherited ? undefined : arrival.address;
   return <Redirect href={authLink(profile ? "signUp" : "signIn", { next })} />;
-}
+});

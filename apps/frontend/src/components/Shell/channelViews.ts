@@ -1,8 +1,10 @@
 import type { Channel } from "@bandstand/protocol";
-import { lazy, type ComponentType } from "react";
+import type { ComponentType } from "react";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import { VoiceView } from "../Calls/lazy";
+import { BoardView } from "../Board/BoardView";
+import { VoiceView } from "../Calls/VoiceView";
 import { ChannelView } from "../Chat/ChannelView";
+import { ForumView } from "../Forum/ForumView";
 
 type View = ComponentType<{ server: JoinedServer; channel: Channel }>;
 
@@ -10,10 +12,6 @@ type View = ComponentType<{ server: JoinedServer; channel: Channel }>;
 export const CHANNEL_VIEWS: Partial<Record<Channel["type"], View>> = {
   text: ChannelView,
   voice: VoiceView,
-  forum: lazy(async () => ({
-    default: (await import("../Forum/ForumView")).ForumView,
-  })),
-  board: lazy(async () => ({
-    default: (await import("../Board/BoardView")).BoardView,
-  })),
+  forum: ForumView,
+  board: BoardView,
 };

@@ -108,8 +108,8 @@ export class SealedCourier implements Courier {
   /** In a channel the host finds these. Here it cannot read the body. */
   private async mentionsIn(id: string, body: string): Promise<string[]> {
     if (!body.includes("@")) return [];
-    const { dms, people } = this.profile;
-    const { findHandles } = await import("@bandstand/protocol/markdown");
+    const { dms, people, services } = this.profile;
+    const { findHandles } = await services.loadMarkdown();
     const handles = findHandles(body);
     return (dms.get(id)?.memberIds ?? []).filter((userId) =>
       handles.includes(people.peek(userId)?.user.username ?? ""),

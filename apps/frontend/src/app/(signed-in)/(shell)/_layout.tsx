@@ -1,1 +1,3 @@
-export { ShellLayout as default } from "../../../components/Shell/ShellLayout";
+import { signedInRoute } from "../../../components/Root/signedInRoute";
+
+export default signedInRoute("ShellLayout");

@@ -1,1 +1,3 @@
-export { CalendarRoute as default } from "../../../components/Planning/mounts";
+import { signedInRoute } from "../../../components/Root/signedInRoute";
+
+export default signedInRoute("CalendarScreen");

@@ -1,1 +1,3 @@
-export { DiscoverScreen as default } from "../../../components/Discover/DiscoverScreen";
+import { signedInRoute } from "../../../components/Root/signedInRoute";
+
+export default signedInRoute("DiscoverScreen");

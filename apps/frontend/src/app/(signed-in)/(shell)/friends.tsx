@@ -1,1 +1,3 @@
-export { FriendsScreen as default } from "../../../components/Friends/FriendsScreen";
+import { signedInRoute } from "../../../components/Root/signedInRoute";
+
+export default signedInRoute("FriendsScreen");

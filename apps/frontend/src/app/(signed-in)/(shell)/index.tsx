@@ -1,1 +1,3 @@
-export { HomeScreen as default } from "../../../components/Home/HomeScreen";
+import { signedInRoute } from "../../../components/Root/signedInRoute";
+
+export default signedInRoute("HomeScreen");

@@ -1,1 +1,3 @@
-export { WorkFeedScreen as default } from "../../../components/Work/WorkFeedScreen";
+import { signedInRoute } from "../../../components/Root/signedInRoute";
+
+export default signedInRoute("WorkFeedScreen");

@@ -1,1 +1,3 @@
-export { RemoteScreen as default } from "../../../components/Remote/RemoteScreen";
+import { signedInRoute } from "../../../components/Root/signedInRoute";
+
+export default signedInRoute("RemoteScreen");

@@ -1,3 +1,3 @@
-import { sameScreenAs } from "../../../components/Root/sameScreenAs";
+import { signedInRoute } from "../../../components/Root/signedInRoute";
 
-export default sameScreenAs(() => import("./index"));
+export default signedInRoute("SettingsScreen");

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "../../../components/Settings/SettingsScreen";
+import { signedInRoute } from "../../../components/Root/signedInRoute";
+
+export default signedInRoute("SettingsScreen");

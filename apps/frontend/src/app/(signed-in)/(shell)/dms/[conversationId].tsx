@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
-import { DmScreen } from "../../../../components/Dms/DmScreen";
+import { signedInRoute } from "../../../../components/Root/signedInRoute";
 
-export default function DmRoute() {
-  const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
-  return <DmScreen key={conversationId} conversationId={conversationId} />;
-}
+export default signedInRoute("DmRoute");

@@ -1,1 +1,3 @@
-export { ServerSettingsScreen as default } from "../../../../components/ServerSettings/ServerSettingsScreen";
+import { signedInRoute } from "../../../../components/Root/signedInRoute";
+
+export default signedInRoute("ServerSettingsScreen");
