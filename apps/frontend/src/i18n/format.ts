@@ -1,9 +1,8 @@
 import dayjs, { extend } from "dayjs";
-import localizedFormat from "dayjs/plugin/localizedFormat";
 import relativeTime from "dayjs/plugin/relativeTime";
 import { i18n, t } from "./i18n";
+import { formatAs } from "./region";
 
-extend(localizedFormat);
 extend(relativeTime);
 
 /** A date, an ISO string, or milliseconds since 1970. */
@@ -12,6 +11,8 @@ type Moment = Date | string | number;
 const NEAR_DAYS = ["time.yesterday", "time.today", "time.tomorrow"] as const;
 const SIZE_UNITS = ["bytes", "kilobytes", "megabytes", "gigabytes"] as const;
 const SIZE_STEP = 1024;
+
+const msOf = (moment: Moment): number => new Date(moment).getTime();
 
 function nearDay(moment: Moment): string | undefined {
   const key =
@@ -23,19 +24,19 @@ function nearDay(moment: Moment): string | undefined {
 
 /** "8:02 PM" */
 export const formatTime = (moment: Moment): string =>
-  dayjs(moment).format("LT");
+  formatAs("time", msOf(moment));
 
 /** "Aug 16, 2026" */
 export const formatDate = (moment: Moment): string =>
-  dayjs(moment).format("ll");
+  formatAs("date", msOf(moment));
 
-/** "Aug 16, 2026 8:02 PM" */
+/** "Aug 16, 2026, 8:02 PM" */
 export const formatDateTime = (moment: Moment): string =>
-  dayjs(moment).format("lll");
+  formatAs("dateTime", msOf(moment));
 
 /** "Today", or "August 16, 2026" */
 export const formatDay = (moment: Moment): string =>
-  nearDay(moment) ?? dayjs(moment).format("LL");
+  nearDay(moment) ?? formatAs("longDate", msOf(moment));
 
 /** "Today at 8:02 PM", or the date and time */
 export function formatMessageTime(moment: Moment): string {

@@ -3,4 +3,5 @@ export { describeError, describeIssue } from "./describeError";
 export * from "./format";
 export { i18n, t } from "./i18n";
 export { LANGUAGES, type Language } from "./languages";
+export { formatAs, ownLocale, ownZone } from "./region";
 export { deviceLanguage, setLanguage } from "./setLanguage";

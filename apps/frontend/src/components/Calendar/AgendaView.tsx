@@ -3,10 +3,10 @@ import { observer } from "mobx-react";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import { useState } from "react";
 import { useProfile } from "../../contexts/profile";
-import { useTranslation } from "../../i18n";
+import { ownZone, useTranslation } from "../../i18n";
 import { daysFrom } from "../../stores/planning/agenda";
 import { Button, Column, EmptyState } from "../../ui";
-import { formatShortDay, ownZone } from "../Planning/when";
+import { formatShortDay } from "../Planning/when";
 import { DayList } from "./DayList";
 
 const DAYS_AT_A_TIME = 90;

@@ -7,7 +7,7 @@ import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useEffect, useState } from "react";
 import { useProfile } from "../../contexts/profile";
-import { useTranslation } from "../../i18n";
+import { ownZone, useTranslation } from "../../i18n";
 import {
   Button,
   Fab,
@@ -23,7 +23,6 @@ import { openFriendEvents } from "../Events/EventList";
 import { eventPage } from "../Events/EventPage";
 import { useMinute } from "../Events/useEvents";
 import { ListPending } from "../Friends/ListPending";
-import { ownZone } from "../Planning/when";
 import { useShell } from "../Shell/useShell";
 import { AgendaView } from "./AgendaView";
 import { openEntryForm } from "./EntryFormPage";

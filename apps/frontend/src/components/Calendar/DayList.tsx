@@ -1,10 +1,9 @@
 import { isToday } from "@internationalized/date";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "../../i18n";
+import { formatAs, ownZone, useTranslation } from "../../i18n";
 import type { Day, Plan } from "../../stores/planning/agenda";
 import { Chip, Column, FAB_CLEARANCE_PT, Row, Text } from "../../ui";
-import { formatAs, ownZone } from "../Planning/when";
 import { PlanRow } from "./PlanRow";
 
 function DayHeading({ day }: { day: Day }) {

@@ -12,7 +12,7 @@ import { isToday, type CalendarDate } from "@internationalized/date";
 import { useState } from "react";
 import { z } from "zod";
 import { useProfile } from "../../contexts/profile";
-import { t as translate, useTranslation } from "../../i18n";
+import { ownZone, t as translate, useTranslation } from "../../i18n";
 import {
   Button,
   confirm,
@@ -25,7 +25,6 @@ import {
   type Sheet,
 } from "../../ui";
 import { hourFrom, PeriodFields, wholeHourAfter } from "../Planning/TimeFields";
-import { ownZone } from "../Planning/when";
 
 const USUAL_START = "09:00";
 const USUAL_END = "10:00";

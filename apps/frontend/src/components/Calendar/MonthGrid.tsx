@@ -3,14 +3,13 @@ import {
   isSameMonth,
   type CalendarDate,
 } from "@internationalized/date";
-import { formatNumber, useTranslation } from "../../i18n";
+import { formatAs, formatNumber, useTranslation } from "../../i18n";
 import {
   DAYS_PER_WEEK,
   type Day,
   type Plan,
 } from "../../stores/planning/agenda";
 import { Column, Row, Tappable, TARGET_PT, Text, useTheme } from "../../ui";
-import { formatAs } from "../Planning/when";
 import { intentOf } from "./PlanRow";
 
 const MOST_MARKS = 3;

@@ -10,7 +10,7 @@ import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { useProfile } from "../../contexts/profile";
-import { useTranslation } from "../../i18n";
+import { formatAs, ownLocale, ownZone, useTranslation } from "../../i18n";
 import { monthAround } from "../../stores/planning/agenda";
 import {
   Button,
@@ -21,7 +21,6 @@ import {
   Row,
   Text,
 } from "../../ui";
-import { formatAs, ownLocale, ownZone } from "../Planning/when";
 import { DayList } from "./DayList";
 import { MonthGrid } from "./MonthGrid";
 

@@ -1,6 +1,6 @@
 import { observer } from "mobx-react";
 import { useProfile } from "../../contexts/profile";
-import { t as translate, useTranslation } from "../../i18n";
+import { formatAs, t as translate, useTranslation } from "../../i18n";
 import type { Day, Plan } from "../../stores/planning/agenda";
 import {
   Chip,
@@ -12,7 +12,7 @@ import {
   type Intent,
 } from "../../ui";
 import { eventPage } from "../Events/EventPage";
-import { formatAs, formatShortDay } from "../Planning/when";
+import { formatShortDay } from "../Planning/when";
 import { openEntryForm } from "./EntryFormPage";
 
 export function intentOf({ event, answer }: Plan): Intent {

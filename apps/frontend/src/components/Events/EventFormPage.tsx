@@ -15,20 +15,21 @@ import { useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import { z } from "zod";
 import { useProfile } from "../../contexts/profile";
-import { t as translate, useTranslation } from "../../i18n";
+import { ownZone, t as translate, useTranslation } from "../../i18n";
 import {
   Column,
   Divider,
+  type PageOptions,
   Select,
+  type Sheet,
   SubmitButton,
   TextField,
   useForm,
-  type PageOptions,
-  type Sheet,
+  useTheme,
 } from "../../ui";
 import { channelIcon } from "../Channels/channelIcons";
 import { hourFrom, PeriodFields, wholeHourAfter } from "../Planning/TimeFields";
-import { describeRepeat, ownZone, wallMs, zoneName } from "../Planning/when";
+import { describeRepeat, wallMs, zoneName } from "../Planning/when";
 import { InviteeField } from "./InviteeField";
 import { useServerOf } from "./useEvents";
 
@@ -117,6 +118,7 @@ const EventFormPage = observer(function EventFormPage({
   sheet: Sheet;
 }) {
   const { t } = useTranslation(["planning", "common"]);
+  const { reducedMotion } = useTheme();
   const { api, services } = useProfile();
   const rooms =
     useServerOf({ serverId })?.channels.filter(
@@ -146,8 +148,9 @@ const EventFormPage = observer(function EventFormPage({
   const scroller = useRef<ScrollView>(null);
   const hasFaultAtTop = TOP_FIELDS.some((name) => form.field(name).error);
   useEffect(() => {
-    if (hasFaultAtTop) scroller.current?.scrollTo({ y: 0 });
-  }, [hasFaultAtTop, form.submitting]);
+    if (hasFaultAtTop)
+      scroller.current?.scrollTo({ y: 0, animated: !reducedMotion });
+  }, [hasFaultAtTop, form.submitting, reducedMotion]);
 
   return (
     <>

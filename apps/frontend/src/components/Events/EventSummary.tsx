@@ -7,15 +7,9 @@ import { RepeatIcon } from "phosphor-react-native/src/icons/Repeat";
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
 import type { ReactNode } from "react";
 import { useProfile } from "../../contexts/profile";
-import { formatNumber, useTranslation } from "../../i18n";
+import { formatAs, formatNumber, ownZone, useTranslation } from "../../i18n";
 import { Chip, Column, Icon, Row, Text, useTheme, type Glyph } from "../../ui";
-import {
-  describeRepeat,
-  formatAs,
-  formatOccurrence,
-  ownZone,
-  zoneName,
-} from "../Planning/when";
+import { describeRepeat, formatOccurrence, zoneName } from "../Planning/when";
 import { useMinute, useServerOf } from "./useEvents";
 
 const TILE_PT = 48;

@@ -1,9 +1,9 @@
 import { wallTimeOf } from "@bandstand/protocol/schedule";
 import { useRef } from "react";
-import { useTranslation } from "../../i18n";
+import { ownZone, useTranslation } from "../../i18n";
 import { Field, Row } from "../../ui";
 import { TimeInput } from "./TimeInput";
-import { ownZone, wallMs } from "./when";
+import { wallMs } from "./when";
 
 const HOUR_MS = 60 * 60 * 1000;
 

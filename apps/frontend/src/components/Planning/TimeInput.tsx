@@ -4,10 +4,10 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
 import { Platform } from "react-native";
-import { useTranslation } from "../../i18n";
+import { formatAs, ownLocale, useTranslation } from "../../i18n";
 import { Tappable, TARGET_PT, Text, useTheme } from "../../ui";
 import type { TimeInputProps } from "./TimeInput.types";
-import { formatAs, ownLocale, wallMs } from "./when";
+import { wallMs } from "./when";
 
 const { firstDay, lastDay } = PLANNING_LIMITS;
 

@@ -9,7 +9,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { useState } from "react";
 import { z } from "zod";
-import { t as translate, useTranslation } from "../../i18n";
+import { ownZone, t as translate, useTranslation } from "../../i18n";
 import type { Unsent } from "../../stores/outbox/Unsent";
 import {
   Button,
@@ -26,7 +26,6 @@ import {
 } from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
 import { TimeField, wholeHourAfter } from "../Planning/TimeFields";
-import { ownZone } from "../Planning/when";
 
 const OPEN_FOR_HOURS = 24;
 const { min, max } = PLANNING_LIMITS.options;
