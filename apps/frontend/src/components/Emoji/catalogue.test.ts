@@ -1,11 +1,16 @@
 import { emoji as reaction } from "@bandstand/protocol";
 import { expect, it } from "vitest";
 import { searchEmoji } from "./catalogue";
+import { loadLocalNames } from "./localNames";
 import { emojiOfGroup } from "./unicodeEmoji";
 
-const sections = [0, 1, 3, 4, 5, 6, 7, 8, 9].map((group) => ({
-  emoji: emojiOfGroup(group, 3),
-}));
+async function sectionsIn(language) {
+  const names = await loadLocalNames(language);
+  return [0, 1, 3, 4, 5, 6, 7, 8, 9].map((group) => ({
+    emoji: emojiOfGroup(group, 3, names),
+  }));
+}
+const sections = await sectionsIn("en");
 
 it.each([
   ["tent", "⛺"],
@@ -15,6 +20,17 @@ it.each([
   ["pinata", "🪅"],
 ])("%j finds %s first", (query, text) => {
   expect(searchEmoji(sections, query)[0].text).toBe(text);
+});
+
+it.each([
+  ["de", "Zelt", "⛺"],
+  ["de", "tent", "⛺"],
+  ["fr", "glacon", "🧊"],
+  ["ru", "палатка", "⛺"],
+  ["ja", "テント", "⛺"],
+  ["zh-Hans", "日葵", "🌻"],
+])("in %s, %j finds %s first", async (language, query, text) => {
+  expect(searchEmoji(await sectionsIn(language), query)[0].text).toBe(text);
 });
 
 it("offers only what the host takes as a reaction, spelt as the host spells it", () => {

@@ -7,7 +7,7 @@ export interface EmojiChoice {
   label: string;
   /** What is typed between colons. */
   shortcode: string;
-  /** Other words that find it, in lower case. */
+  /** Other words that find it, folded for search. */
   keywords?: string;
 }
 
@@ -17,6 +17,9 @@ export interface EmojiSection {
   icon: Glyph;
   emoji: EmojiChoice[];
 }
+
+/** These are written without spaces, so a word can start anywhere. */
+const UNSPACED = /[\u3040-\u30ff\u4e00-\u9fff]/;
 
 function wordsOf(text: string): string {
   return ` ${foldForSearch(text).replace(/[_:]/g, " ").trim()}`;
@@ -28,13 +31,14 @@ export function searchEmoji(
   query: string,
 ): EmojiChoice[] {
   const wanted = wordsOf(query);
+  const anywhere = UNSPACED.test(wanted) ? wanted.trim() : wanted;
   const ranks: [EmojiChoice[], EmojiChoice[], EmojiChoice[]] = [[], [], []];
   for (const choice of sections.flatMap(({ emoji }) => emoji)) {
     const names = [choice.shortcode, choice.label].map(wordsOf);
     if (names.includes(wanted)) ranks[0].push(choice);
     else if (names.some((name) => name.startsWith(wanted)))
       ranks[1].push(choice);
-    else if (`${names.join("")} ${choice.keywords ?? ""}`.includes(wanted))
+    else if (`${names.join("")} ${choice.keywords ?? ""}`.includes(anywhere))
       ranks[2].push(choice);
   }
   return ranks.flat();

@@ -13,6 +13,7 @@ import { useTranslation } from "../../i18n";
 import { useServerEmoji } from "../Art/useServerEmoji";
 import type { EmojiSection } from "./catalogue";
 import { habitsOf } from "./EmojiHabits";
+import { loadLocalNames } from "./localNames";
 
 /** Unicode's groups. The one left out holds parts of emoji, such as hair. */
 const GROUPS = [
@@ -39,16 +40,19 @@ export function useEmojiSections(
   serverId: string | undefined,
   { enabled = true } = {},
 ): Sections {
-  const { t } = useTranslation("chat");
+  const { t, i18n } = useTranslation("chat");
   const { tone } = habitsOf(useProfile());
   const own = useServerEmoji(serverId);
   const { data, error, refetch } = useQuery({
-    queryKey: ["unicodeEmoji", tone],
+    queryKey: ["unicodeEmoji", tone, i18n.language],
     queryFn: async () => {
-      const { emojiOfGroup } = await import("./unicodeEmoji");
+      const [{ emojiOfGroup }, localNames] = await Promise.all([
+        import("./unicodeEmoji"),
+        loadLocalNames(i18n.language),
+      ]);
       return GROUPS.map(({ group, ...rest }) => ({
         ...rest,
-        emoji: emojiOfGroup(group, tone),
+        emoji: emojiOfGroup(group, tone, localNames),
       }));
     },
     enabled,
