@@ -1,4 +1,4 @@
-// Makes the app's call sounds: a small glockenspiel, as a park band would carry.
+// Makes the app's sounds: a small glockenspiel, as a park band would carry.
 import { mkdir, writeFile } from "node:fs/promises";
 import { toWav } from "./wav";
 
@@ -26,6 +26,15 @@ interface Tune {
   /** One a beat. */
   notes: (number | null)[];
 }
+
+/** Short and quiet, since it plays over a conversation. */
+const cue = (...notes: number[]): Tune => ({
+  seconds: 0.3,
+  loudness: 0.12,
+  ringSec: 0.05,
+  beatSec: 0.06,
+  notes,
+});
 
 const TUNES: Record<string, Tune> = {
   ring: {
@@ -55,6 +64,19 @@ const TUNES: Record<string, Tune> = {
     ringSec: 0.1,
     beatSec: 0.1,
     notes: [D5, A4, D4],
+  },
+  mute: cue(D5, A4),
+  unmute: cue(A4, D5),
+  deafen: cue(A4, D4),
+  undeafen: cue(D4, A4),
+  share: cue(D5, E5, A5),
+  unshare: cue(A5, E5, D5),
+  message: {
+    seconds: 0.6,
+    loudness: 0.16,
+    ringSec: 0.12,
+    beatSec: 0.09,
+    notes: [A5, F_SHARP5],
   },
 };
 

@@ -28,6 +28,9 @@ export const serverSchema = z.object({
 });
 export type Server = z.infer<typeof serverSchema>;
 
+/** The name that the owner's role has until it is given another. */
+export const OWNER_ROLE_NAME = "Owner";
+
 export const roleSchema = z.object({
   id,
   serverId: id,

@@ -2,6 +2,7 @@ import {
   ALL_PERMISSIONS,
   DEFAULT_PERMISSIONS,
   LIMITS,
+  OWNER_ROLE_NAME,
   type CheckedInput,
   type ServerDetail,
 } from "@bandstand/protocol";
@@ -40,7 +41,7 @@ const EVERYONE_ROLE = {
 /** It sits above the place of every role that can be added. */
 const OWNER_ROLE = {
   kind: "owner",
-  name: "Owner",
+  name: OWNER_ROLE_NAME,
   color: "",
   position: LIMITS.rolesPerServer,
   permissions: ALL_PERMISSIONS,

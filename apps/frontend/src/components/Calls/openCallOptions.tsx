@@ -110,7 +110,7 @@ const Options = observer(function Options({
 }: {
   session: CallSession;
 }) {
-  const { services, account } = useProfile();
+  const { services, account, calls } = useProfile();
   const plan = account?.plan ?? "free";
   return (
     <>
@@ -120,6 +120,14 @@ const Options = observer(function Options({
         <DeviceChoices />
       )}
       <PushToTalk />
+      <ListGroup>
+        <SwitchRow
+          title={t("calls:options.cues")}
+          description={t("calls:options.cuesHint")}
+          value={calls.preferences.chosen.playsCues}
+          onChange={(playsCues) => calls.preferences.choose({ playsCues })}
+        />
+      </ListGroup>
       {services.rtc.openScreen && (
         <ListGroup
           footer={

@@ -13,6 +13,7 @@ import { Emoji } from "../Emoji/Emoji";
 import { habitsOf } from "../Emoji/EmojiHabits";
 import { useEmojiSections } from "../Emoji/useEmojiSections";
 import { AuthorAvatar } from "../Message/Author";
+import { roleName } from "../Roles/roleName";
 import type { Completion } from "./completion";
 
 const MOST_OF_A_KIND = 8;
@@ -77,12 +78,15 @@ function useMentions(chat: Chat, query: string | undefined): Suggestion[] {
     }));
   const roles = (servers.get(serverId)?.roles ?? [])
     .filter(({ kind, name }) => kind !== "everyone" && roleHandle(name))
-    .map(({ name, color }) => ({
-      text: `@${roleHandle(name)}`,
-      title: name,
+    .map((role) => ({
+      text: `@${roleHandle(role.name)}`,
+      title: roleName(role),
       detail: t("suggestions.role"),
       picture: (
-        <Icon glyph={AtIcon} color={color ? readable(color) : undefined} />
+        <Icon
+          glyph={AtIcon}
+          color={role.color ? readable(role.color) : undefined}
+        />
       ),
     }));
   const everyone = {

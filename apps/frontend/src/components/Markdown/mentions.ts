@@ -1,6 +1,7 @@
 import { EVERYONE } from "@bandstand/protocol";
 import { roleHandle } from "@bandstand/protocol/markdown";
 import type { Profile } from "../../stores/Profile";
+import { roleName } from "../Roles/roleName";
 
 /** Whom a body's handles can stand for. Any other handle is plain text. */
 export interface Audience {
@@ -26,7 +27,8 @@ export function findMentioned(
     if (id === EVERYONE) {
       if (handle === EVERYONE) return { name: EVERYONE };
     } else if (role) {
-      if (roleHandle(role.name) === handle) return role;
+      if (roleHandle(role.name) === handle)
+        return { name: roleName(role), color: role.color };
     } else {
       const person = people.get(id, serverId);
       if (person?.user.username === handle) {

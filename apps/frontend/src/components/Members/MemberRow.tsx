@@ -6,6 +6,7 @@ import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { Avatar, Column, Icon, Row, Tappable, Text, useTheme } from "../../ui";
 import { openProfile } from "../Profile/openProfile";
+import { roleName } from "../Roles/roleName";
 
 const OFFLINE_OPACITY = 0.5;
 
@@ -67,7 +68,7 @@ export const MemberRow = observer(function MemberRow({
         </Row>
         {highestRole && (
           <Text variant="caption" tone="muted" lines={1}>
-            {highestRole.name}
+            {roleName(highestRole)}
           </Text>
         )}
       </Column>

@@ -88,6 +88,23 @@ const ThisDevice = observer(function ThisDevice({
   );
 });
 
+const Chime = observer(function Chime() {
+  const { t } = useTranslation("account");
+  const { notifications, services } = useDevice();
+  // A notification brings the system's own sound.
+  if (services.calls.isPhone || notifications.permission === "granted")
+    return null;
+  return (
+    <ListGroup>
+      <SwitchRow
+        title={t("notifications.chime")}
+        value={notifications.choices.chimes}
+        onChange={(chimes) => notifications.choose({ chimes })}
+      />
+    </ListGroup>
+  );
+});
+
 interface ChoiceProps {
   name: PushSwitch;
   saved: boolean;
@@ -149,6 +166,7 @@ export function NotificationsPage() {
   return (
     <SettingsPage>
       <ThisDevice hasRelay={!!data?.relayKey} />
+      <Chime />
       {choices()}
     </SettingsPage>
   );

@@ -4,6 +4,7 @@ import { formatNumber } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import { Chip } from "../../ui";
 import { RoleDot } from "./RoleDot";
+import { roleName } from "./roleName";
 
 interface Props {
   server: JoinedServer;
@@ -21,11 +22,11 @@ export const RoleChips = observer(function RoleChips({
   const held = server.roles.filter(({ id }) => member.roleIds.includes(id));
   return (
     <>
-      {held.slice(0, most).map(({ id, name, color }) => (
+      {held.slice(0, most).map((role) => (
         <Chip
-          key={id}
-          label={name}
-          leading={<RoleDot color={color} size={8} />}
+          key={role.id}
+          label={roleName(role)}
+          leading={<RoleDot color={role.color} size={8} />}
         />
       ))}
       {held.length > most && (

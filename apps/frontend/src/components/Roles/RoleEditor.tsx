@@ -26,6 +26,7 @@ import { SettingsPage } from "../Settings/SettingsPage";
 import { ColorField } from "./ColorField";
 import { NEWCOMER } from "./powers";
 import { openRoleHolders } from "./RoleHoldersPage";
+import { roleName } from "./roleName";
 
 export const RoleEditor = observer(function RoleEditor({
   server,
@@ -49,7 +50,7 @@ export const RoleEditor = observer(function RoleEditor({
     allows(inherited & ~bits.value, permission);
   return (
     <SettingsPage
-      title={name}
+      title={roleName(role)}
       subtitle={t("roles.editor")}
       onBack={() => closeItem("roles", server.id)}
       footer={<UnsavedBar form={form} />}

@@ -23,6 +23,7 @@ import { openNewRole } from "./NewRolePage";
 import { ranksAbove } from "./powers";
 import { RoleDot } from "./RoleDot";
 import { RoleEditor } from "./RoleEditor";
+import { roleName } from "./roleName";
 
 /** What stands in for the grip of a role that cannot be moved. */
 const MARKS = {
@@ -46,7 +47,8 @@ const RoleCard = observer(function RoleCard({
 }: CardProps) {
   const { t } = useTranslation("community");
   const { api } = useProfile();
-  const { id: roleId, name, kind, color } = role;
+  const { id: roleId, kind, color } = role;
+  const name = roleName(role);
   const removal = deletion("roles", name, () => api.deleteRole({ roleId }));
   return (
     <SortableCard

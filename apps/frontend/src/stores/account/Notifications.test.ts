@@ -102,3 +102,20 @@ test("permission is offered once, when there is first something to tell", async 
   expect(notifications.isWorthOffering).toBe(false);
   await expect.poll(() => [...device.push.registered]).toEqual([id]);
 });
+
+test("a PC without notifications chimes for a mention, until told not to", async () => {
+  const { ada, ben, general } = await startCommunity();
+  const device = new TestDevice();
+  device.push.permission = "denied";
+  device.calls.isPhone = false;
+  const { events } = await device.signIn(ben);
+  await ada.say(general, "@everyone hello");
+  await expect.poll(() => [...device.calls.sounds]).toEqual(["message"]);
+
+  device.calls.sounds.clear();
+  await device.app.notifications.choose({ chimes: false });
+  const pushed = new Promise((resolve) => events.on("push", resolve));
+  await ada.say(general, "@everyone again");
+  await pushed;
+  expect([...device.calls.sounds]).toEqual([]);
+});

@@ -20,6 +20,8 @@ const choicesSchema = z.object({
   /** The user has answered the offer to turn notifications on. */
   wasOffered: z.boolean(),
   staysConnected: z.boolean(),
+  /** On a PC, a sound stands in for a message's notification while those are off. */
+  chimes: z.boolean().default(true),
 });
 type Choices = z.infer<typeof choicesSchema>;
 
@@ -36,7 +38,7 @@ function isPending(
 /** Turns every signed-in profile's pushes into system notifications, and hears their taps. */
 export class Notifications {
   permission: PushPermission = "unasked";
-  choices: Choices = { wasOffered: false, staysConnected: false };
+  choices: Choices = { wasOffered: false, staysConnected: false, chimes: true };
   /** A tapped notification whose place has yet to be opened. */
   tapped: TaggedPush | undefined = undefined;
   /** The host offers Web Push, and this browser could not take it up. */
@@ -114,7 +116,7 @@ export class Notifications {
       if (!isNews) return;
       if (this.permission === "granted")
         heard.set(push.topic, { ...push, accountId });
-      else this.hasMissedOne = true;
+      else this.miss(push);
     });
 
     const gateway = this.services.push;
@@ -152,6 +154,13 @@ export class Notifications {
   async forget(accountId: string): Promise<void> {
     await this.services.push.unregister(accountId);
     runInAction(() => this.addresses++);
+  }
+
+  private miss({ kind }: Push): void {
+    const { isPhone, playSound } = this.services.calls;
+    const isMessage = kind === "mention" || kind === "dm";
+    this.hasMissedOne = true;
+    if (isMessage && !isPhone && this.choices.chimes) playSound("message");
   }
 
   private async register({ id: accountId, api }: Profile): Promise<void> {

@@ -9,6 +9,7 @@ const choicesSchema = z.object({
   microphone: z.string().optional(),
   camera: z.string().optional(),
   speaker: z.string().optional(),
+  playsCues: z.boolean().default(true),
   pushToTalk: z.boolean().default(false),
   /** A `KeyboardEvent.code`. This one types nothing, so it works in the composer too. */
   talkKey: z.string().default("F8"),

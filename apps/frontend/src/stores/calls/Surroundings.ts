@@ -9,11 +9,9 @@ import {
 import type { Lifetime } from "../Lifetime";
 import type { Profile } from "../Profile";
 import type { CallSession } from "./CallSession";
-import type { SystemView } from "./device";
+import type { Sound, SystemView } from "./device";
+import { playCues } from "./playCues";
 import { whileSet } from "./whileSet";
-
-/** In a bigger room, comings and goings are silent. */
-const CHIMES_UP_TO_PEOPLE = 12;
 
 /** One call's end and the next one's start must reach the system in that order. */
 const systemTurns = new Mutex();
@@ -45,12 +43,10 @@ export class Surroundings {
         () => session.status === "ringing",
         () => playSound("ringback"),
       ),
-      reaction(
-        () => session.call?.participants.length ?? 0,
-        (count, before) => {
-          if (count <= CHIMES_UP_TO_PEOPLE && session.status !== "ringing")
-            playSound(count > before ? "join" : "leave");
-        },
+      playCues(
+        session,
+        () => profile.calls.preferences.chosen.pushToTalk,
+        (sound) => this.cue(sound),
       ),
       watchKeys?.(({ code, isDown }) => {
         if (code === profile.calls.preferences.chosen.talkKey)
@@ -68,6 +64,11 @@ export class Surroundings {
 
   setLoudspeaker(choice: boolean): void {
     this.choice = choice;
+  }
+
+  private cue(sound: Sound): void {
+    const { calls, services } = this.profile;
+    if (calls.preferences.chosen.playsCues) services.calls.playSound(sound);
   }
 
   private begin(): () => void {
@@ -93,7 +94,7 @@ export class Surroundings {
     return () => {
       stop();
       inTurn(call.end);
-      calls.playSound("leave");
+      this.cue("leave");
     };
   }
 }

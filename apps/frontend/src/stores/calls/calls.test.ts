@@ -74,6 +74,26 @@ test("every device rings until one answers, or the caller gives up", async () =>
   expect(ada.device.calls.sounds).not.toContain("ringback");
 });
 
+test("muting and deafening each have one sound, unless sounds are off", async () => {
+  const { ben, meet } = await startPair();
+  const [, session] = await meet();
+  await expect.poll(() => session.status).toBe("connected");
+  const { media } = session;
+  const heardAfter = (change) => {
+    ben.device.calls.sounds.clear();
+    change();
+    return [...ben.device.calls.sounds];
+  };
+
+  expect(heardAfter(media.toggleMute)).toEqual(["mute"]);
+  expect(heardAfter(() => media.wish({ deafened: true }))).toEqual(["deafen"]);
+  expect(heardAfter(media.toggleMute)).toEqual(["undeafen"]);
+  ben.calls.preferences.choose({ pushToTalk: true });
+  expect(heardAfter(() => media.wish({ talking: true }))).toEqual(["unmute"]);
+  ben.calls.preferences.choose({ playsCues: false });
+  expect(heardAfter(media.toggleMute)).toEqual([]);
+});
+
 test("in a group, a latecomer who had declined is linked to both of the others", async () => {
   const { host, ada, ben } = await startPair();
   const cleo = await phoneOf(await host.person("Cleo"));

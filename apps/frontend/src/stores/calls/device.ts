@@ -1,6 +1,17 @@
 import type { Cancel } from "@bandstand/client";
 
-export type Sound = "ring" | "ringback" | "join" | "leave";
+export type Sound =
+  | "ring"
+  | "ringback"
+  | "join"
+  | "leave"
+  | "mute"
+  | "unmute"
+  | "deafen"
+  | "undeafen"
+  | "share"
+  | "unshare"
+  | "message";
 
 /** What the system may do to a call, or tell it. */
 export interface SystemRequests {
