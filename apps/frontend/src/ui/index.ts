@@ -1,6 +1,7 @@
 export type { Anchor, PressHandler } from "./base/anchor";
 export { Card, Column, Row, Surface } from "./base/Box";
 export type { BoxProps } from "./base/boxStyle";
+export { feel } from "./base/feel";
 export { Icon, type Glyph } from "./base/Icon";
 export { keyProps } from "./base/pointer";
 export { Tappable, type TappableProps } from "./base/Tappable";
@@ -16,6 +17,7 @@ export { Slider } from "./controls/Slider";
 export { Tabs } from "./controls/Tabs";
 export { SearchField, TextField } from "./controls/TextField";
 export { CheckboxRow, RadioRow, Switch, SwitchRow } from "./controls/Toggles";
+export { Arriving } from "./display/Arriving";
 export { Avatar, type AvatarProps } from "./display/Avatar";
 export { Badge, Dot } from "./display/Badge";
 export { identityColor } from "./display/initials";

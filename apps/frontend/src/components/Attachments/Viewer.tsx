@@ -9,7 +9,15 @@ import { Platform, StyleSheet } from "react-native";
 import { clamp, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { describeError, useTranslation } from "../../i18n";
-import { Column, IconButton, openSheet, Row, Text, useTheme } from "../../ui";
+import {
+  Arriving,
+  Column,
+  IconButton,
+  openSheet,
+  Row,
+  Text,
+  useTheme,
+} from "../../ui";
 import { FilePicture } from "./FilePicture";
 import { SaveButtons } from "./SaveButtons";
 import { useSource } from "./useSource";
@@ -145,7 +153,9 @@ export function openViewer(pictures: Attachment[], first: Attachment): void {
     bare: true,
     label: first.name,
     content: ({ close }) => (
-      <Viewer pictures={pictures} first={first} onClose={close} />
+      <Arriving style={{ flex: 1 }}>
+        <Viewer pictures={pictures} first={first} onClose={close} />
+      </Arriving>
     ),
   });
 }

@@ -6,7 +6,7 @@ import {
   GestureDetector,
   PointerType,
 } from "react-native-gesture-handler";
-import { attempt, Column, useTheme } from "../../ui";
+import { attempt, Column, feel, useTheme } from "../../ui";
 import { useBoard } from "./boardContext";
 import { openCardMenu, openLaneMenu } from "./boardMenus";
 import { CardSummary } from "./CardTile";
@@ -85,7 +85,10 @@ export function DragSurface({ children }: { children: ReactNode }) {
         .enabled(editable)
         .maxPointers(1)
         .onBegin((point) => drag.touch(point))
-        .onStart(() => drag.lift())
+        .onStart(() => {
+          drag.lift();
+          if (drag.held) feel("hold");
+        })
         .onUpdate((point) => drag.moveTo(point))
         .onEnd(({ absoluteX: x, absoluteY: y, pointerType }, released) => {
           const { held, target } = drag;

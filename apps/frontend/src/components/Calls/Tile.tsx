@@ -5,11 +5,16 @@ import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { MonitorIcon } from "phosphor-react-native/src/icons/Monitor";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import Animated, {
+  type CSSTransitionProperties,
+} from "react-native-reanimated";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { VideoView } from "../../platform/VideoView";
 import type { CallSession } from "../../stores/calls/CallSession";
 import {
+  type Anchor,
+  Arriving,
   Avatar,
   Column,
   Icon,
@@ -20,7 +25,6 @@ import {
   Text,
   useTheme,
   withAlpha,
-  type Anchor,
 } from "../../ui";
 import type { Size } from "./layout";
 import { MARK, SoundMarks } from "./Marks";
@@ -34,6 +38,10 @@ const LARGEST_AVATAR_PT = 112;
 const ROOMY_FROM_PT = 110;
 /** In a lower tile, a centred avatar would run under the name. */
 const CLEAR_OF_TAG_FROM_PT = 150;
+const RESIZING: CSSTransitionProperties = {
+  transitionProperty: ["width", "height"],
+  transitionDuration: 220,
+};
 const OVERLAY = [StyleSheet.absoluteFill, { pointerEvents: "none" }] as const;
 
 interface PortraitProps {
@@ -103,18 +111,22 @@ function Frame({
   size: Size;
   children: ReactNode;
 }) {
-  const { colors } = useTheme();
+  const { colors, reducedMotion } = useTheme();
   return (
-    <Column
-      role="group"
-      aria-label={label}
-      clip
-      radius="xl"
-      fill={colors.media}
-      {...size}
-    >
-      {children}
-    </Column>
+    <Arriving>
+      <Animated.View style={[size, !reducedMotion && RESIZING]}>
+        <Column
+          role="group"
+          aria-label={label}
+          flex
+          clip
+          radius="xl"
+          fill={colors.media}
+        >
+          {children}
+        </Column>
+      </Animated.View>
+    </Arriving>
   );
 }
 

@@ -15,7 +15,8 @@ export function spokenEmoji(emoji: string): string {
 /** One emoji, from Unicode or a server's own. It can stand alone or inside a Text. */
 export function Emoji({ emoji, size }: { emoji: string; size: number }) {
   const profile = useProfile();
-  const side = size * useTheme().textScale * GLYPH_SHARE;
+  const { textScale, reducedMotion } = useTheme();
+  const side = size * textScale * GLYPH_SHARE;
   const style = { width: side, height: side, verticalAlign: "bottom" };
   const [missingId, setMissingId] = useState<string>();
   const id = CUSTOM_EMOJI.exec(emoji)?.[2];
@@ -38,6 +39,7 @@ export function Emoji({ emoji, size }: { emoji: string; size: number }) {
       source={{ uri: profile.addressOf(`/api/art/${id}`) }}
       accessibilityLabel={spokenEmoji(emoji)}
       contentFit="contain"
+      autoplay={!reducedMotion}
       style={style}
       onError={() => setMissingId(id)}
     />

@@ -19,6 +19,7 @@ const TONES = {
 const FOLLOWING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
 };
 const DIRECTION_MARKS = { ltr: "\u200E", rtl: "\u200F" };
 /** Keeps a right-to-left name or remark from reordering what is beside it. */

@@ -6,7 +6,7 @@ import type { ShownMessage } from "../../stores/conversations/Courier";
 import { HeldMessage } from "../../stores/conversations/HeldMessage";
 import type { Unsent } from "../../stores/outbox/Unsent";
 import type { Profile } from "../../stores/Profile";
-import { Column, Divider, Row, type Anchor } from "../../ui";
+import { type Anchor, Arriving, Column, Divider, Row } from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
 import type { MessageEntry } from "../Chat/rows";
 import { AuthorButton } from "./AuthorButton";
@@ -21,6 +21,8 @@ import { RowFrame } from "./RowFrame";
 import { RowWash } from "./RowWash";
 import { ThreadCard } from "./ThreadCard";
 import { Toolbar } from "./Toolbar";
+
+const FROM_COMPOSER = { from: 16, duration: 240 };
 
 /** An unsent message as it will look once the host has it. */
 function foresee(unsent: Unsent, authorId: string): ShownMessage {
@@ -78,7 +80,7 @@ export const MessageRow = observer(function MessageRow({
       ? openMessageMenu({ chat, held: source }, anchor)
       : openUnsentMenu(chat, source, anchor);
 
-  return (
+  const row = (
     <Column pt={hasByline ? 2.5 : 0}>
       {(startsDay || startsUnread) && (
         <Column gap={2} px={4} pt={1} pb={2.5}>
@@ -132,4 +134,5 @@ export const MessageRow = observer(function MessageRow({
       </RowFrame>
     </Column>
   );
+  return wasUnsent ? <Arriving {...FROM_COMPOSER}>{row}</Arriving> : row;
 });

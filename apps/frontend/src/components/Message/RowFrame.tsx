@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import { Keyboard } from "react-native";
 import { useTranslation } from "../../i18n";
 import { Tappable } from "../../ui";
@@ -12,10 +11,7 @@ export function RowFrame({ onMenu, children }: RowFrameProps) {
       role="article"
       accessible={false}
       onPress={() => Keyboard.dismiss()}
-      onMenu={(anchor) => {
-        onMenu(anchor);
-        return selectionAsync();
-      }}
+      onMenu={onMenu}
     >
       {children}
       {/* A screen reader steps through the row's parts, so it needs a stop that opens the menu. */}

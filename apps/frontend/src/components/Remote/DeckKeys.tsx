@@ -10,16 +10,17 @@ import { Children, useState, type ReactNode } from "react";
 import { useTranslation } from "../../i18n";
 import {
   Column,
+  feel,
+  type Glyph,
   Icon,
+  type Intent,
   Row,
   Spinner,
   Tappable,
+  type TappableProps,
   Text,
   toast,
   useTheme,
-  type Glyph,
-  type Intent,
-  type TappableProps,
 } from "../../ui";
 import { RecordingTime } from "./RecordingTime";
 
@@ -45,6 +46,7 @@ function Key({ label, icon, lit, detail, onPress, ...rest }: KeyProps) {
   const glow = lit && !rest.disabled ? intents[lit] : undefined;
   const ink = glow?.on ?? colors.text;
   const press = () => {
+    feel("tick");
     setWaiting((count) => count + 1);
     return onPress().finally(() => setWaiting((count) => count - 1));
   };

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { IconButton, Row, type Intent } from "../../ui";
+import { feel, IconButton, type Intent, Row } from "../../ui";
 
 const PANEL_RADIUS_PT = 34;
 /** On a narrower phone, six large controls would not fit in a row. */
@@ -45,6 +45,7 @@ export function RoundControl({ lit, ...rest }: RoundControlProps) {
     <IconButton
       size={useIsRoomy() ? "lg" : "md"}
       weight="fill"
+      onPressIn={() => feel("tick")}
       {...(lit ? { look: "filled", intent: lit } : { look: "tinted" })}
       {...rest}
     />

@@ -11,6 +11,7 @@ import {
   Column,
   EmptyState,
   ErrorState,
+  feel,
   Notice,
   Spinner,
   Text,
@@ -47,6 +48,7 @@ export function QrScanner({ onScan }: Props) {
   async function take(text: string) {
     if (text === lastText.current) return;
     lastText.current = text;
+    feel("tick");
     setProblem(undefined);
     try {
       await latest.current(text);

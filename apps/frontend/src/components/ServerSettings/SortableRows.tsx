@@ -107,6 +107,7 @@ export function SortableRows<Item extends { id: string }>({
         {shown.length > 0 && (
           <Sortable.Grid
             customHandle
+            hapticsEnabled
             data={shown}
             renderItem={({ item, index }) => renderRow(item, stepsFrom(index))}
             onDragEnd={({ fromIndex, toIndex }) =>

@@ -35,7 +35,7 @@ function arrivalAt(address: string, profile: Profile | undefined): Arrival {
 }
 
 function Screens({ arrival }: { arrival: Arrival }) {
-  const { colors } = useTheme();
+  const { colors, reducedMotion } = useTheme();
   const { notifications } = useDevice();
   const whereabouts = useWhereabouts();
   const [lastPath] = useState(whereabouts.last.path ?? paths.home);
@@ -54,6 +54,7 @@ function Screens({ arrival }: { arrival: Arrival }) {
         animation: route.name.endsWith("/index")
           ? "slide_from_bottom"
           : "default",
+        ...(reducedMotion && { animation: "none" }),
         ...Platform.select({
           // The shell stays laid out underneath, and so keeps its scroll positions.
           web: { presentation: "transparentModal" as const },

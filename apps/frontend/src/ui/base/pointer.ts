@@ -1,6 +1,6 @@
-import { selectionAsync } from "expo-haptics";
 import type { GestureResponderEvent } from "react-native";
 import type { Anchor } from "./anchor";
+import { feel } from "./feel";
 
 /** Where the finger is. A screen reader's activation has no position. */
 export function anchorOf(event?: GestureResponderEvent): Anchor {
@@ -19,5 +19,5 @@ export function keyProps(_actions: Record<string, () => void>): object {
 
 /** Lets the finger feel that its long press has taken. */
 export function signalHold(): void {
-  void selectionAsync();
+  feel("hold");
 }

@@ -1,6 +1,7 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import Animated from "react-native-reanimated";
 import { Column } from "../base/Box";
+import { feel } from "../base/feel";
 import { Icon } from "../base/Icon";
 import { Tappable } from "../base/Tappable";
 import { ListRow, type ListRowProps } from "../layout/ListRow";
@@ -15,6 +16,11 @@ interface ToggleProps {
   disabled?: boolean;
 }
 type RowProps = Omit<ListRowProps, "onPress" | "trailing" | "value">;
+
+const flipping = (value: boolean, onChange: ToggleProps["onChange"]) => () => {
+  feel("tick");
+  return onChange(!value);
+};
 
 /** An outline when off, and a brand fill when on. */
 function useMark(on: boolean) {
@@ -66,7 +72,7 @@ export function Switch({
       px={1}
       minHeight={TARGET_PT}
       radius="full"
-      onPress={() => onChange(!value)}
+      onPress={flipping(value, onChange)}
     >
       <Track on={value} />
     </Tappable>
@@ -83,7 +89,7 @@ export function SwitchRow({
       role="switch"
       aria-checked={value}
       trailing={<Track on={value} />}
-      onPress={() => onChange(!value)}
+      onPress={flipping(value, onChange)}
       {...row}
     />
   );

@@ -1,7 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+import { EXIT_MS } from "../theme/metrics";
 import { ModalLayer } from "./layers";
 import { Part } from "./PageBody";
 import type { OpenSheet } from "./sheets";
+import { useExit } from "./useExit";
 
 /** A sheet with no panel, such as a picture viewer. */
 export function BareView({
@@ -12,6 +15,7 @@ export function BareView({
   frontmost: boolean;
 }) {
   const { title, label, content } = sheet.first;
+  const exit = useExit("fade", EXIT_MS);
   return (
     <ModalLayer
       label={title ?? label}
@@ -19,9 +23,9 @@ export function BareView({
       onBack={sheet.close}
       onPressOutside={sheet.close}
     >
-      <View style={StyleSheet.absoluteFill}>
+      <Animated.View {...exit} style={StyleSheet.absoluteFill}>
         <Part draw={content} sheet={sheet} />
-      </View>
+      </Animated.View>
     </ModalLayer>
   );
 }

@@ -6,13 +6,13 @@ import Animated, { css } from "react-native-reanimated";
 import { Column } from "../base/Box";
 import { Dense } from "../layout/density";
 import { Divider } from "../layout/Divider";
-import { ENTER_MS } from "../theme/metrics";
+import { PAGE_MS } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import { EnclosingPage, type OpenSheet, type Page, type Sheet } from "./sheets";
 
 const slideFrom = (translateX: number) =>
   css.keyframes({ from: { opacity: 0, transform: [{ translateX }] } });
-const SLIDE = { ltr: slideFrom(48), rtl: slideFrom(-48) };
+const SLIDE = { fromRight: slideFrom(48), fromLeft: slideFrom(-48) };
 
 /** Draws one of a page's parts, and again when the stores that it reads change. */
 export const Part = observer(function Part({
@@ -35,6 +35,9 @@ interface PageBodyProps {
 export function PageBody({ sheet, page, hidden, pull }: PageBodyProps) {
   const [room, setRoom] = useState(0);
   const [needed, setNeeded] = useState(0);
+  // A page that is uncovered comes back from the side that it left by.
+  const [wasCovered, setCovered] = useState(false);
+  if (hidden && !wasCovered) setCovered(true);
   const { reducedMotion, rtl } = useTheme();
   const { scroll = true, padded = scroll, size = "fit" } = page;
   const roomy = use(Dense) ? 1.5 : 4;
@@ -60,10 +63,12 @@ export function PageBody({ sheet, page, hidden, pull }: PageBodyProps) {
           display: hidden ? "none" : "flex",
           flexGrow: 1,
           flexShrink: 1,
-          ...(page !== sheet.first &&
+          ...((page !== sheet.first || wasCovered) &&
+            !hidden &&
             !reducedMotion && {
-              animationName: SLIDE[rtl ? "rtl" : "ltr"],
-              animationDuration: ENTER_MS,
+              animationName:
+                SLIDE[rtl === wasCovered ? "fromRight" : "fromLeft"],
+              animationDuration: wasCovered ? PAGE_MS.exit : PAGE_MS.enter,
             }),
         }}
       >

@@ -1,33 +1,26 @@
 import { observer } from "mobx-react";
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { FadeOut, SlideOutDown } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "../base/Box";
 import { Dense } from "../layout/density";
 import { Header } from "../layout/Header";
 import { KeyboardAvoidingView } from "../layout/keyboard";
-import { EXIT_MS } from "../theme/metrics";
+import { DIALOG_MS, EXIT_MS } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import { confirmDiscard } from "./confirm";
 import { ModalLayer } from "./layers";
 import { PageBody, Part } from "./PageBody";
 import type { OpenSheet, Page } from "./sheets";
+import { useExit } from "./useExit";
 import { presentationOf, usePanelStyle } from "./usePanelStyle";
 import { useSheetMotion } from "./useSheetMotion";
 
 const MARGIN_PT = 16;
 const GRIP_PT = 24;
 const GRIP_OVERLAP_PT = 10;
-
-// A browser's modal goes at once, so that the focus is handed straight back.
-const EXITS = Platform.select({
-  native: {
-    fade: FadeOut.duration(EXIT_MS),
-    slide: SlideOutDown.duration(EXIT_MS),
-  },
-});
 
 async function leave(pages: Page[], go: () => void): Promise<void> {
   const unsaved = pages.some((page) => page.unsaved.size > 0);
@@ -54,6 +47,10 @@ export const SheetView = observer(function SheetView({
   const back = () => void leave([front], sheet.pop);
   const panel = usePanelStyle(sheet, height);
   const motion = useSheetMotion(drawer, height, dismiss);
+  const exitMs = drawer ? EXIT_MS : DIALOG_MS.exit;
+  const scrimExit = useExit(presentation !== "popover" && "fade", exitMs);
+  const stageExit = useExit(!drawer && "fade", exitMs);
+  const panelExit = useExit(drawer && "sink", exitMs);
 
   return (
     <ModalLayer
@@ -64,7 +61,7 @@ export const SheetView = observer(function SheetView({
     >
       {presentation !== "popover" && (
         <Animated.View
-          exiting={EXITS?.fade}
+          {...scrimExit}
           pointerEvents="none"
           style={StyleSheet.absoluteFill}
         >
@@ -79,7 +76,9 @@ export const SheetView = observer(function SheetView({
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >
-        <View
+        <Animated.View
+          {...stageExit}
+          pointerEvents="box-none"
           style={[
             styles.stage,
             { paddingTop: insets.top + MARGIN_PT },
@@ -91,7 +90,7 @@ export const SheetView = observer(function SheetView({
         >
           <Animated.View
             tabIndex={-1}
-            exiting={drawer ? EXITS?.slide : undefined}
+            {...panelExit}
             onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             style={[panel, motion.panel]}
           >
@@ -150,7 +149,7 @@ export const SheetView = observer(function SheetView({
               ))}
             </Dense>
           </Animated.View>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </ModalLayer>
   );
@@ -168,6 +167,5 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "flex-end",
-    pointerEvents: "box-none",
   },
 });

@@ -7,11 +7,12 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { EXIT_MS } from "../theme/metrics";
+import { useExit } from "./useExit";
 
 const DRAG_START_PT = 10;
 const AWAY_PT = 56;
 
-/** Follows a finger sideways, and goes if it is let go far enough out. */
+/** Follows a finger sideways, and goes if it is let go far enough out. It fades however it goes. */
 export function SwipeAway({
   onAway,
   children,
@@ -20,6 +21,7 @@ export function SwipeAway({
   children: ReactNode;
 }) {
   const offset = useSharedValue(0);
+  const exit = useExit("fade", EXIT_MS);
   const swipe = Gesture.Pan()
     .activeOffsetX([-DRAG_START_PT, DRAG_START_PT])
     .onUpdate(({ translationX }) => offset.set(translationX))
@@ -32,10 +34,10 @@ export function SwipeAway({
     transform: [{ translateX: offset.get() }],
   }));
   return (
-    <GestureDetector gesture={swipe}>
-      <Animated.View style={[{ maxWidth: "100%" }, style]}>
-        {children}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View {...exit} style={{ maxWidth: "100%" }}>
+      <GestureDetector gesture={swipe}>
+        <Animated.View style={style}>{children}</Animated.View>
+      </GestureDetector>
+    </Animated.View>
   );
 }

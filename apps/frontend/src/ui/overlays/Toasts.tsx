@@ -7,12 +7,12 @@ import { Icon } from "../base/Icon";
 import { Tappable } from "../base/Tappable";
 import { Text } from "../base/Text";
 import { INTENT_GLYPHS } from "../display/Notice";
-import { ENTER_MS } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import { TopLayer } from "./layers";
 import { SwipeAway } from "./SwipeAway";
 import { dismissToast, toasts, type Toast } from "./toast";
 
+const ENTER_MS = 180;
 const MIN_SHOWN_MS = 3500;
 const READING_MS_PER_CHARACTER = 80;
 /** Toasts hang below the header, so that its buttons stay in reach. */

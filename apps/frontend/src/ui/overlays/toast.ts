@@ -1,6 +1,7 @@
 import { action, observable } from "mobx";
 import { AccessibilityInfo } from "react-native";
 import { describeError } from "../../i18n";
+import { feel } from "../base/feel";
 import type { Intent } from "../theme/theme";
 
 const MAX_TOASTS = 3;
@@ -29,6 +30,8 @@ const raise = (intent: Intent) =>
       ),
     );
     AccessibilityInfo.announceForAccessibility(text);
+    if (intent === "success") feel("success");
+    if (intent === "danger") feel("failure");
   });
 
 export const toast = {

@@ -9,7 +9,7 @@ import {
   type AnimatedStyle,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { ENTER_MS, EXIT_MS } from "../theme/metrics";
+import { DIALOG_MS, ENTER_MS } from "../theme/metrics";
 
 const DRAG_START_PT = 8;
 const DISMISS_DISTANCE_PT = 96;
@@ -38,7 +38,7 @@ export function useSheetMotion(
     if (!measured) return;
     shown.set(
       withTiming(1, {
-        duration: drawer ? ENTER_MS : EXIT_MS,
+        duration: drawer ? ENTER_MS : DIALOG_MS.enter,
         easing: Easing.out(Easing.cubic),
       }),
     );

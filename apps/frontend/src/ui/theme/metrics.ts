@@ -16,3 +16,6 @@ export type Radius = keyof typeof RADII;
 
 export const ENTER_MS = 220;
 export const EXIT_MS = 150;
+export const DIALOG_MS = { enter: 150, exit: 120 };
+/** A page within a sheet. */
+export const PAGE_MS = { enter: 280, exit: 240 };
