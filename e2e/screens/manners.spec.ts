@@ -106,7 +106,7 @@ test(
 );
 
 test(
-  "Enter opens a channel, and a sheet gives the focus back",
+  "Enter opens a channel, and a leaving sheet gives back the focus and takes no clicks",
   { tag: "@pc-only" },
   async ({ newUser, openAs }) => {
     const ada = await newUser("Ada");
@@ -122,7 +122,17 @@ test(
 
     await button(page, "Pinned messages").press("Enter");
     await expect(page.getByText("Nothing is pinned yet")).toBeVisible();
+    // With time stopped, the sheet stays as it is while leaving.
+    const browser = await page.context().newCDPSession(page);
+    await browser.send("Animation.setPlaybackRate", { playbackRate: 0 });
     await page.keyboard.press("Escape");
     await expect(button(page, "Pinned messages")).toBeFocused();
+    const leaving = page.locator("body > [inert]");
+    await expect(leaving).toBeVisible();
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await channelRow(page, "general").click();
+    await expect(page).toHaveURL(new RegExp(path));
+    await browser.send("Animation.setPlaybackRate", { playbackRate: 1 });
+    await expect(leaving).toHaveCount(0);
   },
 );

@@ -31,7 +31,7 @@ export function CompareCode({ code, onMatch, onDiffer }: Props) {
 export function Waiting({ text }: { text: string }) {
   return (
     <Row center gap={2} py={2} role="status">
-      <Spinner />
+      <Spinner label={text} />
       <Column shrink>
         <Text variant="small" tone="muted">
           {text}

@@ -21,6 +21,8 @@ interface Props {
   value: string | null;
   /** What choosing no one is called. Without it, that is not offered. */
   noneLabel?: string;
+  /** Someone who is not offered. */
+  exceptId?: string;
   onChange: (userId: string | null) => void;
 }
 
@@ -45,7 +47,7 @@ const MemberChoice = observer(function MemberChoice({
 });
 
 function MemberChoices(props: Props) {
-  const { serverId, value, noneLabel, onChange } = props;
+  const { serverId, value, noneLabel, exceptId, onChange } = props;
   const { t } = useTranslation("boards");
   const [text, setText] = useState("");
   const q = useDebounced(text.trim().replace(/^@/, "")) || undefined;
@@ -67,7 +69,7 @@ function MemberChoices(props: Props) {
       <PagedList
         compact
         query={query}
-        itemsOf={(page) => page.users}
+        itemsOf={(page) => page.users.filter(({ id }) => id !== exceptId)}
         renderItem={({ item }) => <MemberChoice userId={item.id} {...props} />}
         ListHeaderComponent={
           q || !noneLabel ? null : (

@@ -1,6 +1,7 @@
 import { isRefusal, type Note } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { useState } from "react";
+import { ScrollView } from "react-native";
 import { useProfile } from "../../contexts/profile";
 import { useRefetch } from "../../hooks/useApi";
 import { describeError, useTranslation } from "../../i18n";
@@ -12,13 +13,17 @@ import {
   Input,
   Notice,
   Row,
+  type Sheet,
+  SPACE_PT,
   Tabs,
   useTheme,
-  type Sheet,
 } from "../../ui";
 import { Difference } from "./Difference";
 import { editorName } from "./editorName";
 import { NOTE_WIDTH_PT, NoteText } from "./NoteText";
+
+/** Where a warning leaves the text less height than this, both scroll. */
+const LEAST_TEXT_PT = 120;
 
 export const NoteEditor = observer(function NoteEditor({
   draft,
@@ -67,53 +72,61 @@ export const NoteEditor = observer(function NoteEditor({
 
   return (
     <Column flex gap={3} pb={3}>
-      <Column px={4} gap={3}>
-        {overtaking && (
-          <Notice
-            intent="warning"
-            text={t("notes.overtaken", {
-              name: editorName(profile, draft.serverId, overtaking),
-            })}
-            action={{
-              label: t("notes.seeChanges"),
-              onPress: () => showChanges(overtaking),
-            }}
-          />
-        )}
-        <Tabs
-          look="segmented"
-          label={t("notes.title")}
-          value={tab}
-          onChange={setTab}
-          options={[
-            { value: "write", label: t("notes.write") },
-            { value: "preview", label: t("notes.preview") },
-          ]}
-        />
-      </Column>
-      {tab === "preview" ? (
-        <NoteText body={edit.body} serverId={draft.serverId} />
-      ) : (
-        <Column flex px={4}>
-          <Column
-            flex
-            radius="md"
-            bordered
-            fill={colors.input}
-            style={{ borderColor: colors.outline }}
-          >
-            <Input
-              multiline
-              autoFocus
-              aria-label={t("notes.text")}
-              placeholder={t("notes.placeholder")}
-              value={edit.body}
-              onChangeText={(body) => draft.change({ ...edit, body })}
-              style={{ flex: 1, padding: 12 }}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1, gap: 3 * SPACE_PT }}
+      >
+        <Column px={4} gap={3}>
+          {overtaking && (
+            <Notice
+              intent="warning"
+              text={t("notes.overtaken", {
+                name: editorName(profile, draft.serverId, overtaking),
+              })}
+              action={{
+                label: t("notes.seeChanges"),
+                onPress: () => showChanges(overtaking),
+              }}
             />
-          </Column>
+          )}
+          <Tabs
+            look="segmented"
+            label={t("notes.title")}
+            value={tab}
+            onChange={setTab}
+            options={[
+              { value: "write", label: t("notes.write") },
+              { value: "preview", label: t("notes.preview") },
+            ]}
+          />
         </Column>
-      )}
+        <Column flex minHeight={LEAST_TEXT_PT}>
+          {tab === "preview" ? (
+            <NoteText body={edit.body} serverId={draft.serverId} />
+          ) : (
+            <Column flex px={4}>
+              <Column
+                flex
+                radius="md"
+                bordered
+                fill={colors.input}
+                style={{ borderColor: colors.outline }}
+              >
+                <Input
+                  multiline
+                  autoFocus
+                  aria-label={t("notes.text")}
+                  placeholder={t("notes.placeholder")}
+                  value={edit.body}
+                  onChangeText={(body) => draft.change({ ...edit, body })}
+                  style={{ flex: 1, padding: 12 }}
+                />
+              </Column>
+            </Column>
+          )}
+        </Column>
+      </ScrollView>
       <Column px={4} gap={3}>
         {!!failure && <Notice intent="danger" text={describeError(failure)} />}
         <Row wrap justify="end" gap={2}>

@@ -13,7 +13,7 @@ async function transfer(
   stays: boolean,
 ): Promise<void> {
   const heir = people.peek(userId, server.id);
-  if (!heir || userId === server.me.userId) return;
+  if (!heir) return;
   const { name, user } = heir;
   const agreed = await confirm({
     title: t("community:transfer.question", { name }),
@@ -34,7 +34,10 @@ export function openTransfer(
   server: JoinedServer,
   { stays = false } = {},
 ): void {
-  chooseMember(t("community:transfer.title"), server.id, (userId) =>
-    transfer(profile, server, userId, stays),
+  chooseMember(
+    t("community:transfer.title"),
+    server.id,
+    (userId) => transfer(profile, server, userId, stays),
+    server.me.userId,
   );
 }

@@ -63,7 +63,7 @@ export function Header({
         shrink
         gap={2}
         ps={onBack ? 1 : 3}
-        pe={1}
+        pe={(actions ?? onClose) ? 1 : 3}
         style={{ flexBasis: MIN_TITLE_PT * textScale }}
       >
         {leading}

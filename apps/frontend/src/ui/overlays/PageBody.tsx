@@ -98,7 +98,9 @@ export function PageBody({ sheet, page, hidden, pull }: PageBodyProps) {
         )}
         {page.footer && (
           <>
-            <Divider />
+            <Column style={scroll && needed <= room && { opacity: 0 }}>
+              <Divider />
+            </Column>
             <Column px={4} py={3} gap={2}>
               <Part draw={page.footer} sheet={sheet} />
             </Column>

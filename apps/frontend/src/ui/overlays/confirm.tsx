@@ -29,31 +29,35 @@ export function confirm({
       centered: true,
       width: DIALOG_WIDTH_PT,
       onClose: () => resolve(false),
-      content: (sheet) => (
-        <Column gap={2} p={1}>
+      padded: false,
+      content: () => (
+        <Column gap={2} px={4} pt={5} pb={2}>
           <Text variant="title" role="heading">
             {title}
           </Text>
           {!!message && <Text tone="secondary">{message}</Text>}
-          <Row wrap gap={2} pt={3}>
-            <Button
-              grow
-              look="tinted"
-              intent="neutral"
-              label={cancelLabel}
-              onPress={sheet.close}
-            />
-            <Button
-              grow
-              intent={danger ? "danger" : "brand"}
-              label={confirmLabel}
-              onPress={() => {
-                resolve(true);
-                sheet.close();
-              }}
-            />
-          </Row>
         </Column>
+      ),
+      // However long the question, its answers stay in view.
+      footer: (sheet) => (
+        <Row wrap gap={2} pb={1}>
+          <Button
+            grow
+            look="tinted"
+            intent="neutral"
+            label={cancelLabel}
+            onPress={sheet.close}
+          />
+          <Button
+            grow
+            intent={danger ? "danger" : "brand"}
+            label={confirmLabel}
+            onPress={() => {
+              resolve(true);
+              sheet.close();
+            }}
+          />
+        </Row>
       ),
     });
   });
