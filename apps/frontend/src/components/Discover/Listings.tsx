@@ -13,6 +13,7 @@ import {
   useTheme,
 } from "../../ui";
 import { PagedList } from "../Lists/PagedList";
+import { openCreateServer } from "../Servers/openCreateServer";
 import { BANNER_PT } from "./Bunting";
 import { ListingCard } from "./ListingCard";
 
@@ -49,7 +50,7 @@ export function Listings({
   category: DiscoverCategory | undefined;
   onClear: () => void;
 }) {
-  const { t } = useTranslation("boards");
+  const { t } = useTranslation(["boards", "shell"]);
   const { textScale } = useTheme();
   const [width, setWidth] = useState(0);
   const cardWidth = NARROWEST_CARD_PT * Math.max(1, (1 + textScale) / 2);
@@ -74,7 +75,9 @@ export function Listings({
         icon={CompassIcon}
         title={t("discover.empty")}
         description={t("discover.emptyHint")}
-      />
+      >
+        <Button label={t("shell:create.title")} onPress={openCreateServer} />
+      </EmptyState>
     );
 
   return (

@@ -11,6 +11,7 @@ import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import {
   Badge,
+  Button,
   Column,
   EmptyState,
   IconButton,
@@ -106,7 +107,14 @@ export const DmList = observer(function DmList({
             icon={ChatsCircleIcon}
             title={t("empty.title")}
             description={t("empty.hint")}
-          />
+          >
+            <Button
+              size="sm"
+              look="tinted"
+              label={t("empty.start")}
+              onPress={openNewMessage}
+            />
+          </EmptyState>
         ) : (
           <ListPending list={dms.list} />
         )

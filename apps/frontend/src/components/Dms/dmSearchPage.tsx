@@ -7,16 +7,20 @@ import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingG
 import { useDeferredValue, useState } from "react";
 import { useProfile } from "../../contexts/profile";
 import { describeError, t } from "../../i18n";
+import { paths } from "../../paths";
 import {
+  Button,
+  closeOverlays,
   Column,
   EmptyState,
   Notice,
+  type PageOptions,
   SearchField,
   Text,
-  type PageOptions,
 } from "../../ui";
 import { SearchTerms } from "../Search/Highlighted";
 import { termsOf } from "../Search/matches";
+import { goTo } from "../Shell/goTo";
 import { SearchHit } from "./SearchHit";
 
 const DmSearchPage = observer(function DmSearchPage({
@@ -34,11 +38,15 @@ const DmSearchPage = observer(function DmSearchPage({
   });
   if (keys.status === "unlinked") {
     return (
-      <EmptyState
-        compact
-        icon={LockSimpleIcon}
-        title={t("keys:locked.short")}
-      />
+      <EmptyState compact icon={LockSimpleIcon} title={t("keys:locked.short")}>
+        <Button
+          label={t("keys:locked.action")}
+          onPress={() => {
+            closeOverlays();
+            goTo(paths.settings("devices"));
+          }}
+        />
+      </EmptyState>
     );
   }
 

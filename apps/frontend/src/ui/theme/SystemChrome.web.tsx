@@ -16,6 +16,8 @@ export function SystemChrome() {
           hyphenate-limit-chars: 12 4 4;
           -webkit-font-smoothing: antialiased;
         }
+        html:lang(ko) { word-break: keep-all; }
+        html:lang(ja) { word-break: auto-phrase; line-break: strict; }
         * { scrollbar-width: thin; }
         ::selection { background: ${withAlpha(intents.brand.fill, 0.35)}; }
         :focus-visible { outline: 2px solid ${colors.text}; outline-offset: -2px; }
