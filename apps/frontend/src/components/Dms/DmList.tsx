@@ -20,7 +20,7 @@ import {
   Text,
 } from "../../ui";
 import { SidebarRow } from "../Channels/SidebarRow";
-import { ListPending } from "../Friends/ListPending";
+import { ListPending } from "../Lists/ListPending";
 import { KeyNotice } from "../Keys/KeyNotice";
 import { CalendarShortcut } from "../Planning/mounts";
 import { goTo } from "../Shell/goTo";

@@ -10,7 +10,7 @@ import { usePastCalls } from "../Calls/usePastCalls";
 import { ChatHeader } from "../Chat/ChatHeader";
 import { ConversationPane } from "../Chat/ConversationPane";
 import { Intro } from "../Chat/Intro";
-import { ListPending } from "../Friends/ListPending";
+import { ListPending } from "../Lists/ListPending";
 import { KeysPending } from "../Keys/KeysPending";
 import { LinkThisDevice } from "../Keys/LinkThisDevice";
 import { goTo } from "../Shell/goTo";

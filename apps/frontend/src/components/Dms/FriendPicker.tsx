@@ -16,7 +16,7 @@ import {
   SearchField,
   Text,
 } from "../../ui";
-import { ListPending } from "../Friends/ListPending";
+import { ListPending } from "../Lists/ListPending";
 import { matching } from "../Friends/matching";
 import { PersonAvatar } from "../Profile/PersonAvatar";
 import { goTo } from "../Shell/goTo";

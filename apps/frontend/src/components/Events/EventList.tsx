@@ -15,7 +15,7 @@ import {
   Text,
   type Sheet,
 } from "../../ui";
-import { ListPending } from "../Friends/ListPending";
+import { ListPending } from "../Lists/ListPending";
 import { Unloaded } from "../Lists/Unloaded";
 import { EventCard } from "./EventCard";
 import { eventFormPage } from "./EventFormPage";

@@ -9,7 +9,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { Button, Column, EmptyState, SearchField, Text } from "../../ui";
 import { FriendRow } from "./FriendRow";
-import { ListPending } from "./ListPending";
+import { ListPending } from "../Lists/ListPending";
 import { matching } from "./matching";
 
 const LISTS = {

@@ -1,6 +1,6 @@
 import { observer } from "mobx-react";
 import { useProfile } from "../../contexts/profile";
-import { ListPending } from "../Friends/ListPending";
+import { ListPending } from "../Lists/ListPending";
 
 /** Until this device knows whether it is linked. */
 export const KeysPending = observer(function KeysPending() {

@@ -1,7 +1,7 @@
 import { observer } from "mobx-react";
 import { useProfile } from "../../contexts/profile";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import { ListPending, type Looks } from "../Friends/ListPending";
+import { ListPending, type Looks } from "./ListPending";
 
 /** Stands in for what needs a server's channels and roles. */
 export const ServerPending = observer(function ServerPending({

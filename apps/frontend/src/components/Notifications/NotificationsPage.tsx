@@ -1,4 +1,4 @@
-import { isRefusal, PUSH_KINDS, type PushSwitch } from "@bandstand/protocol";
+import { PUSH_KINDS, type PushSwitch } from "@bandstand/protocol";
 import { useMutation } from "@tanstack/react-query";
 import { observer } from "mobx-react";
 import { BellIcon } from "phosphor-react-native/src/icons/Bell";
@@ -8,14 +8,8 @@ import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { useAnswer } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
-import {
-  ErrorState,
-  ListGroup,
-  Notice,
-  OfflineState,
-  SkeletonRows,
-  SwitchRow,
-} from "../../ui";
+import { ListGroup, Notice, SwitchRow } from "../../ui";
+import { Unloaded } from "../Lists/Unloaded";
 import { SettingsPage } from "../Settings/SettingsPage";
 
 /** Whether this device shows notifications, and for how long it can. */
@@ -155,12 +149,7 @@ export function NotificationsPage() {
         </>
       );
     }
-    if (isRefusal(error, "offline")) return <OfflineState compact />;
-    return error ? (
-      <ErrorState compact error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonRows />
-    );
+    return <Unloaded compact query={{ error, refetch }} />;
   }
 
   return (

@@ -3,7 +3,7 @@ import type { ComponentProps } from "react";
 import { useProfile } from "../../contexts/profile";
 import type { Mirror } from "../../stores/dms/Mirror";
 import { OfflineState } from "../../ui";
-import { Unloaded } from "../Lists/Unloaded";
+import { Unloaded } from "./Unloaded";
 
 export type Looks = Pick<ComponentProps<typeof Unloaded>, "compact" | "rows">;
 
