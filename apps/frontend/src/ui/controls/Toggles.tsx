@@ -3,7 +3,6 @@ import Animated from "react-native-reanimated";
 import { Column } from "../base/Box";
 import { feel } from "../base/feel";
 import { Icon } from "../base/Icon";
-import { Tappable } from "../base/Tappable";
 import { ListRow, type ListRowProps } from "../layout/ListRow";
 import { EXIT_MS, RADII, TARGET_PT } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
@@ -53,29 +52,6 @@ function Track({ on }: { on: boolean }) {
         }}
       />
     </Column>
-  );
-}
-
-export function Switch({
-  label,
-  value = false,
-  onChange,
-  disabled,
-}: ToggleProps & { label: string }) {
-  return (
-    <Tappable
-      role="switch"
-      label={label}
-      aria-checked={value}
-      disabled={disabled}
-      center
-      px={1}
-      minHeight={TARGET_PT}
-      radius="full"
-      onPress={flipping(value, onChange)}
-    >
-      <Track on={value} />
-    </Tappable>
   );
 }
 

@@ -227,5 +227,3 @@ export const PALETTES = [
     highContrast: true,
   },
 ] as const satisfies readonly Palette[];
-
-export type ThemeId = (typeof PALETTES)[number]["id"];
