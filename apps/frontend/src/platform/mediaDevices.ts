@@ -10,10 +10,7 @@ const KINDS: Record<MediaDeviceKind, MediaDevice["kind"]> = {
 /** Browsers say the first, and react-native-webrtc the second. */
 const DENIALS = ["NotAllowedError", "SecurityError"];
 
-type Capture = Pick<
-  Rtc,
-  "openMicrophone" | "openCamera" | "listDevices" | "watchDevices"
->;
+type Capture = Pick<Rtc, "openMicrophone" | "openCamera" | "listDevices">;
 
 /** The part of capture that phones and browsers do alike. */
 export function captureFrom(
@@ -67,9 +64,5 @@ export function captureFrom(
         frameRate,
         facingMode: facing,
       }),
-    watchDevices(onChange) {
-      devices().addEventListener("devicechange", onChange);
-      return () => devices().removeEventListener("devicechange", onChange);
-    },
   };
 }

@@ -4,6 +4,7 @@ import * as native from "react-native-webrtc";
 import type { Rtc, ScreenCapture, VideoQuality } from "../stores/rtc";
 import { startBroadcast } from "./broadcast";
 import { captureFrom } from "./mediaDevices";
+import { followSystemMicrophone } from "./systemMicrophone";
 
 // The library follows the web's API under types of its own. Stores use the web's.
 const asNative = (track: MediaStreamTrack) =>
@@ -30,11 +31,14 @@ async function openScreen(
   }
 }
 
+const capture = captureFrom(
+  () => native.mediaDevices as unknown as MediaDevices,
+  (deviceId) => deviceId,
+);
+
 export const rtc: Rtc = {
-  ...captureFrom(
-    () => native.mediaDevices as unknown as MediaDevices,
-    (deviceId) => deviceId,
-  ),
+  ...capture,
+  ...followSystemMicrophone(capture.listDevices),
   connect: (configuration) =>
     new (native.RTCPeerConnection as unknown as typeof RTCPeerConnection)(
       configuration,

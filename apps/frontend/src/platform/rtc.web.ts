@@ -63,6 +63,11 @@ export const rtc: Rtc = {
     () => navigator.mediaDevices,
     (exact) => ({ exact }),
   ),
+  watchDevices(onChange) {
+    const { mediaDevices } = navigator;
+    mediaDevices.addEventListener("devicechange", onChange);
+    return () => mediaDevices.removeEventListener("devicechange", onChange);
+  },
   connect: (configuration) => new RTCPeerConnection(configuration),
   openScreen: capturesScreen ? openScreen : undefined,
   release: (track) => track.stop(),

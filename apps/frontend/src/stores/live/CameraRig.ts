@@ -198,7 +198,11 @@ export class CameraRig implements StreamSource {
       this.listed("microphone").find(({ id }) => id === device?.id);
     const before = this.inUse;
     const best = present(this.favourite) ?? present(before);
-    if (this.audio?.readyState === "live" && best?.id === before?.id) return;
+    if (this.audio?.readyState === "live" && best?.id === before?.id) {
+      // A phone switches by itself, and only the name changes.
+      this.noteInUse(best, this.audio);
+      return;
+    }
 
     this.put("audio", undefined);
     const track = await this.profile.services.rtc.openMicrophone(best?.id);
@@ -206,12 +210,17 @@ export class CameraRig implements StreamSource {
     // Devices have no names until one has been allowed.
     await this.list();
     const all = this.listed("microphone");
-    this.inUse =
-      best ?? all.find(({ label }) => track.label.endsWith(label)) ?? all[0];
-    this.favourite ??= this.inUse;
-    const name = this.inUse?.label ?? track.label;
+    const named = all.find(({ label }) => track.label.endsWith(label));
+    this.noteInUse(present(best) ?? named ?? all[0], track);
+  }
+
+  private noteInUse(device: MediaDevice | undefined, track: MediaStreamTrack) {
+    const before = this.inUse;
+    const name = device?.label ?? track.label;
+    this.inUse = device;
+    this.favourite ??= device;
     runInAction(() => (this.microphoneName = name));
-    if (before && before.id !== this.inUse?.id)
+    if (before && (before.id !== device?.id || before.label !== name))
       this.surroundings.onMicrophoneSwitched(name);
   }
 
