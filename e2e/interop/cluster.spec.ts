@@ -208,3 +208,23 @@ test(
     });
   },
 );
+
+test(
+  "one machine loads none of a cluster's libraries",
+  { tag: "@cluster" },
+  async ({ afterwards }) => {
+    // With this, Node names each file that it loads.
+    const host = await Host.launch({ NODE_DEBUG: "module" });
+    afterwards(() => host.destroy());
+    const ada = await signUpAt(host, "Ada");
+    const { general } = await gather(ada);
+    const { id } = await upload(ada, Buffer.from("the map"), "map.txt");
+    await ada.say(general.id, "Here it is", { attachmentIds: [id] });
+    await host.stop();
+
+    const libraries = ["better-sqlite3", "pg", "ioredis", "@aws-sdk"];
+    expect(
+      libraries.filter((name) => host.log.includes(`/node_modules/${name}/`)),
+    ).toEqual(["better-sqlite3"]);
+  },
+);
