@@ -35,10 +35,11 @@ const UNSPACED_SCRIPTS = [
   "Khmer",
   "Myanmar",
 ];
-export const UNSPACED_LETTER = `[${UNSPACED_SCRIPTS.map((name) => String.raw`\p{Script=${name}}`).join("")}ー]`;
+const UNSPACED_LETTER = `[${UNSPACED_SCRIPTS.map((name) => String.raw`\p{Script=${name}}`).join("")}ー]`;
 const LETTER = String.raw`[\p{L}\p{N}\p{M}]`;
+export const SPACED_LETTER = `(?!${UNSPACED_LETTER})${LETTER}`;
 const WORD = new RegExp(
-  String.raw`((?:(?=${UNSPACED_LETTER})${LETTER})+)|(?:(?!${UNSPACED_LETTER})${LETTER})+|\p{Extended_Pictographic}`,
+  String.raw`((?:(?=${UNSPACED_LETTER})${LETTER})+)|(?:${SPACED_LETTER})+|\p{Extended_Pictographic}`,
   "gu",
 );
 const VARIATION_SELECTORS = /\uFE0E|\uFE0F/g;

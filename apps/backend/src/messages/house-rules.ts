@@ -3,13 +3,12 @@ import {
   foldForSearch,
   mayDeleteOthersMessages,
   Refusal,
-  UNSPACED_LETTER,
+  SPACED_LETTER,
 } from "@bandstand/protocol";
 import type { ChannelAccess, Structure } from "../access";
 import type { Tx } from "../db/Tx";
 import { refuse } from "../failures";
 
-const SPACED_LETTER = String.raw`(?!${UNSPACED_LETTER})[\p{L}\p{N}\p{M}]`;
 /** Anywhere but between two letters of a script that puts spaces between its words. */
 const WORD_EDGE = `(?:(?<!${SPACED_LETTER})|(?!${SPACED_LETTER}))`;
 

@@ -6,6 +6,7 @@ import { useTranslation } from "../../i18n";
 import type { ChatEntry } from "../../stores/live/StreamChatLog";
 import { Column, EmptyState, Icon, Row, Text, useTheme } from "../../ui";
 import { excerptOf } from "../Markdown/Excerpt";
+import { DIRECTION_MARKS } from "../Markdown/reading";
 import { nameOf } from "../Message/Author";
 import { PLATFORM_ICONS } from "./platforms";
 
@@ -21,7 +22,6 @@ const FOLLOWING = {
   autoscrollToBottomThreshold: 0.2,
   animateAutoScrollToBottom: false,
 };
-const DIRECTION_MARKS = { ltr: "\u200E", rtl: "\u200F" };
 /** Keeps a right-to-left name or remark from reordering what is beside it. */
 const isolated = (text: string) => `\u2068${text}\u2069`;
 

@@ -11,7 +11,7 @@ import {
 import { CodeBlock } from "./CodeBlock";
 import type { Audience } from "./mentions";
 import { parseBody, type Block, type Span } from "./parse";
-import { directionOf, isOnlyEmoji } from "./reading";
+import { DIRECTION_MARKS, directionOf, isOnlyEmoji } from "./reading";
 import { Spans } from "./Spans";
 
 const HEADING_SIZES_PT = [24, 20, 18];
@@ -19,7 +19,6 @@ const SMALL_HEADING_PT = 16;
 const EMOJI_PT = 20;
 const LARGE_EMOJI_PT = 40;
 const MARKER_PT = 18;
-const DIRECTION_MARKS = { ltr: "\u200E", rtl: "\u200F" };
 
 interface Shared {
   audience: Audience;

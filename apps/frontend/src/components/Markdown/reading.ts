@@ -67,3 +67,6 @@ export function plainTextOf(blocks: Block[], wording: Wording): string {
   };
   return blocks.map(ofBlock).join(" ").replace(/\s+/g, " ").trim();
 }
+
+/** Invisible, and make the line that they start run their way. */
+export const DIRECTION_MARKS = { ltr: "\u200E", rtl: "\u200F" };

@@ -1,7 +1,7 @@
 import {
   foldForSearch,
   searchPhrases,
-  UNSPACED_LETTER,
+  SPACED_LETTER,
 } from "@bandstand/protocol";
 
 export interface Run {
@@ -10,10 +10,7 @@ export interface Run {
 }
 
 const LETTER_WITH_MARKS = /\P{M}\p{M}*|\p{M}+/gu;
-const SPACED_LETTER = new RegExp(
-  String.raw`(?!${UNSPACED_LETTER})[\p{L}\p{N}\p{M}]`,
-  "u",
-);
+const IN_A_SPACED_WORD = new RegExp(SPACED_LETTER, "u");
 
 /** What the host looks for when it is given this query. */
 export function termsOf(query: string): string[] {
@@ -21,7 +18,7 @@ export function termsOf(query: string): string[] {
 }
 
 function isWordEdge(text: string, at: number): boolean {
-  return ![text[at - 1], text[at]].every((c = "") => SPACED_LETTER.test(c));
+  return ![text[at - 1], text[at]].every((c = "") => IN_A_SPACED_WORD.test(c));
 }
 
 /** Cuts text where terms begin and end. The runs keep its own case and accents. */
