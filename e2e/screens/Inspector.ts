@@ -1,9 +1,10 @@
 import { join } from "node:path";
-import { test } from "@playwright/test";
+import { test, type Page } from "@playwright/test";
 import axe from "axe-core";
-import { PALETTES } from "./app";
+import { deriveColors, PALETTES } from "./app";
 import { isWide } from "../support/shell";
 import { measure } from "./measure";
+import { runsFrom, sheetsAt } from "./sheets";
 import { Visitor } from "./Visitor";
 
 /** `SCREENSHOTS=folder` keeps a picture of each screen, and `THEME=2` tries another theme. */
@@ -20,28 +21,58 @@ const coloursOf = ({ page, surface, text, brand }) =>
 const SHARED = [...coloursOf(PALETTE), rgb("#000000"), rgb("#FFFFFF")];
 const COLORS = {
   page: rgb(PALETTE.page),
-  inks: coloursOf(PALETTE),
+  // A short menu may show only the shade of its panel.
+  inks: [...coloursOf(PALETTE), rgb(deriveColors(PALETTE).colors.raised)],
   foreign: PALETTES.flatMap(coloursOf).filter((each) => !SHARED.includes(each)),
 };
 
+export interface Findings {
+  faults: string[];
+  /** What was in front, by the way to it. */
+  seen: Map<string, "screen" | "sheet">;
+}
+
 /** Notes every fault that it meets, so that one run shows them all. */
 export class Inspector extends Visitor {
-  readonly faults: string[] = [];
   private usesAxe = false;
-  private readonly seen = new Set<string>();
+  private readonly width = test.info().project.name;
+
+  constructor(
+    page: Page,
+    language: string,
+    private readonly findings: Findings,
+  ) {
+    super(page, language);
+  }
 
   async bringAxe() {
     await this.page.evaluate(axe.source);
     this.usesAxe = true;
   }
 
-  async inspect(name: string) {
-    if (this.seen.has(name)) return;
-    this.seen.add(name);
+  async visit(screen: string, path: string) {
+    await this.go(path);
+    await this.explore(screen);
+  }
+
+  /** Inspects what is in front, and all that can be opened from it. */
+  async explore(screen: string) {
+    const alreadyOpen = await this.sheets.count();
+    await this.inspect(screen);
+    for (const steps of runsFrom(screen, this.width)) {
+      await this.follow(screen, steps);
+      await this.closeSheets(alreadyOpen);
+    }
+  }
+
+  private async inspect(name: string) {
+    const { seen } = this.findings;
+    if (seen.has(name)) return;
+    seen.set(name, (await this.sheets.count()) > 0 ? "sheet" : "screen");
     // What was only passing through, such as a list finding its place, is no fault.
-    let faults = await this.measure();
+    let faults = await this.measure(name);
     if (faults.length > 0)
-      faults = await this.settle().then(() => this.measure());
+      faults = await this.settle().then(() => this.measure(name));
     const crash = this.page.getByText(this.says("shell:crash.title"));
     if (await crash.isVisible()) faults.push("it crashed");
     if (this.usesAxe) faults.push(...(await this.askAxe()));
@@ -50,30 +81,32 @@ export class Inspector extends Visitor {
   }
 
   /** Presses one control after another, and inspects what each brings up. */
-  async follow(screen: string, steps: string[]) {
+  private async follow(screen: string, steps: string[]) {
+    let name = screen;
     for (const step of steps) {
-      const name = `${screen} > ${step}`;
+      name += ` > ${step}`;
       try {
         await this.press(step);
+        if (sheetsAt(this.width).includes(name)) await this.awaitSheet();
       } catch (error) {
         this.note(name, error.message);
         break;
       }
       await this.inspect(name);
     }
-    await this.closeSheets();
   }
 
   /** Also printed at once, since a run takes a while. */
   private note(name: string, fault: string) {
-    this.faults.push(`${name}: ${fault}`);
+    this.findings.faults.push(`${name}: ${fault}`);
     process.stderr.write(`${name}: ${fault}\n`);
   }
 
-  private measure() {
+  private measure(name: string) {
+    const isPicture = name.includes("media:open.image");
     return this.page.evaluate(measure, {
       textScale: TEXT_SCALE,
-      colors: COLORS,
+      colors: isPicture ? { ...COLORS, inks: SHARED } : COLORS,
       labels: [...this.words.values()].join("\n"),
       passing: this.words.get("chat:timeline.jumpToPresent"),
       minTargetPt: isWide(this.page) ? 24 : 44,
@@ -100,7 +133,7 @@ export class Inspector extends Visitor {
   private async photograph(name: string) {
     const language = await this.page.locator("html").getAttribute("lang");
     const run = `${test.info().project.name}-${language}-${PALETTE.id}`;
-    const file = `${String(this.seen.size).padStart(3, "0")} ${name}`;
+    const file = `${String(this.findings.seen.size).padStart(3, "0")} ${name}`;
     await this.page.screenshot({
       path: join(SCREENSHOTS, run, `${file.replace(/\W+/g, "-")}.jpg`),
     });

@@ -1,12 +1,27 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, type Page, type Request } from "@playwright/test";
+import sharp from "sharp";
 import { DEMO_RECOVERY_KEY } from "../../dev/host/src/demo/recovery-key";
 import { REPOSITORY } from "../support/host";
 
 const LOCALES = join(REPOSITORY, "apps/frontend/src/i18n/locales");
 const PRESSABLE =
-  ":is(button, a, [role=button], [role=link], [role=menuitem], [role=tab], [role=radio]):not([inert] *)";
+  ":is(button, a, [role=button], [role=link], [role=menuitem], [role=tab], [role=radio], [role=checkbox]):not([inert] *, [aria-disabled=true])";
+const HAS_MENU = ":is([role=article], a, button, [role=link]):not([inert] *)";
+
+const frameOf = (background: string) => ({
+  create: { width: 64, height: 48, channels: 3, background },
+});
+export const GIF = {
+  name: "Dot.gif",
+  mimeType: "image/gif",
+  buffer: await sharp(["teal", "gold"].map(frameOf), {
+    join: { animated: true },
+  })
+    .gif()
+    .toBuffer(),
+};
 
 const CALM_FRAMES = 4;
 /** React holds back a lazy screen for 300 ms. */
@@ -50,6 +65,20 @@ async function atRest(frames: number) {
   watcher.disconnect();
 }
 
+/** Raises the event directly, which is several times faster than a mouse. `measure` checks that a mouse could. */
+function strike(control: Element, type: string) {
+  control.scrollIntoView({ block: "nearest", inline: "nearest" });
+  const { x, y, width, height } = control.getBoundingClientRect();
+  control.dispatchEvent(
+    new MouseEvent(type, {
+      bubbles: true,
+      cancelable: true,
+      clientX: x + width / 2,
+      clientY: y + height / 2,
+    }),
+  );
+}
+
 /** Moves through the app without reloading it, in any language. */
 export class Visitor {
   readonly words: Map<string, string>;
@@ -73,26 +102,46 @@ export class Visitor {
     return this.page.locator("[aria-modal=true]");
   }
 
-  /** A key such as "shell:rail.add" gives its words; anything else is part of what someone wrote. */
-  says(key: string): RegExp {
-    const escaped = (text: string) => text.replace(/[.?+*()[\]|]/g, "\\$&");
+  /**
+   * A key such as "shell:rail.add" gives its words, and "media:manage=Dot" also
+   * says what fills its blank. Anything else is part of what someone wrote.
+   */
+  says(phrase: string): RegExp {
+    // A spoken name leaves out soft hyphens.
+    const escaped = (text: string) =>
+      text.replace(/[.?+*()[\]|]/g, "\\$&").replaceAll("\u00ad", "\u00ad?");
+    const [key, filling = ""] = phrase.split("=");
     const words = this.words.get(key);
     return words
-      ? new RegExp(`^${escaped(words).replace(/{{.+?}}/g, ".+")}($|:)`)
+      ? new RegExp(
+          `^${escaped(words).replace(/{{.+?}}/g, `(?=.).*${filling}.*`)}($|:)`,
+        )
       : new RegExp(escaped(key));
   }
 
+  async sees(key: string) {
+    const { page } = this;
+    const name = this.says(key);
+    await page
+      .getByLabel(name)
+      .or(page.getByText(name))
+      .filter({ visible: true })
+      .first()
+      .waitFor();
+    await this.settle();
+  }
+
   async settle() {
-    const loading = this.page.locator(
-      `[role=progressbar][aria-label="${this.words.get("common:loading")}"]:not([inert] *):visible`,
-    );
+    const loading = `[role=progressbar][aria-label="${this.words.get("common:loading")}"]:not([inert] *):visible`;
     await expect(async () => {
       const frames = this.hasLoadedCode ? FRAMES_AFTER_CODE : CALM_FRAMES;
       this.hasLoadedCode &&= this.unanswered.size > 0;
       await this.page.evaluate(atRest, frames);
       expect(this.hasLoadedCode).toBe(false);
       expect([...this.unanswered].map((each) => each.url())).toEqual([]);
-      expect(await loading.count(), "still loading").toBe(0);
+      // Behind a question, the button that asked it spins.
+      const front = await this.front();
+      expect(await front.locator(loading).count(), "still loading").toBe(0);
     }).toPass({ intervals: [20], timeout: 20_000 });
   }
 
@@ -105,24 +154,43 @@ export class Visitor {
     await this.settle();
   }
 
-  /** Presses a control by its label or words. "menu of …" asks for its menu instead. */
-  async press(step: string) {
-    const key = step.replace("menu of ", "");
-    const name = this.says(key);
-    const { page, sheets } = this;
-    const front = (await sheets.count()) > 0 ? sheets.last() : page;
-    const controls = front.locator(
-      key === step
-        ? PRESSABLE
-        : ":is([role=article], a, button, [role=link]):not([inert] *)",
-    );
+  /**
+   * Presses controls by their labels or words. "menu of …" asks for one's menu,
+   * "file for …" also picks a picture, and "key …" uses the keyboard.
+   */
+  async press(...steps: string[]) {
+    for (const step of steps) {
+      const [, how, what] = /^(?:(menu of|file for|key) )?(.+)/.exec(step);
+      const chooser =
+        how === "file for" && this.page.waitForEvent("filechooser");
+      if (how === "key") await this.page.keyboard.press(what);
+      else if (how === "menu of")
+        await this.raise("contextmenu", HAS_MENU, what);
+      else await this.raise("click", PRESSABLE, what);
+      if (chooser) await (await chooser).setFiles(GIF);
+      await this.settle();
+    }
+  }
+
+  private async front() {
+    return (await this.sheets.count()) > 0 ? this.sheets.last() : this.page;
+  }
+
+  private async raise(type: string, among: string, phrase: string) {
+    const name = this.says(phrase);
+    const controls = (await this.front()).locator(among);
     await controls
-      .and(page.getByLabel(name))
+      .and(this.page.getByLabel(name))
       .or(controls.getByText(name))
       .filter({ visible: true })
       .first()
-      .click({ button: key === step ? "left" : "right" });
-    await page.mouse.move(0, 0);
+      .evaluate(strike, type);
+  }
+
+  /** Some sheets read from the disk or a device before they open. */
+  async awaitSheet() {
+    if ((await this.sheets.count()) > 0) return;
+    await this.sheets.waitFor();
     await this.settle();
   }
 
@@ -130,11 +198,11 @@ export class Visitor {
     return this.page.getByRole("textbox", { name: this.says(key) }).fill(text);
   }
 
-  async closeSheets() {
+  async closeSheets(keep: number) {
     await expect(async () => {
-      if ((await this.sheets.count()) > 0)
+      if ((await this.sheets.count()) > keep)
         await this.page.keyboard.press("Escape");
-      expect(await this.sheets.count()).toBe(0);
+      expect(await this.sheets.count()).toBe(keep);
     }).toPass({ intervals: [20], timeout: 20_000 });
   }
 

@@ -5,4 +5,7 @@ const require = createRequire(import.meta.url);
 export const {
   PALETTES,
 } = require("../../apps/frontend/src/ui/theme/palettes.ts");
+export const {
+  deriveColors,
+} = require("../../apps/frontend/src/ui/theme/theme.ts");
 export const { ROUTES } = require("../../apps/frontend/test/routes.ts");

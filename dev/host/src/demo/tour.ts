@@ -2,11 +2,17 @@ import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { startMemoryBackend } from "../memory-backend";
 import { FAKE_FFMPEG, FAKE_RELAY } from "../streaming";
+import { FakeIngest } from "../streaming/FakeIngest";
 import { stageDemo } from ".";
 import type { Cast } from "./Demo";
 import { DemoClock } from "./DemoClock";
+import { serveDemoRepository } from "./work";
 
 const FRONTEND = new URL("../../../../apps/frontend/", import.meta.url);
+const BUILT_RELAY: typeof FAKE_RELAY = [
+  process.execPath,
+  fileURLToPath(new URL("../backend/dist/relay.js", FRONTEND)),
+];
 
 /** For each route file, the screens that it draws: a name and an address. */
 type Screens = Record<string, Record<string, string>>;
@@ -108,15 +114,21 @@ export async function startTour({ withWebApp = true } = {}): Promise<Tour> {
     clock,
     webDir: withWebApp ? fileURLToPath(new URL("dist", FRONTEND)) : undefined,
     settings: { OUTBOUND_ALLOW: "127.0.0.1" },
-    services: { streamPrograms: { relay: FAKE_RELAY, ffmpeg: FAKE_FFMPEG } },
+    services: {
+      streamPrograms: {
+        relay: withWebApp ? BUILT_RELAY : FAKE_RELAY,
+        ffmpeg: FAKE_FFMPEG,
+      },
+    },
   });
   const cast = await stageDemo(url, app, clock);
+  await serveDemoRepository(app);
   // The clock's leaps may have left them looking long gone.
   await Promise.all(Object.values(cast).map((person) => person.connect()));
-  // Without a platform, Go Live leads to Integrations. Nothing is sent to this one.
+  // Without a platform, Go Live leads to Integrations.
   await cast.ada.api.saveIngest({
     name: "Club channel (demo)",
-    address: `${url.replace("http", "rtmp")}/live`,
+    address: (await FakeIngest.start()).address,
     key: "demo-key",
     watchUrl: "",
   });
