@@ -8,14 +8,7 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import {
-  Column,
-  Icon,
-  IconButton,
-  Row,
-  useIsWide,
-  type Anchor,
-} from "../../ui";
+import { Column, Icon, IconButton, useIsWide, type Anchor } from "../../ui";
 import { openLobby } from "../Calls/Lobby";
 import { Occupants } from "../Calls/Occupants";
 import { goTo } from "../Shell/goTo";
@@ -70,6 +63,7 @@ export const ChannelRow = observer(function ChannelRow({
           unread={unread}
           muted={muted}
           selected={selected}
+          pe={hasButton ? 10 : 2.5}
           onPress={open}
           onMenu={showMenu}
         >
@@ -79,7 +73,6 @@ export const ChannelRow = observer(function ChannelRow({
           {muted && (
             <Icon glyph={BellSlashIcon} label={t("list.muted")} {...mark} />
           )}
-          {hasButton && <Row px={3} />}
         </SidebarRow>
         {hasButton && (
           <IconButton

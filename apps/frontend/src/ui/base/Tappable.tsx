@@ -16,7 +16,8 @@ import { RADII } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import type { PressHandler } from "./anchor";
 import { splitBoxProps, type BoxProps } from "./boxStyle";
-import { anchorOf, keyProps, rightClickProps, signalHold } from "./pointer";
+import { feel } from "./feel";
+import { anchorOf, keyProps, rightClickProps } from "./pointer";
 import { Tooltip } from "./Tooltip";
 
 const LONG_PRESS_MS = 350;
@@ -101,7 +102,7 @@ export function Tappable({
       onLongPress={
         onMenu && !hovered
           ? (event) => {
-              signalHold();
+              feel("hold");
               run(onMenu)(event);
             }
           : undefined

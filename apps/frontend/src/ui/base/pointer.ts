@@ -1,6 +1,5 @@
 import type { GestureResponderEvent } from "react-native";
 import type { Anchor } from "./anchor";
-import { feel } from "./feel";
 
 /** Where the finger is. A screen reader's activation has no position. */
 export function anchorOf(event?: GestureResponderEvent): Anchor {
@@ -15,9 +14,4 @@ export function rightClickProps(_open: (anchor: Anchor) => void): object {
 /** Phones drive controls through accessibility actions instead of keys. */
 export function keyProps(_actions: Record<string, () => void>): object {
   return {};
-}
-
-/** Lets the finger feel that its long press has taken. */
-export function signalHold(): void {
-  feel("hold");
 }

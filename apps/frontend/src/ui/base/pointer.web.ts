@@ -35,7 +35,3 @@ export function keyProps(actions: Record<string, () => void>): object {
     },
   };
 }
-
-export function signalHold(): void {
-  // Touch browsers give their own feedback for a held finger.
-}
