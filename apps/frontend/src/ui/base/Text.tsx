@@ -6,7 +6,12 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from "react-native";
-import { fontFor, MONO_FONT, type Weight } from "../theme/fonts";
+import {
+  FALLBACK_WEIGHTS,
+  fontFor,
+  MONO_FONT,
+  type Weight,
+} from "../theme/fonts";
 import type { Tone } from "../theme/theme";
 import { useTheme, type Theme } from "../theme/useTheme";
 
@@ -117,6 +122,7 @@ export function Text({
   }
   own.fontFamily =
     face.variant === "code" ? MONO_FONT : fontFor(face.weight, face.italic);
+  if (FALLBACK_WEIGHTS) own.fontWeight = FALLBACK_WEIGHTS[face.weight];
   if (tone) own.color = theme.colors[tone];
   if (color) own.color = color;
   if (variant === "overline") own.textTransform = "uppercase";

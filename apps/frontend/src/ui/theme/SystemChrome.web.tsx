@@ -14,6 +14,7 @@ export function SystemChrome() {
           scrollbar-color: ${withAlpha(colors.text, 0.25)} transparent;
           hyphens: ${largeText ? "auto" : "manual"};
           hyphenate-limit-chars: 12 4 4;
+          font-synthesis-weight: none;
           -webkit-font-smoothing: antialiased;
         }
         html:lang(ko) { word-break: keep-all; }

@@ -25,8 +25,14 @@ const FACES = {
 export type Weight = keyof typeof FACES;
 
 const OTHER_SCRIPTS = Platform.select({
-  web: ", system-ui, sans-serif",
+  // On Linux, only a font that is named is found in bold. Emoji go first, to keep their colour.
+  web: ", system-ui, sans-serif, Noto Color Emoji, Noto Sans CJK JP, Noto Sans Devanagari",
   default: "",
+});
+
+/** For the scripts that Rubik lacks, a browser needs the weight as well as the face. */
+export const FALLBACK_WEIGHTS = Platform.select({
+  web: { regular: "400", medium: "500", semibold: "600", bold: "700" } as const,
 });
 
 export const MONO_FONT = Platform.select({
