@@ -52,6 +52,8 @@ export class Inspector extends Visitor {
 
   async visit(screen: string, path: string) {
     await this.go(path);
+    // It goes on air, so it shows no sign of waiting for its socket.
+    if (screen === "camera page") await this.page.getByRole("alert").waitFor();
     await this.explore(screen);
   }
 

@@ -74,7 +74,7 @@ const VersionPage = observer(function VersionPage({
       {tab === "whole" ? (
         <NoteText body={note.body} serverId={serverId} />
       ) : (
-        <ScrollView style={{ flex: 1 }}>
+        <ScrollView tabIndex={0} style={{ flex: 1 }}>
           <Column px={4}>
             <Difference note={note} since={version - 1} />
           </Column>
