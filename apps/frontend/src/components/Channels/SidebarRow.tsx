@@ -12,7 +12,10 @@ import {
   type TappableProps,
 } from "../../ui";
 
-interface Props extends Pick<TappableProps, "onPress" | "onMenu" | "selected"> {
+interface Props extends Pick<
+  TappableProps,
+  "onPress" | "onMenu" | "selected" | "pe"
+> {
   name: string;
   icon?: Glyph;
   unread?: Counts;
