@@ -50,9 +50,16 @@ export function formatMessageTime(moment: Moment): string {
 export const formatRelative = (moment: Moment): string =>
   dayjs(moment).fromNow();
 
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+
 /** "12,345.6" */
-export const formatNumber = (value: number): string =>
-  value.toLocaleString(i18n.language, { maximumFractionDigits: 1 });
+export function formatNumber(value: number): string {
+  const { language } = i18n;
+  numberFormats[language] ??= new Intl.NumberFormat(language, {
+    maximumFractionDigits: 1,
+  });
+  return numberFormats[language].format(value);
+}
 
 /** "120%" for 1.2 */
 export const formatPercent = (share: number): string =>

@@ -26,7 +26,7 @@ const STYLES = {
 const SETTINGS_KEPT_MS = 10_000;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
-let settings = { timeZone: "", region: "", readAt: 0 };
+let settings = { timeZone: "", region: "", readAt: -Infinity };
 
 /** Asking is slow, and the answer changes when the device travels. */
 function deviceSettings(): typeof settings {
