@@ -80,8 +80,12 @@ export class Pace {
     this.isFlooded = restMs > LONGEST_REST_MS;
     this.resting = arrivals > 0 ? copyOf(this.history) : undefined;
     if (arrivals === 0) return;
-    this.cancelRest = this.clock.after(Math.min(restMs, LONGEST_REST_MS), () =>
-      this.show(this.waiting),
-    );
+    // The rest begins once they are drawn, however long that takes.
+    this.cancelRest = this.clock.after(0, () => {
+      this.cancelRest = this.clock.after(
+        Math.min(restMs, LONGEST_REST_MS),
+        () => this.show(this.waiting),
+      );
+    });
   }
 }

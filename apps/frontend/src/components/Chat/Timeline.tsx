@@ -20,7 +20,8 @@ import { layOut, type Entry, type TimelineNotice } from "./rows";
 import { useToday } from "./useTime";
 import { LANDING_SHARE } from "./Viewport";
 
-const TYPICAL_ROW_PT = 64;
+const TYPICAL_ROW_PT = { first: 84, other: 36 };
+const ROWS_IN_ESTIMATE = 12;
 const PAGE_WITHIN_SCREENS = 1;
 const FOLLOW_WITHIN_SCREENS = 0.07;
 /** More changes than this at once are a catch-up. */
@@ -36,6 +37,16 @@ const ANCHORING = {
 const keyOf = (entry: Entry) => entry.id;
 const typeOf = (entry: Entry) =>
   entry.kind === "message" && entry.startsGroup ? "first" : entry.kind;
+
+/** A good guess lets the list fill the screen in one pass, and draw nothing beyond it. */
+function estimateRowPt(entries: Entry[]): number {
+  const sizes = entries
+    .slice(-ROWS_IN_ESTIMATE)
+    .map(
+      (entry) => TYPICAL_ROW_PT[typeOf(entry) === "first" ? "first" : "other"],
+    );
+  return sizes.reduce((sum, size) => sum + size) / sizes.length;
+}
 
 /** Mount it afresh for each `viewport.start`. */
 export const Timeline = observer(function Timeline({
@@ -61,6 +72,7 @@ export const Timeline = observer(function Timeline({
 
   const list = useRef<LegendListRef>(null);
   const [isPlaced, setPlaced] = useState(false);
+  const [rowPt] = useState(() => estimateRowPt(entries));
   const [landing] = useState(() => {
     const index = entries.findIndex(
       ({ id }) => id === viewport.start.messageId,
@@ -69,8 +81,8 @@ export const Timeline = observer(function Timeline({
   });
 
   useLayoutEffect(() => {
-    const state = list.current?.getState();
-    if (!isPlaced || !state) return;
+    const state = isPlaced && list.current?.getState();
+    if (!state) return;
     viewport.attach(list.current);
     viewport.setAtListEnd(state.isWithinMaintainScrollAtEndThreshold);
     const stop = state.listen(
@@ -113,7 +125,7 @@ export const Timeline = observer(function Timeline({
         itemsAreEqual={compareShallow}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        estimatedItemSize={TYPICAL_ROW_PT * textScale}
+        estimatedItemSize={rowPt * textScale}
         recycleItems={false}
         renderItem={renderItem}
         alignItemsAtEnd

@@ -18,7 +18,7 @@ import { GUTTER_PT } from "./metrics";
 import { Reactions } from "./Reactions";
 import { ReplyLine } from "./ReplyLine";
 import { RowFrame } from "./RowFrame";
-import { RowWash } from "./RowWash";
+import { RowWash, washOf } from "./RowWash";
 import { ThreadCard } from "./ThreadCard";
 import { Toolbar } from "./Toolbar";
 
@@ -74,6 +74,7 @@ export const MessageRow = observer(function MessageRow({
   const [wasUnsent] = useState(!isHeld);
   const message = isHeld ? source.shown : foresee(source, chat.profile.userId);
   const { id, authorId, serverId, replyToId, createdAt } = message;
+  const wash = washOf(chat, id, mentionsMe(chat.profile, message));
   const hasByline = startsGroup || !!replyToId || message.pinned;
   const openMenu = (anchor: Anchor) =>
     isHeld
@@ -99,11 +100,7 @@ export const MessageRow = observer(function MessageRow({
           )
         }
       >
-        <RowWash
-          chat={chat}
-          messageId={id}
-          mentionsMe={mentionsMe(chat.profile, message)}
-        />
+        {wash && <RowWash {...wash} />}
         <Column px={4} py={0.75}>
           {!!replyToId && <ReplyLine chat={chat} parentId={replyToId} />}
           <Row align="start">

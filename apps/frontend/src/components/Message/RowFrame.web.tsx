@@ -4,6 +4,7 @@ import { useTheme } from "../../ui";
 import type { RowFrameProps } from "./RowFrame.types";
 
 const LONG_PRESS_MS = 350;
+const HAS_TOUCH = navigator.maxTouchPoints > 0;
 
 /** Over a link or a selection, the browser's own menu is the useful one. */
 function wantsBrowserMenu({ target }: MouseEvent): boolean {
@@ -31,13 +32,16 @@ export function RowFrame({ onMenu, toolbar, children }: RowFrameProps) {
   return (
     <div
       role="article"
+      tabIndex={HAS_TOUCH ? undefined : 0}
       style={{
         position: "relative",
         background: isActive ? colors.hover : undefined,
         userSelect: isTouched ? "none" : "text",
         WebkitUserSelect: isTouched ? "none" : "text",
       }}
-      onPointerEnter={({ pointerType }) => setTouched(pointerType !== "mouse")}
+      onPointerEnter={({ pointerType }) =>
+        setTouched(HAS_TOUCH && pointerType !== "mouse")
+      }
       // Not on entering, or each row that scrolls past a resting mouse would build a toolbar.
       onPointerMove={hover}
       onPointerDown={hover}
@@ -55,21 +59,25 @@ export function RowFrame({ onMenu, toolbar, children }: RowFrameProps) {
         if (!isTouched) onMenu({ x: event.clientX, y: event.clientY });
       }}
     >
-      <Pressable
-        delayLongPress={LONG_PRESS_MS}
-        onLongPress={
-          isHovered
-            ? undefined
-            : ({ nativeEvent }) =>
-                onMenu({ x: nativeEvent.pageX, y: nativeEvent.pageY })
-        }
-        style={({ pressed }) => ({
-          cursor: "auto",
-          backgroundColor: pressed && isTouched ? colors.pressed : undefined,
-        })}
-      >
-        {children}
-      </Pressable>
+      {HAS_TOUCH ? (
+        <Pressable
+          delayLongPress={LONG_PRESS_MS}
+          onLongPress={
+            isHovered
+              ? undefined
+              : ({ nativeEvent }) =>
+                  onMenu({ x: nativeEvent.pageX, y: nativeEvent.pageY })
+          }
+          style={({ pressed }) => ({
+            cursor: "auto",
+            backgroundColor: pressed && isTouched ? colors.pressed : undefined,
+          })}
+        >
+          {children}
+        </Pressable>
+      ) : (
+        children
+      )}
       {isActive && wide && toolbar?.(width)}
     </div>
   );

@@ -1,5 +1,4 @@
 import { computed } from "mobx";
-import { observer } from "mobx-react";
 import { StyleSheet } from "react-native";
 import Animated, { css } from "react-native-reanimated";
 import { Column, useTheme, withAlpha, type Intent } from "../../ui";
@@ -18,26 +17,29 @@ const motion = css.create({
   },
 });
 
-interface Props {
-  chat: Chat;
-  messageId: string;
-  mentionsMe: boolean;
+interface Wash {
+  intent?: Intent;
+  isFlashing: boolean;
 }
 
-/** The colour behind a row that was jumped to, is being answered or edited, or mentions the reader. */
-export const RowWash = observer(function RowWash({
-  chat: { editor, viewport },
-  messageId,
-  mentionsMe,
-}: Props) {
-  const { intents, reducedMotion } = useTheme();
+/** For a row that was jumped to, is being answered or edited, or mentions the reader. Call it in an observer. */
+export function washOf(
+  { editor, viewport }: Chat,
+  messageId: string,
+  mentionsMe: boolean,
+): Wash | undefined {
+  const isFlashing = viewport.flashing.has(messageId);
   const isInComposer = computed(
     () => (editor.editingId ?? editor.replyToId) === messageId,
   ).get();
-  let intent: Intent | undefined;
-  if (isInComposer) intent = "info";
-  else if (mentionsMe) intent = "warning";
+  if (isInComposer) return { intent: "info", isFlashing };
+  if (mentionsMe) return { intent: "warning", isFlashing };
+  return isFlashing ? { isFlashing } : undefined;
+}
 
+/** The colour behind a row. */
+export function RowWash({ intent, isFlashing }: Wash) {
+  const { intents, reducedMotion } = useTheme();
   return (
     <>
       {intent && (
@@ -50,7 +52,7 @@ export const RowWash = observer(function RowWash({
           ]}
         />
       )}
-      {viewport.flashing.has(messageId) && (
+      {isFlashing && (
         <Animated.View
           testID="flash"
           style={[
@@ -62,4 +64,4 @@ export const RowWash = observer(function RowWash({
       )}
     </>
   );
-});
+}

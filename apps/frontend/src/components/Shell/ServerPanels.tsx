@@ -1,6 +1,7 @@
 import { observer } from "mobx-react";
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
 import { HashIcon } from "phosphor-react-native/src/icons/Hash";
+import { useDeferredValue } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
@@ -77,6 +78,8 @@ export const ServerCentre = observer(function ServerCentre(scene: Scene) {
 });
 
 export function ServerSide({ server, channel, place: { threadId } }: Scene) {
+  // The messages beside them are drawn first.
+  const areMembersDue = useDeferredValue(true, false);
   if (!server || !channel) return null;
   if (threadId) {
     return (
@@ -88,5 +91,5 @@ export function ServerSide({ server, channel, place: { threadId } }: Scene) {
       />
     );
   }
-  return <MemberList key={server.id} server={server} />;
+  return areMembersDue && <MemberList key={server.id} server={server} />;
 }
