@@ -1,7 +1,7 @@
 import { expect, gather, signIn, test } from "../support/fixtures";
 
 /** What it takes today, with a little room. docs/performance.md tells how to stay under it. */
-const MOST_SCRIPT_KB = { signIn: 900, chat: 1660 };
+const MOST_SCRIPT_KB = { signIn: 900, chat: 1620 };
 
 test(
   "the first screens fetch no more script than they must",
@@ -34,5 +34,20 @@ test(
     await signIn(page, ada.login);
     await expect(page.getByText("Good morning")).toBeVisible();
     expect(await gzippedKb()).toBeLessThan(MOST_SCRIPT_KB.chat);
+
+    // The address holds while the signed-in screens are on their way.
+    const addresses = new Set<string>();
+    page.on("framenavigated", (frame) =>
+      addresses.add(new URL(frame.url()).pathname),
+    );
+    await page.route("**/signedIn-*.js", async (route) => {
+      await page.waitForFunction(
+        () => document.fonts.size > 0 && document.fonts.status === "loaded",
+      );
+      await route.continue();
+    });
+    await page.reload();
+    await expect(page.getByText("Good morning")).toBeVisible();
+    expect([...addresses]).toEqual([path]);
   },
 );

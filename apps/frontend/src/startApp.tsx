@@ -17,7 +17,10 @@ export function startApp(
 ): Device {
   preventAutoHideAsync().catch(services.reportError);
   const device = new Device(services);
-  when(() => device.profiles.length > 0, fetchSignedInScreens);
+  when(
+    () => device.profiles.length > 0,
+    () => void fetchSignedInScreens(),
+  );
   device.start().catch(services.reportError);
 
   registerRootComponent(() => (

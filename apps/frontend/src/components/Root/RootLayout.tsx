@@ -7,20 +7,22 @@ import { useDevice } from "../../contexts/device";
 import { setLanguage } from "../../i18n";
 import { closeOverlays, KitProvider } from "../../ui";
 import { ProfileScope } from "./ProfileScope";
+import { fetchSignedInScreens } from "./signedInRoute";
 
-/** Holds the splash screen until the stored profiles, look and language are in place. */
+/** Holds the splash screen until the stored profiles, their screens, the look and the language are in place. */
 export const RootLayout = observer(function RootLayout() {
   const device = useDevice();
   const { active, isRestored } = device;
   const { theme, textScale, locale } = device.appearance;
-  const [hasWords, setHasWords] = useState(false);
+  const [isReady, setReady] = useState(false);
 
   useEffect(() => {
     if (!isRestored) return;
-    setLanguage(locale ?? null)
+    const screens = device.active && fetchSignedInScreens();
+    Promise.all([setLanguage(locale ?? null), screens])
       .catch(device.services.reportError)
       .finally(() => {
-        setHasWords(true);
+        setReady(true);
         hide();
       });
   }, [device, isRestored, locale]);
@@ -37,7 +39,7 @@ export const RootLayout = observer(function RootLayout() {
 
   return (
     <KitProvider themeId={theme} textScale={textScale}>
-      {hasWords && (
+      {isReady && (
         <ProfileScope key={active?.id} profile={active}>
           <Slot />
         </ProfileScope>

@@ -9,6 +9,7 @@ import type { Profile } from "../../stores/Profile";
 import { useTheme } from "../../ui";
 import { authLink } from "../Auth/errand";
 import { useTappedNotification } from "../Notifications/useTappedNotification";
+import { useHasFetchedScreens } from "../Root/signedInRoute";
 import { isColdStart } from "./coldStart";
 import { useWhereabouts } from "./useWhereabouts";
 
@@ -71,6 +72,7 @@ function Screens({ arrival }: { arrival: Arrival }) {
 export const SignedInLayout = observer(function SignedInLayout() {
   const profile = use(ProfileContext);
   const address = useUnstableGlobalHref();
+  const hasScreens = useHasFetchedScreens(!!profile);
   const [arrival] = useState(() => arrivalAt(address, profile));
   useEffect(() => {
     onStage = profile?.id;
@@ -81,7 +83,7 @@ export const SignedInLayout = observer(function SignedInLayout() {
   }, [profile]);
 
   if (profile?.hasFinishedSignUp)
-    return profile.isRestored && <Screens arrival={arrival} />;
+    return hasScreens && profile.isRestored && <Screens arrival={arrival} />;
   const next = arrival.isInherited ? undefined : arrival.address;
   return <Redirect href={authLink(profile ? "signUp" : "signIn", { next })} />;
 });
