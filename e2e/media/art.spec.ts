@@ -94,4 +94,17 @@ test("a server's emoji, stickers and GIFs are made by its owner and used by a me
     await button(member, "Hello").click();
     await shownBytes(button(owner, "GIF: Hello"), "Hello");
   });
+
+  await test.step("asking for less motion stills the picker's GIFs at once", async () => {
+    await openPicker(member, "GIFs");
+    await member.emulateMedia({ reducedMotion: "reduce" });
+    const still = button(member, "Hello").locator("canvas");
+    const isDrawn = (canvas: HTMLCanvasElement) =>
+      canvas
+        .getContext("2d")
+        .getImageData(0, 0, canvas.width, canvas.height)
+        .data.some(Boolean);
+    await expect.poll(() => still.evaluate(isDrawn)).toBe(true);
+    await expect(button(member, "Hello").locator("img")).toBeHidden();
+  });
 });

@@ -1,8 +1,8 @@
 import { CUSTOM_EMOJI } from "@bandstand/protocol";
-import { Image } from "expo-image";
 import { useState } from "react";
 import { useProfile } from "../../contexts/profile";
 import { Text, useTheme } from "../../ui";
+import { MovingPicture } from "../Art/MovingPicture";
 
 /** An emoji font draws a little larger than its size, and a picture should match it. */
 const GLYPH_SHARE = 1.1;
@@ -14,8 +14,8 @@ export function spokenEmoji(emoji: string): string {
 
 /** One emoji, from Unicode or a server's own. It can stand alone or inside a Text. */
 export function Emoji({ emoji, size }: { emoji: string; size: number }) {
-  const profile = useProfile();
-  const { textScale, reducedMotion } = useTheme();
+  const { sources } = useProfile().files;
+  const { textScale } = useTheme();
   const side = size * textScale * GLYPH_SHARE;
   const style = { width: side, height: side, verticalAlign: "bottom" };
   const [missingId, setMissingId] = useState<string>();
@@ -35,11 +35,10 @@ export function Emoji({ emoji, size }: { emoji: string; size: number }) {
     );
   }
   return (
-    <Image
-      source={{ uri: profile.addressOf(`/api/art/${id}`) }}
+    <MovingPicture
+      source={sources.artAddress(id)}
       accessibilityLabel={spokenEmoji(emoji)}
       contentFit="contain"
-      autoplay={!reducedMotion}
       style={style}
       onError={() => setMissingId(id)}
     />

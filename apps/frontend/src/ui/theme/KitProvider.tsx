@@ -9,7 +9,6 @@ import {
   useWindowDimensions,
 } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useReducedMotion } from "react-native-reanimated";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Surface } from "../base/Box";
 import { KeyboardProvider } from "../layout/keyboard";
@@ -17,6 +16,7 @@ import { FONT_FILES } from "./fonts";
 import { WIDE_PT } from "./metrics";
 import { SystemChrome } from "./SystemChrome";
 import { deriveColors, paletteFor } from "./theme";
+import { useReducedMotion } from "./useReducedMotion";
 
 const LARGE_TEXT_SCALE = 1.15;
 
