@@ -1,5 +1,6 @@
 import type { Status } from "@bandstand/protocol";
 import { useEffect, useState } from "react";
+import { useProfile } from "../../contexts/profile";
 import { usePages, useServerEvent } from "../../hooks/useApi";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 
@@ -27,6 +28,9 @@ export function useMembers(server: JoinedServer): Members {
       ),
     ),
   );
+  // A page may have been read just before this device's own socket opened.
+  const { userId: ownId, presence } = useProfile();
+  if (listed.get(ownId) === "offline") listed.set(ownId, presence.own);
 
   const [isStale, setIsStale] = useState(false);
   useServerEvent("member.update", ({ member }) => {
