@@ -2,12 +2,15 @@ import { expect, test } from "vitest";
 import { toServer } from "../access";
 import { Gathering } from "./Gathering";
 
-test("only a crowded channel rests, and those who waited go on in order", async () => {
+test("only a flooded crowd rests, and those who waited go on in order", async () => {
   const gathering = new Gathering((topic) => topic === toServer("large"));
+  const flood = (message) => Array(20).fill(message);
   gathering.restAfter([
-    { conversationId: "hall", serverId: "large" },
-    { conversationId: "nook", serverId: "small" },
-    { conversationId: "direct" },
+    ...flood({ conversationId: "hall", serverId: "large" }),
+    ...flood({ conversationId: "nook", serverId: "small" }),
+    ...flood({ conversationId: "direct" }),
+    { conversationId: "porch", serverId: "large" },
+    { conversationId: "porch", serverId: "large" },
   ]);
   const order = [];
   const send = async (conversationId, text) => {

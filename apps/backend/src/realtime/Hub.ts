@@ -1,9 +1,8 @@
 import type { Notice } from "../services/bus";
+import { restEndAfter } from "./rests";
 
 /** A topic with more subscribers than this is written to in slices of this size. */
 const SOCKETS_PER_SLICE = 100;
-/** In a crowd, a socket rests this long between writes: 25 a second is as fast as anyone reads. */
-export const CROWD_REST_MS = 40;
 /** How long an event that can wait is held for a write to share. */
 const CROWD_WAIT_MS = 1000;
 
@@ -190,7 +189,8 @@ export class Hub {
       return;
     }
     for (const subscriber of this.crowd.splice(0, SOCKETS_PER_SLICE)) {
-      if (subscriber.due) subscriber.restsUntil = now + CROWD_REST_MS;
+      if (subscriber.due)
+        subscriber.restsUntil = restEndAfter(1, subscriber.restsUntil, now);
       this.deliverDue(subscriber);
     }
     this.sliceIsDue = this.crowd.length > 0;
