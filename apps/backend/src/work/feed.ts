@@ -107,9 +107,10 @@ export async function listItems(
   integrations.sort((a, b) => Number(!!a.problem) - Number(!!b.problem));
   const integrationsById = byId(integrations);
 
+  // Asked for ids alone, the planner finds the page in an index without visiting a row.
   let query = scope.db
     .selectFrom("workItems")
-    .select(LISTED)
+    .select("id")
     .where("integrationId", "in", [...integrationsById.keys()])
     .where((eb) => eb.and({ kind, state }))
     .orderBy("updatedAt", "desc")
@@ -125,7 +126,13 @@ export async function listItems(
     );
   }
 
-  const rows = await query.execute();
+  const rows = await scope.db
+    .selectFrom("workItems")
+    .select(LISTED)
+    .where("id", "in", query)
+    .orderBy("updatedAt", "desc")
+    .orderBy("id", "desc")
+    .execute();
   const page = rows.slice(0, ITEMS_PER_PAGE);
   const last = rows.length > page.length ? page.at(-1) : undefined;
   return {
