@@ -10,6 +10,8 @@ import { Program } from "./Program";
 import { startDisplay } from "./startDisplay";
 
 const PASSWORD = "only for this test";
+/** A recording joins the replay buffer's encoder at its next keyframe, which by default is 25 s away at this frame rate. */
+const KEYFRAME_EVERY = 10;
 
 async function configure(home: string, port: number) {
   const files = {
@@ -19,7 +21,8 @@ async function configure(home: string, port: number) {
 [OBSWebSocket]\nFirstLoad=false\nServerEnabled=true\nServerPort=${port}\nAuthRequired=true\nServerPassword=${PASSWORD}\n`,
     "basic/profiles/Test/basic.ini": `[General]\nName=Test
 [Video]\nBaseCX=320\nBaseCY=180\nOutputCX=320\nOutputCY=180\nFPSCommon=10
-[SimpleOutput]\nFilePath=${home}\nRecQuality=Small\nRecEncoder=x264_lowcpu\nRecRB=true\n`,
+[SimpleOutput]\nFilePath=${home}\nRecQuality=Stream\nRecRB=true
+StreamEncoder=x264\nPreset=ultrafast\nUseAdvanced=true\nx264Settings=keyint=${KEYFRAME_EVERY}\n`,
   };
   for (const [name, text] of Object.entries(files)) {
     const path = join(home, "obs-studio", name);

@@ -15,6 +15,8 @@ const send = (socket: WebSocket, op: number, d: object) =>
 /** Enough of obs-websocket 5 to play an OBS whose disk fills up. */
 export class StandInObs {
   freeMb = 5000;
+  /** OBS announces that an output has stopped a moment before it reads so. */
+  staleReads = 0;
   private isRecording = false;
   private readonly server = new WebSocketServer({ host: "127.0.0.1", port: 0 });
 
@@ -55,6 +57,7 @@ export class StandInObs {
         requestStatus: { result: true, code: 100 },
         responseData: this.answers[d.requestType],
       });
+      if (d.requestType === "GetRecordStatus") this.staleReads--;
       if (d.requestType === "StartRecord") this.setRecording(true);
     });
   }
@@ -68,7 +71,10 @@ export class StandInObs {
       },
       GetInputList: { inputs: [] },
       GetSpecialInputs: {},
-      GetRecordStatus: { outputActive: this.isRecording, outputDuration: 0 },
+      GetRecordStatus: {
+        outputActive: this.isRecording || this.staleReads > 0,
+        outputDuration: 0,
+      },
       GetReplayBufferStatus: { outputActive: true },
       GetStats: { availableDiskSpace: this.freeMb },
     };

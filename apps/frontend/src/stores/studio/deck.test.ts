@@ -113,6 +113,24 @@ test("OBS's full disk is named on the deck, until there is room again", async ()
   await expectFault("studio_disk_full");
 });
 
+test("the deck learns that OBS has stopped recording, though OBS at first says otherwise", async () => {
+  const { clock, studio, remote, openDeck } = await pairedStudio();
+  const obs = await StandInObs.start();
+  onTestFinished(() => obs.stop());
+  studio.setup.change({ target: "obs" });
+  await studio.connectObs({ port: String(obs.port), password: "" });
+  await openDeck();
+  await remote.press({ kind: "record", on: true });
+  await when(() => remote.deck.recordingSince !== null);
+
+  obs.staleReads = 1;
+  obs.setRecording(false);
+  await expect.poll(() => obs.staleReads).toBe(0);
+  await expect
+    .poll(() => (clock.advance(100), remote.deck.recordingSince))
+    .toBeNull();
+});
+
 test("mute covers the phone's microphone too, and unmute opens only what it closed", async () => {
   const { studio } = await pairedStudio();
   const {

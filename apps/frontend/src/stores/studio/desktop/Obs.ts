@@ -16,6 +16,7 @@ import type { DeckTarget } from "./Desk";
 import { readObs, refusalOfObs, type ObsView } from "./obsRequests";
 
 const RECONNECT_AFTER_MS = 3000;
+const SECOND_LOOK_MS = 500;
 const ANSWER_WITHIN_MS = 10_000;
 /** OBS itself ends a recording below this. */
 const LEAST_FREE_MB = 50;
@@ -48,6 +49,11 @@ export const obsLoginForm = z.object({
   password: z.string(),
 });
 export type ObsLogin = z.infer<typeof obsLoginForm>;
+
+/** No event says that the disk has room again, and an output may still read as active after the one that says it stopped. */
+function isSettled({ freeMb, recordingSince, isBuffering }: ObsView): boolean {
+  return freeMb >= LEAST_FREE_MB && recordingSince === null && !isBuffering;
+}
 
 /** The user's OBS on this computer, through obs-websocket. */
 export class Obs implements DeckTarget {
@@ -113,7 +119,9 @@ export class Obs implements DeckTarget {
       this.keepTrying(login);
     });
     for (const change of CHANGES) {
-      socket.on(change, () => this.lifetime.inBackground(this.read()));
+      socket.on(change, () =>
+        this.lifetime.inBackground(this.read(SECOND_LOOK_MS)),
+      );
     }
     await this.read();
   }
@@ -183,16 +191,15 @@ export class Obs implements DeckTarget {
   }
 
   /** Everything is read again at each change, so that no missed event can leave it wrong. */
-  private async read(): Promise<void> {
+  private async read(againAfterMs = RECONNECT_AFTER_MS): Promise<void> {
     const { socket } = this;
     if (!socket?.identified) return;
     const turn = ++this.reads;
     const view = await readObs(socket, this.microphone, this.services.clock);
     if (socket !== this.socket || turn !== this.reads) return;
     this.show(view, null);
-    // No event says that OBS has finished starting, or that its disk has room again.
-    if (view && view.freeMb >= LEAST_FREE_MB) return;
-    this.services.clock.after(RECONNECT_AFTER_MS, () => {
+    if (view && isSettled(view)) return;
+    this.services.clock.after(againAfterMs, () => {
       if (turn === this.reads) this.lifetime.inBackground(this.read());
     });
   }
