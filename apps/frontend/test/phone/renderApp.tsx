@@ -25,6 +25,13 @@ jest.mock("expo-media-library", () => ({}));
 jest.mock("expo-video", () => ({}));
 jest.mock("react-native-compressor", () => ({}));
 jest.mock("expo-audio", () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
+jest.mock("react-native-webrtc", () => ({
+  RTCView: "RTCView",
+  MediaStream: class {
+    toURL = () => "stream";
+    release = () => undefined;
+  },
+}));
 
 let running: Device | undefined;
 const failures: unknown[] = [];

@@ -15,13 +15,6 @@ import { ROUTES } from "../routes";
 import { paperRtc } from "../rtc";
 
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
-jest.mock("react-native-webrtc", () => ({
-  RTCView: "RTCView",
-  MediaStream: class {
-    toURL = () => "stream";
-    release = () => undefined;
-  },
-}));
 
 const mockPhone = { x: 0, y: 0, width: 390, height: 844 };
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
