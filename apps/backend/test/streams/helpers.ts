@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 import {
   FAKE_FFMPEG,
   FAKE_RELAY,
@@ -9,6 +10,8 @@ import {
 } from "@bandstand/dev-host";
 import { expect, onTestFinished } from "vitest";
 import { ManualClock, startCommunity } from "../helpers";
+
+const UNHURRIED_MS = 30_000;
 
 /** Goes through a platform's consent page, and gives the address at which the app is opened again. */
 export async function consent(
@@ -105,6 +108,8 @@ export async function startStreaming({
       if (holds()) return true;
       await offer();
       clock.advance(1000);
+      // Real processes and requests must not be outrun by their deadlines and retries.
+      if (clock.now() - began < UNHURRIED_MS) await sleep(150);
     };
     await expect.poll(step, { timeout: 40_000 }).toBe(true);
     return clock.now() - began;
