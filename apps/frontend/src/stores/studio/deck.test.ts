@@ -85,13 +85,18 @@ test("the deck is told of a stopped replay buffer, a deleted scene and a full di
   expect(pc.errors.splice(0)).toEqual([full]);
 });
 
-test("OBS's full disk is named on the deck, until there is room again", async () => {
+async function deckOnObs() {
   const { clock, studio, remote, openDeck } = await pairedStudio();
   const obs = await StandInObs.start();
   onTestFinished(() => obs.stop());
   studio.setup.change({ target: "obs" });
   await studio.connectObs({ port: String(obs.port), password: "" });
   await openDeck();
+  return { clock, remote, obs };
+}
+
+test("OBS's full disk is named on the deck, until there is room again", async () => {
+  const { clock, remote, obs } = await deckOnObs();
   const record = () => remote.press({ kind: "record", on: true });
   const expectFault = (fault) =>
     expect
@@ -114,12 +119,7 @@ test("OBS's full disk is named on the deck, until there is room again", async ()
 });
 
 test("the deck learns that OBS has stopped recording, though OBS at first says otherwise", async () => {
-  const { clock, studio, remote, openDeck } = await pairedStudio();
-  const obs = await StandInObs.start();
-  onTestFinished(() => obs.stop());
-  studio.setup.change({ target: "obs" });
-  await studio.connectObs({ port: String(obs.port), password: "" });
-  await openDeck();
+  const { clock, remote, obs } = await deckOnObs();
   await remote.press({ kind: "record", on: true });
   await when(() => remote.deck.recordingSince !== null);
 
