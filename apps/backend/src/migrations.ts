@@ -26,7 +26,7 @@ import { createPlanTables } from "./plans/tables";
 import { createPollTables } from "./polls/tables";
 import { createPushTables } from "./push/tables";
 import { createReactionTables } from "./reactions/tables";
-import { createServerTables } from "./servers/tables";
+import { addDeletedServers, createServerTables } from "./servers/tables";
 import { createThreadTables } from "./threads/tables";
 import { createUnreadTables } from "./unreads/tables";
 import { createUpkeepTables } from "./upkeep/tables";
@@ -66,4 +66,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "030-calendar": createCalendarTables,
   "031-work": createWorkTables,
   "032-upkeep": createUpkeepTables,
+  "033-deleted-servers": addDeletedServers,
 };

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { eraseServer } from "../src/servers/lifecycle";
+import { eraseServer } from "../src/servers/erase";
 import { addHiddenChannel, changeMember, reshape } from "./arrange";
 import {
   caughtUp,

@@ -38,7 +38,7 @@ const readMemberships = prepared((db, { userId }: OfUser) =>
   selectMembers(db)
     .innerJoin("servers", "servers.id", "m.serverId")
     .select("servers.rev")
-    .where("m.userId", "=", userId)
+    .where("m.userId", "=", userId).where("isDeleted", "=", 0)
     .orderBy("joinedAt")
     .orderBy("m.serverId"),
 );
@@ -75,4 +75,14 @@ export async function loadMemberships(
     member: toMember(held),
     serverRev: held[0].rev,
   }));
+}
+
+/** A query for the ids of someone's servers. `members` alone may still list a deleted one. */
+export function serverIdsOf(db: Db, userId: string) {
+  return db
+    .selectFrom("members as own")
+    .innerJoin("servers", "servers.id", "own.serverId")
+    .select("own.serverId")
+    .where("own.userId", "=", userId)
+    .where("isDeleted", "=", 0);
 }

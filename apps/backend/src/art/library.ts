@@ -6,6 +6,7 @@ import {
   type Gif,
   type StickerPack,
 } from "@bandstand/protocol";
+import { serverIdsOf } from "../access";
 import { groupBy } from "../collections";
 import { toFlag } from "../db/database";
 import type { Scope, Tx } from "../db/Tx";
@@ -13,12 +14,6 @@ import { refuse } from "../failures";
 import { contains } from "../files/contains";
 import { entitlementsOf } from "../files/storage";
 import { describeArt } from "./describe";
-
-const serversOf = ({ db }: Scope, userId: string) =>
-  db
-    .selectFrom("members")
-    .select("members.serverId")
-    .where("members.userId", "=", userId);
 
 export async function findArt({ db }: Scope, ids: string[]): Promise<Art[]> {
   const rows = await db
@@ -38,7 +33,7 @@ async function packsOpenTo(scope: Scope, userId: string) {
     )
     .select(["id", "serverId", "name", "preset", "added", "chosenAt"])
     .where((eb) =>
-      eb("serverId", "is", null).or("serverId", "in", serversOf(scope, userId)),
+      eb("serverId", "is", null).or("serverId", "in", serverIdsOf(scope.db, userId)),
     )
     .orderBy("createdAt")
     .execute();
@@ -103,7 +98,7 @@ function gifsOpenTo(scope: Scope, userId: string) {
     .select("id")
     .where("kind", "=", "gif");
   const open = gifs
-    .where("serverId", "in", serversOf(scope, userId))
+    .where("serverId", "in", serverIdsOf(scope.db, userId))
     .unionAll(gifs.where("ownerId", "=", userId))
     .unionAll(gifs.where("serverId", "is", null).where("ownerId", "is", null));
   return scope.db.selectFrom("art").where("id", "in", open);

@@ -5,7 +5,7 @@ import type { Tx } from "../db/Tx";
 import { refuse } from "../failures";
 import { updateMember } from "../members/membership";
 import { requirePicture } from "../pictures/pictures";
-import { eraseServer } from "../servers/lifecycle";
+import { eraseServer } from "../servers/erase";
 import { restructure } from "../servers/restructure";
 import { loadServer } from "../servers/summary";
 import { record } from "./audit/record";

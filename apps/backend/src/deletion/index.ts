@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { serverIdsOf } from "../access";
 import { withPassword } from "../accounts/credentials";
 import { endSessions } from "../accounts/sessions";
 import type { App, Feature } from "../app";
@@ -33,12 +34,7 @@ async function markForDeletion(
   userId: string,
   mark: string,
 ): Promise<void> {
-  const joined = await tx.db
-    .selectFrom("members")
-    .innerJoin("servers", "servers.id", "serverId")
-    .select(["serverId", "ownerId"])
-    .where("userId", "=", userId)
-    .execute();
+  const joined = await serverIdsOf(tx.db, userId).select("ownerId")    .execute();
   if (joined.some(({ ownerId }) => ownerId === userId)) refuse("owns_servers");
 
   await tx.db

@@ -3,6 +3,7 @@ import type { App } from "../app";
 import type { Tx } from "../db/Tx";
 import { eraseLooseBlobsSoon } from "../files/blobs";
 import { scheduleJob } from "../jobs/schedule";
+import { writeInSteps } from "../jobs/steps";
 import { messageIdsBy } from "../messages/authored";
 import { changeMessage } from "../messages/change";
 import { deleteMessages } from "../messages/delete";
@@ -116,8 +117,7 @@ export async function purge(
     await app.write((tx) => eraseMessages(tx, ids));
   }
   for (const removeSome of [removeReactionsOf, removeMentionsOf]) {
-    while (await app.write((tx) => removeSome(tx, userId, ROWS_PER_STEP)))
-      signal.throwIfAborted();
+    await writeInSteps(app, signal, (tx) => removeSome(tx, userId, ROWS_PER_STEP));
   }
   await leaveDirectConversations(app, userId);
 

@@ -1,4 +1,5 @@
 import type { Friendship, FriendshipState } from "@bandstand/protocol";
+import { serverIdsOf } from "../access";
 import type { Scope } from "../db/Tx";
 import { refuse } from "../failures";
 
@@ -65,11 +66,8 @@ export async function mutualServerIds(
   userId: string,
   otherId: string,
 ): Promise<string[]> {
-  const rows = await db
-    .selectFrom("members as mine")
-    .innerJoin("members as theirs", "theirs.serverId", "mine.serverId")
-    .select("mine.serverId")
-    .where("mine.userId", "=", userId)
+  const rows = await serverIdsOf(db, userId)
+    .innerJoin("members as theirs", "theirs.serverId", "own.serverId")
     .where("theirs.userId", "=", otherId)
     .execute();
   return rows.map(({ serverId }) => serverId);

@@ -25,7 +25,8 @@ declare module "../hooks" {
 
 declare module "../jobs/schedule" {
   interface Jobs {
-    "conversation.erase": { id: string };
+    /** Several go one after another, since jobs side by side would share one long commit. */
+    "conversation.erase": { id: string | string[] };
   }
 }
 
@@ -117,6 +118,34 @@ export async function deleteMessageAs(
   await deleteMessages(tx, [messageId]);
 }
 
+function someReadersOf({ db }: Tx, ids: string[]) {
+  return db
+    .selectFrom("reads")
+    .select("userId")
+    .where("conversationId", "in", ids)
+    .limit(ERASED_AT_ONCE);
+}
+
+/** The small conversations have few messages between them, and few people's read positions. */
+async function partBySize(
+  tx: Tx,
+  ids: readonly string[],
+): Promise<Record<"small" | "large", string[]>> {
+  const sizes = await tx.db
+    .selectFrom("conversations")
+    .select(["id", "rev"])
+    .where("id", "in", ids)
+    .orderBy("rev")
+    .execute();
+  const all = sizes.map(({ id }) => id);
+  // A conversation has no more messages than its `rev`.
+  let rows = 0;
+  const { length } = sizes.filter(({ rev }) => (rows += rev) <= ERASED_AT_ONCE);
+  const readers = await someReadersOf(tx, all.slice(0, length)).execute();
+  const fitting = readers.length < ERASED_AT_ONCE ? length : 0;
+  return { small: all.slice(0, fitting), large: all.slice(fitting) };
+}
+
 /**
  * Removes conversations and their messages outright. The caller announces it.
  * What is too much to erase at once is put out of reach now, and left to a job.
@@ -126,18 +155,7 @@ export async function deleteConversations(
   ids: readonly string[],
 ): Promise<void> {
   const { db } = tx;
-  const sizes = await db
-    .selectFrom("conversations")
-    .select(["id", "rev"])
-    .where("id", "in", ids)
-    .orderBy("rev")
-    .execute();
-  // A conversation has no more rows than its `rev`.
-  let rows = 0;
-  const small = sizes
-    .filter(({ rev }) => (rows += rev) <= ERASED_AT_ONCE)
-    .map(({ id }) => id);
-  const large = sizes.slice(small.length).map(({ id }) => id);
+  const { small, large } = await partBySize(tx, ids);
 
   await removeParts(
     tx,
@@ -158,10 +176,12 @@ export async function deleteConversations(
     .set({ kind: "deleted", serverId: null, channelId: null })
     .where("id", "in", large)
     .execute();
-  for (const id of large) await scheduleJob(tx, "conversation.erase", { id });
+  if (large.length > 0)
+    await scheduleJob(tx, "conversation.erase", { id: large });
 }
 
-export async function eraseSomeOf(tx: Tx, id: string): Promise<void> {
+/** Gives whether any is left. */
+export async function eraseSomeOf(tx: Tx, id: string): Promise<boolean> {
   const { db } = tx;
   const rows = await db
     .selectFrom("messages")
@@ -178,7 +198,14 @@ export async function eraseSomeOf(tx: Tx, id: string): Promise<void> {
       rows.map((row) => row.id),
     )
     .execute();
-  if (rows.length === ERASED_AT_ONCE)
-    await scheduleJob(tx, "conversation.erase", { id });
-  else await db.deleteFrom("conversations").where("id", "=", id).execute();
+  if (rows.length === ERASED_AT_ONCE) return true;
+
+  const { numDeletedRows } = await db
+    .deleteFrom("reads")
+    .where("conversationId", "=", id)
+    .where("userId", "in", someReadersOf(tx, [id]))
+    .executeTakeFirst();
+  if (numDeletedRows >= ERASED_AT_ONCE) return true;
+  await db.deleteFrom("conversations").where("id", "=", id).execute();
+  return false;
 }

@@ -1,6 +1,7 @@
 import { RATES } from "@bandstand/protocol";
 import { accessMessageOrTombstone } from "../access";
 import type { Feature } from "../app";
+import { writeInSteps } from "../jobs/steps";
 import { deleteMessageAs, eraseSomeOf } from "./delete";
 import { describeMessage } from "./describe";
 import { editMessage } from "./edit";
@@ -56,9 +57,10 @@ export const messages: Feature = {
       listPins(app, userId, input.conversationId),
     );
 
-    app.jobs.handle("conversation.erase", ({ id }) =>
-      app.write((tx) => eraseSomeOf(tx, id)),
-    );
+    app.jobs.handle("conversation.erase", async ({ id }, { signal }) => {
+      for (const one of [id].flat())
+        await writeInSteps(app, signal, (tx) => eraseSomeOf(tx, one));
+    });
     app.jobs.every("database.scrub", SCRUB_EVERY_MS, () =>
       Promise.resolve(app.services.database.scrub?.()),
     );

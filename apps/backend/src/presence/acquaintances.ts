@@ -1,3 +1,4 @@
+import { serverIdsOf } from "../access";
 import type { Scope, Tx } from "../db/Tx";
 
 declare module "../hooks" {
@@ -53,11 +54,7 @@ export async function acquaintancesAmong(
     .where("other.userId", "in", among)
     .where((eb) =>
       eb.exists(
-        eb
-          .selectFrom("members as own")
-          .select("own.userId")
-          .where("own.userId", "=", userId)
-          .whereRef("own.serverId", "=", "other.serverId"),
+        serverIdsOf(scope.db, userId).where("own.serverId", "=", eb.ref("other.serverId")),
       ),
     )
     .execute();

@@ -1,4 +1,5 @@
 import type { Status } from "@bandstand/protocol";
+import { serverIdsOf } from "../access";
 import type { App } from "../app";
 import { prepared, type OfUser } from "../db/prepared";
 import type { Peer } from "../realtime/Peer";
@@ -15,7 +16,7 @@ export const presenceOf = (userId: string): string => `presence:${userId}`;
 const onlineKey = (serverId: string): string => `online:${serverId}`;
 
 const serversOf = prepared((db, { userId }: OfUser) =>
-  db.selectFrom("members").select("serverId").where("userId", "=", userId),
+  serverIdsOf(db, userId),
 );
 
 /** What others see of someone. */

@@ -1,7 +1,9 @@
 import { accessAllServers, topicsOfMember } from "../access";
 import type { Feature } from "../app";
+import { writeInSteps } from "../jobs/steps";
 import { JOINS } from "../members/membership";
 import { loadServerDetail } from "./detail";
+import { eraseSomeOfServer } from "./erase";
 import { createServer, joinPublicServer, leaveServer } from "./lifecycle";
 import { loadServers } from "./summary";
 
@@ -19,6 +21,10 @@ export const servers: Feature = {
     });
     app.route("leaveServer", ({ userId, input }) =>
       app.write((tx) => leaveServer(tx, userId, input.serverId)),
+    );
+
+    app.jobs.handle("server.erase", ({ serverId }, { signal }) =>
+      writeInSteps(app, signal, (tx) => eraseSomeOfServer(tx, serverId)),
     );
 
     app.hooks.add("topics", async ({ userId }) => {

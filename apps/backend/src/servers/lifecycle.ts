@@ -7,28 +7,15 @@ import {
   type ServerDetail,
 } from "@bandstand/protocol";
 import { v7 as newId } from "uuid";
-import {
-  accessServer,
-  findServerAccess,
-  loadStructure,
-  toServer,
-  type Structure,
-} from "../access";
+import { accessServer, findServerAccess } from "../access";
 import { toFlag } from "../db/database";
 import type { Tx } from "../db/Tx";
 import { refuse } from "../failures";
 import { addMember, removeMember } from "../members/membership";
 import { requirePicture } from "../pictures/pictures";
-import { deleteChannels, insertChannel } from "./channels";
+import { insertChannel } from "./channels";
 import { loadServerDetail } from "./detail";
 import { loadServer } from "./summary";
-
-declare module "../hooks" {
-  interface HookTypes {
-    /** Runs while the server's rows still exist. */
-    serverDeleting: (tx: Tx, server: Structure) => void | Promise<void>;
-  }
-}
 
 const EVERYONE_ROLE = {
   kind: "everyone",
@@ -103,14 +90,4 @@ export async function leaveServer(
   const { server } = await accessServer(tx, userId, serverId);
   if (server.ownerId === userId) refuse("owner_cannot_leave");
   await removeMember(tx, serverId, userId);
-}
-
-/** Removes a server and all that is in it. The caller has authorised this. */
-export async function eraseServer(tx: Tx, serverId: string): Promise<void> {
-  const server = await loadStructure(tx, serverId);
-  for (const hook of tx.hooks.get("serverDeleting")) await hook(tx, server);
-  await deleteChannels(tx, [...server.channels.keys()]);
-  await tx.db.deleteFrom("servers").where("id", "=", serverId).execute();
-  tx.announce(toServer(serverId), { type: "server.remove", serverId });
-  tx.unsubscribe(toServer(serverId), toServer(serverId));
 }

@@ -26,6 +26,8 @@ declare module "../db/database" {
       /** Moves when a member changes or goes, which outdates the cached ones. */
       memberRev: Generated<number>;
       createdAt: number;
+      /** It is out of everyone's reach, and stays only until its members' rows are erased. */
+      isDeleted: Generated<Flag>;
     };
     roles: Role;
     categories: Category;
@@ -128,3 +130,9 @@ export const createServerTables: Migration = async ({ schema }) => {
     .addPrimaryKeyConstraint("blockedWordsKey", ["serverId", "word"])
     .execute();
 };
+
+export const addDeletedServers: Migration = ({ schema }) =>
+  schema
+    .alterTable("servers")
+    .addColumn("isDeleted", "integer", startsAs(0))
+    .execute();
