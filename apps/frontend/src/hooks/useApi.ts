@@ -18,6 +18,7 @@ import {
 import { useEffect } from "react";
 import { useProfile } from "../contexts/profile";
 import type { Profile } from "../stores/Profile";
+import { fetchAgain } from "./fetchAgain";
 import { useLatest } from "./useLatest";
 
 interface Options {
@@ -85,9 +86,7 @@ export function usePages<N extends PagedRoute>(
 export function useRefetch(): (...names: RouteName[]) => Promise<unknown> {
   const client = useQueryClient();
   return (...names) =>
-    Promise.all(
-      names.map((name) => client.invalidateQueries({ queryKey: [name] })),
-    );
+    Promise.all(names.map((name) => fetchAgain(client, [name])));
 }
 
 /** Hears one type of the host's events while the component is mounted. */

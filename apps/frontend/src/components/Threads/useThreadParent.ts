@@ -20,9 +20,11 @@ export function useThreadParent({
       queries.setQueryData(["getMessage", input], message);
   });
   if (!parentMessageId) return undefined;
-  // The channel's own copy serves offline, and until the answer is in.
+  // The channel's own copy serves offline, until the answer is in, and if an event overtook that.
   const held = conversations
     .get({ id: channelId, serverId })
     .history.get(parentMessageId);
-  return (isFetchedAfterMount ? data : undefined) ?? held?.shown;
+  const isNewer =
+    isFetchedAfterMount && data && data.rev >= (held?.shown.rev ?? 0);
+  return isNewer ? data : held?.shown;
 }
