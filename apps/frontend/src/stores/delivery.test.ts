@@ -155,3 +155,24 @@ test("an over-long message is refused before it is queued", async () => {
   });
   expect(states(profile)).toEqual([]);
 });
+
+test("a message shows before it is stored, and is not sent unless it is", async () => {
+  const { ada, profile, ref } = await startChat();
+  const { outbox, services } = profile;
+  const shown = () => outbox.shownIn(ref.id).map(({ body }) => body);
+  const store = services.storage.set.bind(services.storage);
+  services.storage.set = (key, value) =>
+    value.includes("lost")
+      ? Promise.reject(new Error("The disk is full"))
+      : store(key, value);
+
+  const [lost, kept] = ["lost", "kept"].map((body) =>
+    outbox.add(ref, { body }),
+  );
+  expect(shown()).toEqual(["lost", "kept"]);
+  await expect(lost).rejects.toThrow();
+  expect(shown()).toEqual(["kept"]);
+  await kept;
+  await expect.poll(shown).toEqual([]);
+  expect(await storedBodies(ada, ref.id)).toEqual(["kept"]);
+});

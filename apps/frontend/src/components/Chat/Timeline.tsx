@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import { compareShallow } from "mobx";
+import { compareShallow, computed } from "mobx";
 import { observer } from "mobx-react";
 import {
   useCallback,
@@ -65,7 +65,9 @@ export const Timeline = observer(function Timeline({
   const entries = layOut(pace.shown, {
     intro,
     notices,
-    unsent: profile.outbox.in(conversation.id),
+    unsent: computed(() => profile.outbox.shownIn(conversation.id), {
+      equals: compareShallow,
+    }).get(),
     readerId: profile.userId,
     firstUnreadId: bookmark.firstUnreadId,
   });

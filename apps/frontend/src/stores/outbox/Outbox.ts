@@ -5,7 +5,13 @@ import {
   parseOrRefuse,
   Refusal,
 } from "@bandstand/protocol";
-import { action, makeObservable, observableRef, runInAction } from "mobx";
+import {
+  action,
+  compareStructural,
+  makeObservable,
+  observableRef,
+  runInAction,
+} from "mobx";
 import type { ConversationRef } from "../conversations/Conversation";
 import type { Profile } from "../Profile";
 import type { Shelf } from "../storage/Shelf";
@@ -16,12 +22,17 @@ import { unsentSchema, type Composition, type Unsent } from "./Unsent";
 export class Outbox {
   /** In the order that they were written. */
   items: Unsent[] = [];
+  private beingStored: Unsent[] = [];
   private readonly shelf: Shelf<Unsent>;
   private readonly deliveries = new Map<string, Delivery>();
 
   constructor(private readonly profile: Profile) {
     this.shelf = profile.keys.vault.mixedShelf("outbox", unsentSchema);
-    makeObservable<this, "show">(this, { items: observableRef, show: action });
+    makeObservable<this, "beingStored" | "show">(this, {
+      items: observableRef,
+      beingStored: observableRef,
+      show: action,
+    });
 
     const { events, lifetime } = profile;
     events.on("message.new", ({ message }) => {
@@ -34,6 +45,16 @@ export class Outbox {
 
   in(conversationId: string): Unsent[] {
     return this.items.filter((item) => item.conversationId === conversationId);
+  }
+
+  /** With those that are not stored yet, and so cannot be sent yet: their writer should not wait for the disk. */
+  shownIn(conversationId: string): Unsent[] {
+    return [
+      ...this.in(conversationId),
+      ...this.beingStored.filter(
+        (item) => item.conversationId === conversationId && !this.has(item.id),
+      ),
+    ];
   }
 
   restore(): Promise<void> {
@@ -60,17 +81,22 @@ export class Outbox {
     staging.dismissRejections(conversation.id);
 
     const { randomBytes, clock } = this.profile.services;
-    await this.exclusively(() =>
-      this.put({
-        ...draft,
-        body,
-        fileIds,
-        attachments: [],
-        id: newId(randomBytes),
-        conversationId: conversation.id,
-        serverId: conversation.serverId,
-        createdAt: new Date(clock.now()).toISOString(),
-        order: Math.max(clock.now(), (this.items.at(-1)?.order ?? 0) + 1),
+    const orders = [...this.items, ...this.beingStored].map((i) => i.order + 1);
+    const item: Unsent = {
+      ...draft,
+      body,
+      fileIds,
+      attachments: [],
+      id: newId(randomBytes),
+      conversationId: conversation.id,
+      serverId: conversation.serverId,
+      createdAt: new Date(clock.now()).toISOString(),
+      order: Math.max(clock.now(), ...orders),
+    };
+    runInAction(() => (this.beingStored = [...this.beingStored, item]));
+    await this.exclusively(() => this.put(item)).finally(
+      action(() => {
+        this.beingStored = this.beingStored.filter((each) => each !== item);
       }),
     );
   }
@@ -138,7 +164,10 @@ export class Outbox {
   }
 
   private show(items: Unsent[]): void {
-    const byId = new Map([...this.items, ...items].map((i) => [i.id, i]));
+    const byId = new Map(this.items.map((item) => [item.id, item]));
+    for (const item of items) {
+      if (!compareStructural(item, byId.get(item.id))) byId.set(item.id, item);
+    }
     this.items = [...byId.values()].sort((a, b) => a.order - b.order);
     for (const { conversationId } of items) this.deliver(conversationId);
   }
