@@ -17,14 +17,12 @@ import { useShell } from "../Shell/useShell";
 import { MemberRow } from "./MemberRow";
 import { useMembers } from "./useMembers";
 
-export const MemberList = observer(function MemberList({
-  server,
-}: {
+interface Props {
   server: JoinedServer;
-}) {
+}
+
+const Rows = observer(function Rows({ server }: Props) {
   const { t } = useTranslation("shell");
-  const wide = useIsWide();
-  const { closeSide } = useShell();
   const { link } = useProfile();
   const { entries, query } = useMembers(server);
 
@@ -39,47 +37,44 @@ export const MemberList = observer(function MemberList({
   ) : null;
 
   return (
-    <Screen
-      edges={["bottom"]}
-      header={
-        <Header
-          title={t("members.title")}
-          onBack={wide ? undefined : closeSide}
-        />
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => ("userId" in entry ? entry.userId : entry.group)}
+      getItemType={(entry) => ("userId" in entry ? "member" : "heading")}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 8, paddingBottom: 8 }}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage)
+          void query.fetchNextPage();
+      }}
+      ListFooterComponent={query.isError ? failure : progress}
+      renderItem={({ item }) =>
+        "userId" in item ? (
+          <MemberRow server={server} {...item} />
+        ) : (
+          <Column px={2} pt={4} pb={1}>
+            <Text role="heading" aria-level={2} variant="overline" tone="muted">
+              {t(`members.${item.group}`, {
+                total: formatNumber(item.total),
+              })}
+            </Text>
+          </Column>
+        )
       }
-    >
-      <FlashList
-        data={entries}
-        keyExtractor={(entry) =>
-          "userId" in entry ? entry.userId : entry.group
-        }
-        getItemType={(entry) => ("userId" in entry ? "member" : "heading")}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 8, paddingBottom: 8 }}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetchingNextPage)
-            void query.fetchNextPage();
-        }}
-        ListFooterComponent={query.isError ? failure : progress}
-        renderItem={({ item }) =>
-          "userId" in item ? (
-            <MemberRow server={server} {...item} />
-          ) : (
-            <Column px={2} pt={4} pb={1}>
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="overline"
-                tone="muted"
-              >
-                {t(`members.${item.group}`, {
-                  total: formatNumber(item.total),
-                })}
-              </Text>
-            </Column>
-          )
-        }
-      />
-    </Screen>
+    />
   );
 });
+
+export function MemberList({ server }: Props) {
+  const { t } = useTranslation("shell");
+  const wide = useIsWide();
+  const { closeSide } = useShell();
+  const header = (
+    <Header title={t("members.title")} onBack={wide ? undefined : closeSide} />
+  );
+  return (
+    <Screen edges={["bottom"]} header={header}>
+      <Rows server={server} />
+    </Screen>
+  );
+}
