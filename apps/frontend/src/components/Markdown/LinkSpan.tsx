@@ -50,8 +50,7 @@ export const LinkSpan = observer(function LinkSpan({
       role="link"
       tone="info"
       underline
-      // A browser makes this an anchor, which can be copied and reached by keyboard.
-      {...{ href: url, hrefAttrs: { rel: "noopener noreferrer" } }}
+      href={url}
       onPress={(event) => {
         event.preventDefault();
         void attempt(() => follow(url, isMasked, host));

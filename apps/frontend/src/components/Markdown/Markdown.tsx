@@ -19,6 +19,10 @@ const SMALL_HEADING_PT = 16;
 const EMOJI_PT = 20;
 const LARGE_EMOJI_PT = 40;
 const MARKER_PT = 18;
+const AS_WIDE_AS_ITS_WORDS = {
+  alignSelf: "flex-start",
+  maxWidth: "100%",
+} as const;
 
 interface Shared {
   audience: Audience;
@@ -39,7 +43,7 @@ function Line({
   return (
     <Text
       align={direction === ambient ? "start" : "end"}
-      style={{ alignSelf: "flex-start", maxWidth: "100%" }}
+      style={AS_WIDE_AS_ITS_WORDS}
       {...text}
     >
       {needsMark && spans.length > 1 && DIRECTION_MARKS[direction]}
@@ -128,11 +132,11 @@ export function Markdown({ body, tone, suffix, ...audience }: Props) {
   const blocks = parseBody(body);
   const last = blocks.at(-1);
   const shared = { audience, tone };
-  if (last?.kind === "paragraph" && isOnlyEmoji(blocks)) {
+  if (last?.kind === "paragraph" && blocks.length === 1) {
     return (
       <Line
         spans={last.spans}
-        size={LARGE_EMOJI_PT}
+        size={isOnlyEmoji(blocks) ? LARGE_EMOJI_PT : undefined}
         suffix={suffix}
         {...shared}
       />

@@ -2,12 +2,12 @@ import type { ComponentPropsWithRef } from "react";
 import type { View } from "react-native";
 import { useTheme } from "../theme/useTheme";
 import { splitBoxProps, type BoxProps } from "./boxStyle";
-import { drawBox } from "./drawBox";
+import { useBoxElement } from "./elements";
 
 const box = (defaults?: BoxProps) =>
   function Box(props: BoxProps & ComponentPropsWithRef<typeof View>) {
     const all = defaults ? { ...defaults, ...props } : props;
-    return drawBox(...splitBoxProps(all, useTheme()));
+    return useBoxElement(...splitBoxProps(all, useTheme()));
   };
 
 export const Column = box();

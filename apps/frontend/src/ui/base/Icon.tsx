@@ -1,8 +1,8 @@
 import type { Icon as Glyph, IconWeight } from "phosphor-react-native";
 import { memo } from "react";
-import { View } from "react-native";
 import type { Tone } from "../theme/theme";
 import { useTheme } from "../theme/useTheme";
+import { Column } from "./Box";
 import { DIRECTED_GLYPHS, STROKE_GLYPHS } from "./glyphs";
 
 export type { Glyph };
@@ -31,7 +31,7 @@ export const Icon = memo(function Icon({
 }: IconProps) {
   const { colors, textScale, rtl } = useTheme();
   return (
-    <View
+    <Column
       {...(label
         ? { accessible: true, role: "img", "aria-label": label }
         : { "aria-hidden": true })}
@@ -44,6 +44,6 @@ export const Icon = memo(function Icon({
         weight={weight ?? (STROKE_GLYPHS.has(Shape) ? "bold" : "fill")}
         mirrored={rtl && DIRECTED_GLYPHS.has(Shape)}
       />
-    </View>
+    </Column>
   );
 });

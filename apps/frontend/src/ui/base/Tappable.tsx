@@ -3,7 +3,7 @@ import {
   Platform,
   Pressable,
   StyleSheet,
-  View,
+  type View,
   type GestureResponderEvent,
   type PressableProps,
   type Role,
@@ -15,6 +15,7 @@ import { withAlpha } from "../theme/contrast";
 import { RADII } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import type { PressHandler } from "./anchor";
+import { Column } from "./Box";
 import { splitBoxProps, type BoxProps } from "./boxStyle";
 import { feel } from "./feel";
 import { anchorOf, keyProps, rightClickProps } from "./pointer";
@@ -138,7 +139,9 @@ export function Tappable({
       {({ pressed }) => (
         <>
           {children}
-          {(pressed || hovered) && !disabled && <View style={wash(pressed)} />}
+          {(pressed || hovered) && !disabled && (
+            <Column style={wash(pressed)} />
+          )}
           {tooltip !== undefined && hovered && !disabled && (
             <Tooltip text={tooltip} beside={tooltipBeside} />
           )}

@@ -1,11 +1,5 @@
-import { css } from "@emotion/native";
-import { createContext, use, useMemo, type Ref } from "react";
-import {
-  Platform,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from "react-native";
+import { createContext, use, useMemo } from "react";
+import { Platform, type TextStyle } from "react-native";
 import {
   FALLBACK_WEIGHTS,
   fontFor,
@@ -14,6 +8,7 @@ import {
 } from "../theme/fonts";
 import type { Tone } from "../theme/theme";
 import { useTheme, type Theme } from "../theme/useTheme";
+import { useTextElement, type TextElementProps } from "./elements";
 
 const VARIANTS = {
   display: { size: 32, leading: 1.15, weight: "bold", tracking: -0.02 },
@@ -31,7 +26,7 @@ export type TextVariant = keyof typeof VARIANTS;
 /** Large text gets this many lines for each one that was asked for. */
 const LARGE_TEXT_LINES = 3;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends TextElementProps {
   variant?: TextVariant;
   tone?: Tone;
   /** A colour from the theme, where no tone fits. */
@@ -46,7 +41,6 @@ export interface TextProps extends NativeTextProps {
   /** Cuts the text after this many lines. Large text wraps further first. */
   lines?: number;
   flex?: boolean;
-  ref?: Ref<NativeText>;
 }
 
 /** A variant at the user's text size, for inputs that draw their own text. */
@@ -95,7 +89,6 @@ export function Text({
   align,
   lines,
   flex,
-  style,
   ...rest
 }: TextProps) {
   const theme = useTheme();
@@ -132,16 +125,8 @@ export function Text({
       ? "underline line-through"
       : "line-through";
 
-  return (
-    <Enclosing value={face}>
-      <NativeText
-        numberOfLines={
-          lines && theme.largeText ? lines * LARGE_TEXT_LINES : lines
-        }
-        android_hyphenationFrequency={theme.largeText ? "normal" : "none"}
-        style={[css(own), style]}
-        {...rest}
-      />
-    </Enclosing>
-  );
+  const numberOfLines =
+    lines && theme.largeText ? lines * LARGE_TEXT_LINES : lines;
+  const element = useTextElement(own, { numberOfLines, ...rest }, !!outer);
+  return <Enclosing value={face}>{element}</Enclosing>;
 }
