@@ -66,3 +66,19 @@ it("the reader's own message, a deletion and a page never wait", () => {
   change({ messages: [{ seq: -1 }, ...history.messages] });
   expect(drawings.at(-1)).toEqual([-1, 0, 1, 3, 4, 5]);
 });
+
+it("only what has just arrived counts as news, and nothing in a flood", () => {
+  const { clock, history, pace, add } = watchedRoom();
+  const news = () =>
+    history.messages.filter((each) => pace.hasJustShown(each)).length;
+  expect(news()).toBe(0);
+  add(1);
+  expect(news()).toBe(1);
+  clock.advance(110);
+  expect(news()).toBe(0);
+
+  for (let seq = 2; seq <= 20; seq++) add(seq);
+  clock.advance(110);
+  expect(pace.shown.messages).toHaveLength(21);
+  expect(news()).toBe(0);
+});

@@ -7,6 +7,7 @@ import {
   observableRef,
   reaction,
 } from "mobx";
+import type { HeldMessage } from "../../stores/conversations/HeldMessage";
 import type { Run } from "./rows";
 
 /** More than ten messages a second cannot be read, so they may as well be drawn together. */
@@ -39,6 +40,7 @@ export class Pace {
   /** Messages come too fast to follow one by one. */
   isFlooded = false;
   private resting: Run | undefined = undefined;
+  private latest: HeldMessage[] = [];
   private waiting = 0;
   private cancelRest: Cancel | undefined;
 
@@ -55,6 +57,11 @@ export class Pace {
 
   get shown(): Run {
     return this.resting ?? copyOf(this.history);
+  }
+
+  /** Whether a row is news that fades in. In a flood none is, or nothing would be solid enough to read. */
+  hasJustShown(message: HeldMessage): boolean {
+    return !this.isFlooded && this.latest.includes(message);
   }
 
   /** Follows the history until the returned function is called. */
@@ -79,6 +86,7 @@ export class Pace {
     this.waiting = 0;
     this.isFlooded = restMs > LONGEST_REST_MS;
     this.resting = arrivals > 0 ? copyOf(this.history) : undefined;
+    this.latest = this.resting?.messages.slice(-arrivals) ?? [];
     if (arrivals === 0) return;
     // The rest begins once they are drawn, however long that takes.
     this.cancelRest = this.clock.after(0, () => {

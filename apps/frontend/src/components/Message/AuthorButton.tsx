@@ -1,5 +1,9 @@
 import { observer } from "mobx-react";
-import { StyleSheet, type GestureResponderEvent } from "react-native";
+import {
+  StyleSheet,
+  type GestureResponderEvent,
+  type ViewStyle,
+} from "react-native";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
 import { Tappable, TARGET_PT, type PressHandler } from "../../ui";
@@ -20,6 +24,7 @@ export function profileOpener(userId: string, serverId: string | undefined) {
 interface Props {
   userId: string;
   serverId: string | undefined;
+  style: ViewStyle;
   onMenu: PressHandler;
 }
 
@@ -27,13 +32,14 @@ interface Props {
 export const AuthorButton = observer(function AuthorButton({
   userId,
   serverId,
+  style,
   onMenu,
 }: Props) {
   const name = nameOf(useProfile(), userId, serverId);
   return (
     <Tappable
       radius="full"
-      style={styles.rim}
+      style={[styles.rim, style]}
       label={t("chat:message.profileOf", { name })}
       onPress={(anchor) => openProfile(userId, { serverId, anchor })}
       onMenu={onMenu}

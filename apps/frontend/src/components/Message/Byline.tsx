@@ -1,5 +1,6 @@
 import type { Message } from "@bandstand/protocol";
 import { PushPinIcon } from "phosphor-react-native/src/icons/PushPin";
+import type { ViewStyle } from "react-native";
 import { formatMessageTime, formatTime, useTranslation } from "../../i18n";
 import { Column, Icon, Row, SPACE_PT, Text, useTheme } from "../../ui";
 import { AuthorName } from "./Author";
@@ -9,6 +10,7 @@ import { GUTTER_PT } from "./metrics";
 interface Props {
   message: Pick<Message, "authorId" | "serverId" | "createdAt" | "pinned">;
   opensProfile?: boolean;
+  style?: ViewStyle;
 }
 
 function PinMark() {
@@ -24,21 +26,28 @@ function PinMark() {
 }
 
 /** Who wrote a message, and when. */
-export function Byline({ message, opensProfile }: Props) {
+export function Byline({ message, opensProfile, style }: Props) {
   const { authorId, serverId } = message;
+  const time = (
+    <Text variant="caption" tone="muted">
+      {formatMessageTime(message.createdAt)}
+    </Text>
+  );
   return (
-    <Row wrap align="baseline" style={{ columnGap: 8 }}>
+    <Row wrap align="baseline" style={[{ columnGap: 8 }, style]}>
       <AuthorName
         userId={authorId}
         serverId={serverId}
         onPress={opensProfile ? profileOpener(authorId, serverId) : undefined}
       />
-      <Row gap={1.5} shrink>
-        <Text variant="caption" tone="muted">
-          {formatMessageTime(message.createdAt)}
-        </Text>
-        {message.pinned && <PinMark />}
-      </Row>
+      {message.pinned ? (
+        <Row gap={1.5} shrink>
+          {time}
+          <PinMark />
+        </Row>
+      ) : (
+        time
+      )}
     </Row>
   );
 }

@@ -1,12 +1,13 @@
 import { mentionsReader } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { formatDay, useTranslation } from "../../i18n";
 import type { ShownMessage } from "../../stores/conversations/Courier";
 import { HeldMessage } from "../../stores/conversations/HeldMessage";
 import type { Unsent } from "../../stores/outbox/Unsent";
 import type { Profile } from "../../stores/Profile";
-import { type Anchor, Arriving, Column, Divider, Row } from "../../ui";
+import { type Anchor, Arriving, Column, Divider, SPACE_PT } from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
 import type { MessageEntry } from "../Chat/rows";
 import { AuthorButton } from "./AuthorButton";
@@ -14,7 +15,7 @@ import { Body } from "./bodyParts";
 import { Byline, GutterTime } from "./Byline";
 import { DeliveryStatus } from "./DeliveryStatus";
 import { openMessageMenu, openUnsentMenu } from "./menus";
-import { GUTTER_PT } from "./metrics";
+import { AVATAR_PT, GUTTER_PT } from "./metrics";
 import { Reactions } from "./Reactions";
 import { ReplyLine } from "./ReplyLine";
 import { RowFrame } from "./RowFrame";
@@ -23,6 +24,24 @@ import { ThreadCard } from "./ThreadCard";
 import { Toolbar } from "./Toolbar";
 
 const FROM_COMPOSER = { from: 16, duration: 240 };
+/** In steps of the kit's spacing. */
+const INSET = { side: 4, top: 0.75, avatar: 1.25 };
+const CONTENT = {
+  ps: INSET.side + GUTTER_PT / SPACE_PT,
+  pe: INSET.side,
+  py: INSET.top,
+  gap: 1,
+};
+const WITH_AVATAR_PT = AVATAR_PT + (INSET.avatar + INSET.top) * SPACE_PT;
+const styles = StyleSheet.create({
+  avatar: {
+    position: "absolute",
+    start: INSET.side * SPACE_PT,
+    top: INSET.avatar * SPACE_PT,
+  },
+  byline: { marginBottom: -CONTENT.gap * SPACE_PT },
+  quote: { marginBottom: -INSET.top * SPACE_PT },
+});
 
 /** An unsent message as it will look once the host has it. */
 function foresee(unsent: Unsent, authorId: string): ShownMessage {
@@ -72,6 +91,7 @@ export const MessageRow = observer(function MessageRow({
   const isHeld = source instanceof HeldMessage;
   const unsent = isHeld ? undefined : source;
   const [wasUnsent] = useState(!isHeld);
+  const [isNews] = useState(() => isHeld && chat.pace.hasJustShown(source));
   const message = isHeld ? source.shown : foresee(source, chat.profile.userId);
   const { id, authorId, serverId, replyToId, createdAt } = message;
   const wash = washOf(chat, id, mentionsMe(chat.profile, message));
@@ -81,13 +101,16 @@ export const MessageRow = observer(function MessageRow({
       ? openMessageMenu({ chat, held: source }, anchor)
       : openUnsentMenu(chat, source, anchor);
 
+  // Each box here is paid for in every row of every list.
   const row = (
-    <Column pt={hasByline ? 2.5 : 0}>
-      {(startsDay || startsUnread) && (
-        <Column gap={2} px={4} pt={1} pb={2.5}>
+    <>
+      {startsDay || startsUnread ? (
+        <Column gap={2} px={INSET.side} pt={3.5} pb={2.5}>
           {startsDay && <Divider label={formatDay(createdAt)} tone="accent" />}
           {startsUnread && <UnreadLine />}
         </Column>
+      ) : (
+        hasByline && <Column pt={2.5} />
       )}
       <RowFrame
         onMenu={openMenu}
@@ -101,35 +124,35 @@ export const MessageRow = observer(function MessageRow({
         }
       >
         {wash && <RowWash {...wash} />}
-        <Column px={4} py={0.75}>
-          {!!replyToId && <ReplyLine chat={chat} parentId={replyToId} />}
-          <Row align="start">
-            <Column width={GUTTER_PT} align="start" pt={0.5}>
-              {hasByline && (
-                <AuthorButton
-                  userId={authorId}
-                  serverId={serverId}
-                  onMenu={openMenu}
-                />
-              )}
-            </Column>
-            <Column flex>
-              {hasByline && <Byline message={message} opensProfile />}
-              <Column gap={1}>
-                <Body message={message} unsent={unsent} onMenu={openMenu} />
-                {wasUnsent && <DeliveryStatus chat={chat} unsent={unsent} />}
-                {isHeld && message.reactions.length > 0 && (
-                  <Reactions chat={chat} held={source} />
-                )}
-                {isHeld && !!message.threadId && (
-                  <ThreadCard chat={chat} held={source} />
-                )}
-              </Column>
-            </Column>
-          </Row>
+        {!!replyToId && (
+          <Column px={INSET.side} pt={INSET.top} style={styles.quote}>
+            <ReplyLine chat={chat} parentId={replyToId} />
+          </Column>
+        )}
+        <Column {...CONTENT} minHeight={hasByline ? WITH_AVATAR_PT : 0}>
+          {hasByline && (
+            <>
+              <AuthorButton
+                userId={authorId}
+                serverId={serverId}
+                style={styles.avatar}
+                onMenu={openMenu}
+              />
+              <Byline message={message} opensProfile style={styles.byline} />
+            </>
+          )}
+          <Body message={message} unsent={unsent} onMenu={openMenu} />
+          {wasUnsent && <DeliveryStatus chat={chat} unsent={unsent} />}
+          {isHeld && message.reactions.length > 0 && (
+            <Reactions chat={chat} held={source} />
+          )}
+          {isHeld && !!message.threadId && (
+            <ThreadCard chat={chat} held={source} />
+          )}
         </Column>
       </RowFrame>
-    </Column>
+    </>
   );
-  return wasUnsent ? <Arriving {...FROM_COMPOSER}>{row}</Arriving> : row;
+  if (wasUnsent) return <Arriving {...FROM_COMPOSER}>{row}</Arriving>;
+  return isNews ? <Arriving>{row}</Arriving> : row;
 });

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
-import Animated from "react-native-reanimated";
+import { MotionView } from "../base/MotionView";
 import { ENTER_MS } from "../theme/metrics";
-import { useTheme } from "../theme/useTheme";
 
 interface Props {
   /** How far below its place it starts, in points. */
@@ -19,21 +18,18 @@ export function Arriving({
   style,
   children,
 }: Props) {
-  const { reducedMotion } = useTheme();
   return (
-    <Animated.View
-      style={[
-        style,
-        !reducedMotion && {
-          animationName: {
-            from: { opacity: 0, transform: [{ translateY: from }] },
-          },
-          animationDuration: duration,
-          animationTimingFunction: "ease-out",
+    <MotionView
+      style={style}
+      motion={{
+        animationName: {
+          from: { opacity: 0, transform: `translateY(${from}px)` },
         },
-      ]}
+        animationDuration: `${duration}ms`,
+        animationTimingFunction: "ease-out",
+      }}
     >
       {children}
-    </Animated.View>
+    </MotionView>
   );
 }
