@@ -1,7 +1,8 @@
 import { expect, gather, signIn, test } from "../support/fixtures";
 
 /** What it takes today, with a little room. docs/performance.md tells how to stay under it. */
-const MOST_SCRIPT_KB = { signIn: 900, chat: 1620 };
+const MOST_SCRIPT_KB = { signIn: 750, chat: 1620 };
+const SIGNED_IN = "**/signedIn-*.js";
 
 test(
   "the first screens fetch no more script than they must",
@@ -12,7 +13,7 @@ test(
     await ada.say(general.id, "Good morning");
     const page = await newDevice({ serviceWorkers: "block" });
     const scripts = new Set<string>();
-    page.on("request", (request) => {
+    page.on("requestfinished", (request) => {
       if (request.resourceType() === "script") scripts.add(request.url());
     });
     async function gzippedKb() {
@@ -28,9 +29,14 @@ test(
       return bytes / 1000;
     }
 
-    await page.goto(path);
+    // The signed-in screens follow by themselves, and the first must not need them.
+    const held = [];
+    await page.route(SIGNED_IN, (route) => held.push(route));
+    await page.goto(path, { waitUntil: "commit" });
     await expect(page.getByLabel("Email")).toBeVisible();
     expect(await gzippedKb()).toBeLessThan(MOST_SCRIPT_KB.signIn);
+    await expect.poll(() => held.length).toBe(1);
+    await held[0].continue();
     await signIn(page, ada.login);
     await expect(page.getByText("Good morning")).toBeVisible();
     expect(await gzippedKb()).toBeLessThan(MOST_SCRIPT_KB.chat);
@@ -40,7 +46,7 @@ test(
     page.on("framenavigated", (frame) =>
       addresses.add(new URL(frame.url()).pathname),
     );
-    await page.route("**/signedIn-*.js", async (route) => {
+    await page.route(SIGNED_IN, async (route) => {
       await page.waitForFunction(
         () => document.fonts.size > 0 && document.fonts.status === "loaded",
       );
@@ -49,5 +55,12 @@ test(
     await page.reload();
     await expect(page.getByText("Good morning")).toBeVisible();
     expect([...addresses]).toEqual([path]);
+
+    const hasStudio = () => [...scripts].some((url) => url.includes("Studio"));
+    await page.getByRole("button", { name: "Home" }).click();
+    expect(hasStudio()).toBe(false);
+    await page.getByRole("link", { name: "Studio" }).click();
+    await expect(page.getByRole("button", { name: "Record" })).toBeVisible();
+    expect(hasStudio()).toBe(true);
   },
 );

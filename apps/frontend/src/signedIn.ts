@@ -1,4 +1,4 @@
-// All that needs an account is one chunk of the PC app. It cannot be several:
+// All that the first screen can do without is one chunk of the PC app. It cannot be several:
 // Metro moves whatever two chunks share into the script that precedes the first screen.
 export { findHandles } from "@bandstand/protocol/markdown";
 export { CalendarScreen } from "./components/Calendar/CalendarScreen";
@@ -13,3 +13,4 @@ export { SettingsScreen } from "./components/Settings/SettingsScreen";
 export { ShellLayout } from "./components/Shell/ShellLayout";
 export { StudioScreen } from "./components/Studio/StudioScreen";
 export { WorkFeedScreen } from "./components/Work/WorkFeedScreen";
+export { Overlays } from "./ui/dragged";

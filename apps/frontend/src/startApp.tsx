@@ -3,7 +3,7 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { when } from "mobx";
 import type { ComponentProps } from "react";
-import { fetchSignedInScreens } from "./components/Root/signedInRoute";
+import { prefetchSignedInScreens } from "./components/Root/signedInRoute";
 import { DeviceContext } from "./contexts/device";
 // For its effect: `useTranslation` finds the instance that this sets up.
 import "./i18n/i18n";
@@ -19,7 +19,7 @@ export function startApp(
   const device = new Device(services);
   when(
     () => device.profiles.length > 0,
-    () => void fetchSignedInScreens(),
+    () => void prefetchSignedInScreens(),
   );
   device.start().catch(services.reportError);
 

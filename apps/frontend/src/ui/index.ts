@@ -3,6 +3,7 @@ export { Card, Column, Row, Surface } from "./base/Box";
 export type { BoxProps } from "./base/boxStyle";
 export { feel } from "./base/feel";
 export { Icon, type Glyph } from "./base/Icon";
+export { MotionView, type Motion } from "./base/MotionView";
 export { keyProps } from "./base/pointer";
 export { Tappable, type TappableProps } from "./base/Tappable";
 export { Text, typeStyle, type TextProps } from "./base/Text";
@@ -13,7 +14,6 @@ export { Field } from "./controls/Field";
 export { Fab, FAB_CLEARANCE_PT, IconButton } from "./controls/IconButton";
 export { Input, type InputHandle } from "./controls/Input";
 export { openChoices, Select, type Choice } from "./controls/Select";
-export { Slider } from "./controls/Slider";
 export { Tabs } from "./controls/Tabs";
 export { SearchField, TextField } from "./controls/TextField";
 export { CheckboxRow, RadioRow, SwitchRow } from "./controls/Toggles";
@@ -31,13 +31,11 @@ export { SubmitButton, UnsavedBar } from "./forms/FormActions";
 export { useForm, type Form } from "./forms/useForm";
 export { Divider } from "./layout/Divider";
 export { Header } from "./layout/Header";
-export { useReanimatedKeyboardAnimation } from "./layout/keyboard";
 export { ListGroup, Section } from "./layout/ListGroup";
 export { ListRow, type ListRowProps } from "./layout/ListRow";
 export { Screen } from "./layout/Screen";
 export { confirm, confirmDiscard } from "./overlays/confirm";
 export { openMenu, type MenuItem } from "./overlays/menu";
-export { Overlays } from "./overlays/Overlays";
 export {
   closeOverlays,
   openSheet,
@@ -47,6 +45,7 @@ export {
   type SheetOptions,
 } from "./overlays/sheets";
 export { attempt, toast } from "./overlays/toast";
+export { countOverlays, UnderOverlays } from "./overlays/UnderOverlays";
 export { inkOn, withAlpha } from "./theme/contrast";
 export { fontFor, MONO_FONT } from "./theme/fonts";
 export { KitProvider } from "./theme/KitProvider";

@@ -1,6 +1,7 @@
 import { afterEach } from "@jest/globals";
 import { act, render } from "@testing-library/react-native";
-import { closeOverlays, KitProvider, Overlays } from "../../src/ui";
+import { closeOverlays, KitProvider, UnderOverlays } from "../../src/ui";
+import { Overlays } from "../../src/ui/dragged";
 
 afterEach(() => {
   act(closeOverlays);
@@ -13,7 +14,8 @@ export function renderInKit(
 ) {
   const wrapper = ({ children }) => (
     <KitProvider themeId={themeId} textScale={textScale}>
-      <Overlays>{children}</Overlays>
+      <UnderOverlays>{children}</UnderOverlays>
+      <Overlays />
     </KitProvider>
   );
   return render(element, { wrapper });

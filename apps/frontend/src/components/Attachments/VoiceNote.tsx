@@ -12,12 +12,12 @@ import {
   Column,
   IconButton,
   Row,
-  Slider,
   Tappable,
   TARGET_PT,
   Text,
   toast,
 } from "../../ui";
+import { Slider } from "../../ui/dragged";
 import { CARD } from "./FileCard";
 import { useHold } from "./useSource";
 import { VoicePlayback } from "./VoicePlayback";

@@ -11,12 +11,12 @@ import {
   Notice,
   openSheet,
   Row,
-  Slider,
   SwitchRow,
   Text,
   type Anchor,
   type Sheet,
 } from "../../ui";
+import { Slider } from "../../ui/dragged";
 import { openProfile } from "../Profile/openProfile";
 import { QualityRow } from "./QualityMark";
 

@@ -8,6 +8,7 @@ import { withLock } from "../../platform/locks";
 import { storage } from "../../platform/storage";
 import { Profile } from "../../stores/Profile";
 import { KitProvider } from "../../ui";
+import "../../ui/dragged";
 import { parseBody } from "../Markdown/parse";
 import { ProfileScope } from "../Root/ProfileScope";
 import { ShellContext } from "../Shell/useShell";
@@ -21,6 +22,8 @@ jest.mock("expo-router", () => ({
   useGlobalSearchParams: () => ({}),
   usePathname: () => "/",
 }));
+// Of all that is fetched after the first screen, only the sheets are needed here.
+jest.mock("../../signedIn", () => jest.requireActual("../../ui/dragged"));
 // Saving, recording and playback have native modules, and tests, of their own.
 jest.mock("../../platform/saveFile", () => ({}));
 jest.mock("../Attachments/MessageAttachments", () => ({

@@ -1,7 +1,13 @@
 import { computed } from "mobx";
 import { StyleSheet } from "react-native";
-import Animated, { css } from "react-native-reanimated";
-import { Column, useTheme, withAlpha, type Intent } from "../../ui";
+import {
+  Column,
+  MotionView,
+  useTheme,
+  withAlpha,
+  type Intent,
+  type Motion,
+} from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
 import { FLASH_MS } from "../Chat/Viewport";
 
@@ -9,13 +15,11 @@ const WASH_ALPHA = 0.1;
 /** The strongest wash on which every theme's text stays readable. */
 const FLASH_ALPHA = 0.15;
 
-const motion = css.create({
-  fade: {
-    animationName: css.keyframes({ "40%": { opacity: 1 }, to: { opacity: 0 } }),
-    animationDuration: FLASH_MS,
-    animationFillMode: "forwards",
-  },
-});
+const FADE: Motion = {
+  animationName: { "40%": { opacity: 1 }, to: { opacity: 0 } },
+  animationDuration: `${FLASH_MS}ms`,
+  animationFillMode: "forwards",
+};
 
 interface Wash {
   intent?: Intent;
@@ -39,7 +43,7 @@ export function washOf(
 
 /** The colour behind a row. */
 export function RowWash({ intent, isFlashing }: Wash) {
-  const { intents, reducedMotion } = useTheme();
+  const { intents } = useTheme();
   return (
     <>
       {intent && (
@@ -53,12 +57,12 @@ export function RowWash({ intent, isFlashing }: Wash) {
         />
       )}
       {isFlashing && (
-        <Animated.View
+        <MotionView
+          motion={FADE}
           testID="flash"
           style={[
             StyleSheet.absoluteFill,
             { backgroundColor: withAlpha(intents.brand.fill, FLASH_ALPHA) },
-            !reducedMotion && motion.fade,
           ]}
         />
       )}

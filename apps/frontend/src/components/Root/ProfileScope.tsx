@@ -1,8 +1,10 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 import { ProfileContext } from "../../contexts/profile";
+import { fetchAgain } from "../../hooks/fetchAgain";
 import type { Profile } from "../../stores/Profile";
-import { Overlays } from "../../ui";
+import { UnderOverlays } from "../../ui";
+import { FetchedOverlays } from "./FetchedOverlays";
 
 // The profile's socket knows when the host is back, so queries neither guess nor retry.
 const QUERY_DEFAULTS = {
@@ -21,14 +23,15 @@ export function ProfileScope({ profile, children }: Props) {
     () => new QueryClient({ defaultOptions: QUERY_DEFAULTS }),
   );
   useEffect(
-    () => profile?.events.on("ready", () => void queries.invalidateQueries()),
+    () => profile?.events.on("ready", () => void fetchAgain(queries)),
     [profile, queries],
   );
 
   return (
     <ProfileContext value={profile}>
       <QueryClientProvider client={queries}>
-        <Overlays>{children}</Overlays>
+        <UnderOverlays>{children}</UnderOverlays>
+        <FetchedOverlays />
       </QueryClientProvider>
     </ProfileContext>
   );

@@ -7,7 +7,7 @@ import { useDevice } from "../../contexts/device";
 import { setLanguage } from "../../i18n";
 import { closeOverlays, KitProvider } from "../../ui";
 import { ProfileScope } from "./ProfileScope";
-import { fetchSignedInScreens } from "./signedInRoute";
+import { prefetchSignedInScreens } from "./signedInRoute";
 
 /** Holds the splash screen until the stored profiles, their screens, the look and the language are in place. */
 export const RootLayout = observer(function RootLayout() {
@@ -18,7 +18,7 @@ export const RootLayout = observer(function RootLayout() {
 
   useEffect(() => {
     if (!isRestored) return;
-    const screens = device.active && fetchSignedInScreens();
+    const screens = device.active && prefetchSignedInScreens();
     Promise.all([setLanguage(locale ?? null), screens])
       .catch(device.services.reportError)
       .finally(() => {

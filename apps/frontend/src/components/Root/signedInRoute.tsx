@@ -1,23 +1,22 @@
 import { action, observable } from "mobx";
 import { observer } from "mobx-react";
-import { useEffect, type ComponentType } from "react";
+import { useEffect, useState, type ComponentType } from "react";
 import type * as SignedIn from "../../signedIn";
 
 type Screens = Omit<typeof SignedIn, "findHandles">;
 
-const fetched = observable.box<{ screens?: Screens; error?: Error }>(
-  {},
-  { deep: false },
-);
+const fetched = observable.box<Screens | undefined>(undefined, { deep: false });
 
-let fetching: Promise<void> | undefined;
+/** After a failure, the next call tries again. */
+function fetchScreens(): Promise<void> {
+  return import("../../signedIn").then(
+    action((screens) => fetched.set(screens)),
+  );
+}
 
-/** A failure is left for the routes to throw. */
-export function fetchSignedInScreens(): Promise<void> {
-  return (fetching ??= import("../../signedIn").then(
-    action((screens) => fetched.set({ screens })),
-    action((error: Error) => fetched.set({ error })),
-  ));
+/** A failure is left for the route that needs them to meet. */
+export function prefetchSignedInScreens(): Promise<void> {
+  return fetchScreens().catch(() => undefined);
 }
 
 /**
@@ -25,19 +24,18 @@ export function fetchSignedInScreens(): Promise<void> {
  * from the address whatever it cannot draw yet.
  */
 export function useHasFetchedScreens(isSignedIn: boolean): boolean {
+  const [error, setError] = useState<Error>();
   useEffect(() => {
-    if (isSignedIn) void fetchSignedInScreens();
+    if (isSignedIn) fetchScreens().catch(setError);
   }, [isSignedIn]);
-  const { screens, error } = fetched.get();
-  return !!(screens ?? error);
+  if (error) throw error;
+  return !!fetched.get();
 }
 
 /** Does not suspend, since React then holds the screen back for up to 300 ms. */
 export function signedInRoute(name: keyof Screens): ComponentType {
   return observer(function SignedInRoute() {
-    const { screens, error } = fetched.get();
-    if (error) throw error;
-    const Screen = screens?.[name];
+    const Screen = fetched.get()?.[name];
     return Screen && <Screen />;
   });
 }

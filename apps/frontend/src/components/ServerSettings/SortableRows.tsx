@@ -1,8 +1,9 @@
 import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
 import { DotsSixVerticalIcon } from "phosphor-react-native/src/icons/DotsSixVertical";
-import { Suspense, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
+import Sortable from "react-native-sortables";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
@@ -11,14 +12,12 @@ import {
   Column,
   Icon,
   Row,
-  SkeletonRows,
   SPACE_PT,
   TARGET_PT,
   type MenuItem,
 } from "../../ui";
 
 import { PAGE_WIDTH_PT } from "./ListPage";
-import { SortableGrid, SortableHandle } from "./sortable";
 
 const LIFTED_SCALE = 1.02;
 
@@ -49,11 +48,11 @@ export function SortableCard({
       {mark ? (
         <Column {...slot}>{mark}</Column>
       ) : (
-        <SortableHandle>
+        <Sortable.Handle>
           <Column {...slot} testID="grip" style={{ cursor: "pointer" }}>
             <Icon glyph={DotsSixVerticalIcon} size={18} tone="muted" />
           </Column>
-        </SortableHandle>
+        </Sortable.Handle>
       )}
       <Row flex>{children}</Row>
     </Row>
@@ -106,29 +105,25 @@ export function SortableRows<Item extends { id: string }>({
       <Column p={4} gap={2} width="100%" maxWidth={PAGE_WIDTH_PT} self="center">
         {header}
         {shown.length > 0 && (
-          <Suspense fallback={<SkeletonRows avatar={0} />}>
-            <SortableGrid
-              customHandle
-              hapticsEnabled
-              data={shown}
-              renderItem={({ item, index }) =>
-                renderRow(item, stepsFrom(index))
-              }
-              onDragEnd={({ fromIndex, toIndex }) =>
-                void attempt(() => move(fromIndex, toIndex))
-              }
-              scrollableRef={scroller}
-              rowGap={2 * SPACE_PT}
-              overDrag="vertical"
-              dragActivationDelay={0}
-              // A quick hand moves before the first frame, which would otherwise cancel the drag.
-              dragActivationFailOffset={Infinity}
-              enableActiveItemSnap={false}
-              activeItemScale={LIFTED_SCALE}
-              inactiveItemOpacity={1}
-              itemsLayoutTransitionMode="reorder"
-            />
-          </Suspense>
+          <Sortable.Grid
+            customHandle
+            hapticsEnabled
+            data={shown}
+            renderItem={({ item, index }) => renderRow(item, stepsFrom(index))}
+            onDragEnd={({ fromIndex, toIndex }) =>
+              void attempt(() => move(fromIndex, toIndex))
+            }
+            scrollableRef={scroller}
+            rowGap={2 * SPACE_PT}
+            overDrag="vertical"
+            dragActivationDelay={0}
+            // A quick hand moves before the first frame, which would otherwise cancel the drag.
+            dragActivationFailOffset={Infinity}
+            enableActiveItemSnap={false}
+            activeItemScale={LIFTED_SCALE}
+            inactiveItemOpacity={1}
+            itemsLayoutTransitionMode="reorder"
+          />
         )}
         {footer}
       </Column>

@@ -15,10 +15,10 @@ import {
   IconButton,
   Row,
   Section,
-  Slider,
   Text,
   toast,
 } from "../../ui";
+import { Slider } from "../../ui/dragged";
 
 const STEP = 0.1;
 const { min, max } = LIMITS.textScale;

@@ -4,14 +4,8 @@ import Animated, {
   type SharedValue,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import {
-  Column,
-  RADII,
-  Row,
-  Surface,
-  useReanimatedKeyboardAnimation,
-  useTheme,
-} from "../../ui";
+import { Column, RADII, Row, Surface, useTheme } from "../../ui";
+import { useReanimatedKeyboardAnimation } from "../../ui/dragged";
 
 const DOCK_WIDTH_PT = 420;
 

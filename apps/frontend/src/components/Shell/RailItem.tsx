@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
-import Animated from "react-native-reanimated";
 import { useTranslation } from "../../i18n";
 import {
   Badge,
   Column,
+  MotionView,
   RADII,
   Tappable,
   useTheme,
@@ -37,7 +37,7 @@ export function RailItem({
   ...press
 }: Props) {
   const { t } = useTranslation(["shell", "common"]);
-  const { colors, intents, reducedMotion } = useTheme();
+  const { colors, intents } = useTheme();
   const [isHovered, setIsHovered] = useState(false);
   const resting = isUnread ? "unread" : "idle";
   const unselected = isHovered ? "hovered" : resting;
@@ -46,7 +46,11 @@ export function RailItem({
 
   return (
     <Column center>
-      <Animated.View
+      <MotionView
+        motion={{
+          transitionProperty: "height",
+          transitionDuration: `${PILL_MS}ms`,
+        }}
         style={{
           position: "absolute",
           start: 0,
@@ -56,8 +60,6 @@ export function RailItem({
           borderBottomEndRadius: RADII.sm,
           backgroundColor:
             isUnread && !isSelected ? intents.warning.fill : colors.text,
-          transitionProperty: "height",
-          transitionDuration: reducedMotion ? 0 : PILL_MS,
         }}
       />
       <Tappable

@@ -10,16 +10,9 @@ import {
   type Mixer,
 } from "../../stores/studio/desktop/Mixer";
 import type { Setup } from "../../stores/studio/desktop/Setup";
-import {
-  Column,
-  IconButton,
-  ProgressBar,
-  Row,
-  Slider,
-  Text,
-  useTheme,
-} from "../../ui";
+import { Column, IconButton, ProgressBar, Row, Text, useTheme } from "../../ui";
 import { CapturePrompt } from "../Rtc/CapturePrompt";
+import { useLent } from "./lent";
 import { Panel } from "./Panel";
 
 const METER_EVERY_MS = 80;
@@ -63,6 +56,7 @@ export const MixerPanel = observer(function MixerPanel({
   mixer: Mixer;
 }) {
   const { t } = useTranslation("studio");
+  const { Slider } = useLent();
   const { textScale } = useTheme();
   const names = new Map([
     ...setup.allSources.map((source) => [keyOf(source), source.name] as const),

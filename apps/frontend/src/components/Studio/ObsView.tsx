@@ -16,8 +16,8 @@ import {
   TextField,
   useForm,
 } from "../../ui";
-import { DeckKeys } from "../Remote/DeckKeys";
 import { CameraPageSection } from "./CameraPageSection";
+import { useLent } from "./lent";
 
 const USUAL_PORT = "4455";
 const WIDTH_PT = 720;
@@ -69,6 +69,7 @@ export const ObsView = observer(function ObsView({
   studio: Studio;
 }) {
   const { t } = useTranslation("studio");
+  const { DeckKeys } = useLent();
   const { clock } = useProfile().services;
   const { obs } = studio;
   const { view, deck } = obs;

@@ -1,70 +1,44 @@
-import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
-import { observer } from "mobx-react";
-import { BrowsersIcon } from "phosphor-react-native/src/icons/Browsers";
-import { useEffect } from "react";
-import { useProfile } from "../../contexts/profile";
-import { useDebounced } from "../../hooks/useDebounced";
-import { useTranslation } from "../../i18n";
-import { paths } from "../../paths";
-import { openEngine } from "../../platform/studio/engine.web";
-import { isLoopbackDenied } from "../../platform/studio/loopback.web";
-import { preferH264 } from "../../platform/studio/preferH264.web";
+import { useQuery } from "@tanstack/react-query";
 import { canRunStudio } from "../../platform/studio/support";
-import { Studio } from "../../stores/studio/desktop/Studio";
-import { runningStudios } from "../../stores/studio/running";
-import { EmptyState, ErrorState, Header, Screen, Spinner } from "../../ui";
-import { useWhereabouts } from "../Shell/useWhereabouts";
+import { offline } from "../../stores/files/offline";
+import { Slider } from "../../ui/dragged";
+import { askToStop } from "../Live/StageControls";
+import { StreamChat } from "../Live/StreamChat";
+import { StreamSetupForm } from "../Live/StreamSetupForm";
+import { StreamStatus } from "../Live/StreamStatus";
+import { StreamTrouble } from "../Live/StreamTrouble";
+import { DeckKeys } from "../Remote/DeckKeys";
+import { LentContext } from "./lent";
 import { NoStudioScreen } from "./NoStudioScreen";
+import { Opening } from "./Opening";
 import { chatReader } from "./readChat";
-import { Workspace } from "./Workspace";
 
-/** Opening takes a moment, unless it is waiting for another tab. */
-const SURELY_WAITING_MS = 1500;
+/** Handed to the studio, since Metro would move them into the start-up script if both chunks imported them. */
+export const LENT = {
+  askToStop,
+  chatReader,
+  DeckKeys,
+  Slider,
+  StreamChat,
+  StreamSetupForm,
+  StreamStatus,
+  StreamTrouble,
+};
 
-addEventListener("beforeunload", (event) => {
-  const studios = [...runningStudios.values()];
-  if (studios.some(({ isBusy }) => isBusy)) event.preventDefault();
-});
-
-const RunningStudioScreen = observer(function RunningStudioScreen() {
-  const { t } = useTranslation("studio");
-  const profile = useProfile();
-  const whereabouts = useWhereabouts();
-  const {
-    mutate: open,
-    error,
-    isPending,
-  } = useMutation({
-    mutationFn: () =>
-      Studio.open(profile, {
-        openEngine,
-        isLoopbackDenied,
-        chooseCameraCodec: preferH264,
-        readChat: chatReader(profile),
-        firstSceneName: t("scenes.first"),
-      }),
+/** The studio is fetched only by those who open it. */
+function FetchedStudio() {
+  const { data, error, refetch } = useQuery({
+    queryKey: ["studio"],
+    queryFn: () => import("./RunningStudio.web").catch(offline),
+    staleTime: "static",
+    gcTime: Infinity,
   });
-  useEffect(() => open(), [open]);
-  const isWaiting = useDebounced(isPending, SURELY_WAITING_MS);
-
-  const leave = () => router.dismissTo(whereabouts.last.path ?? paths.home);
-  const studio = runningStudios.get(profile.id);
-  if (studio) return <Workspace studio={studio} onLeave={leave} />;
-  const waiting = isWaiting ? (
-    <EmptyState
-      icon={BrowsersIcon}
-      title={t("elsewhere.title")}
-      description={t("elsewhere.hint")}
-    />
-  ) : (
-    <Spinner size="large" />
-  );
+  if (!data) return <Opening error={error} onRetry={refetch} />;
   return (
-    <Screen scroll center header={<Header title={t("title")} onBack={leave} />}>
-      {error ? <ErrorState error={error} onRetry={() => open()} /> : waiting}
-    </Screen>
+    <LentContext value={LENT}>
+      <data.RunningStudio />
+    </LentContext>
   );
-});
+}
 
-export const StudioScreen = canRunStudio ? RunningStudioScreen : NoStudioScreen;
+export const StudioScreen = canRunStudio ? FetchedStudio : NoStudioScreen;

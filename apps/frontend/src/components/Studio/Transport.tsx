@@ -8,9 +8,8 @@ import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import type { Production } from "../../stores/studio/desktop/Production";
 import { Button, openSheet, Row, toast } from "../../ui";
-import { askToStop } from "../Live/StageControls";
-import { StreamSetupForm } from "../Live/StreamSetupForm";
 import { RecordingTime } from "../Remote/RecordingTime";
+import { useLent } from "./lent";
 
 /** Going live, recording and clips. */
 export const Transport = observer(function Transport({
@@ -22,6 +21,7 @@ export const Transport = observer(function Transport({
 }) {
   const { t } = useTranslation("studio");
   const { live, services } = useProfile();
+  const { askToStop, StreamSetupForm } = useLent();
   const { isBuffering, recordingSince, program } = production;
   const isRecording = recordingSince !== null;
   const goLive = () =>

@@ -5,10 +5,8 @@ import { describeError, useTranslation } from "../../i18n";
 import type { Production } from "../../stores/studio/desktop/Production";
 import type { Studio } from "../../stores/studio/desktop/Studio";
 import { Column, Divider, Notice, Row, Screen, useTheme } from "../../ui";
-import { StreamChat } from "../Live/StreamChat";
-import { StreamStatus } from "../Live/StreamStatus";
-import { StreamTrouble } from "../Live/StreamTrouble";
 import { DocumentTitle } from "../Shell/DocumentTitle";
+import { useLent } from "./lent";
 import { MixerPanel } from "./MixerPanel";
 import { ObsView } from "./ObsView";
 import { PhonesPanel } from "./PhonesPanel";
@@ -31,6 +29,7 @@ const Centre = observer(function Centre({
   production: Production;
 }) {
   const { t } = useTranslation(["studio", "common"]);
+  const { StreamStatus, StreamTrouble } = useLent();
   const { setup, isLive } = studio;
   const { fault, program, feeds, mixer } = production;
   return (
@@ -68,6 +67,7 @@ export const Workspace = observer(function Workspace({
 }) {
   const { t } = useTranslation("studio");
   const { colors, textScale } = useTheme();
+  const { StreamChat } = useLent();
   const sideWidth = SIDE_PT * Math.max(1, textScale);
   const sides = Math.floor(
     (useWindowDimensions().width - LEAST_CENTRE_PT) / sideWidth,

@@ -1,8 +1,8 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
-import Animated from "react-native-reanimated";
 import { Column } from "../base/Box";
 import { feel } from "../base/feel";
 import { Icon } from "../base/Icon";
+import { MotionView } from "../base/MotionView";
 import { ListRow, type ListRowProps } from "../layout/ListRow";
 import { EXIT_MS, RADII, TARGET_PT } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
@@ -35,20 +35,22 @@ function useMark(on: boolean) {
 }
 
 function Track({ on }: { on: boolean }) {
-  const { rtl, reducedMotion } = useTheme();
+  const { rtl } = useTheme();
   const { ink, frame } = useMark(on);
   const travel = rtl ? -THUMB_PT : THUMB_PT;
   return (
     <Column width={TARGET_PT} p={0.5} radius="full" style={frame}>
-      <Animated.View
+      <MotionView
+        motion={{
+          transitionProperty: "transform",
+          transitionDuration: `${EXIT_MS}ms`,
+        }}
         style={{
           width: THUMB_PT,
           height: THUMB_PT,
           borderRadius: RADII.full,
           backgroundColor: ink,
           transform: [{ translateX: on ? travel : 0 }],
-          transitionProperty: "transform",
-          transitionDuration: reducedMotion ? 0 : EXIT_MS,
         }}
       />
     </Column>

@@ -6,16 +6,8 @@ import {
   screen,
   userEvent,
 } from "@testing-library/react-native";
-import {
-  Avatar,
-  Button,
-  Screen,
-  Select,
-  Slider,
-  SwitchRow,
-  Text,
-  TextField,
-} from "..";
+import { Avatar, Button, Screen, Select, SwitchRow, Text, TextField } from "..";
+import { Slider } from "../dragged";
 import { renderInKit } from "../../../test/phone/renderInKit";
 
 test("text follows the size setting, and wraps further when it is large", () => {

@@ -1,23 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import Animated, { css } from "react-native-reanimated";
 import { Column, Row } from "../base/Box";
 import type { BoxProps } from "../base/boxStyle";
+import { MotionView, type Motion } from "../base/MotionView";
 import { useTheme } from "../theme/useTheme";
 
-const PULSE_MS = 800;
-
-const motion = css.create({
-  pulse: {
-    animationName: css.keyframes({
-      from: { opacity: 1 },
-      to: { opacity: 0.45 },
-    }),
-    animationDuration: PULSE_MS,
-    animationDirection: "alternate",
-    animationIterationCount: "infinite",
-  },
-});
+const PULSE: Motion = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
+  animationDuration: "800ms",
+  animationDirection: "alternate",
+  animationIterationCount: "infinite",
+};
 
 /** One grey shape. Put shapes in a SkeletonPulse. */
 export function Skeleton(props: BoxProps) {
@@ -35,17 +28,16 @@ export function Skeleton(props: BoxProps) {
 /** Pulses its shapes in step, and is announced once. */
 export function SkeletonPulse({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const { reducedMotion } = useTheme();
   return (
-    <Animated.View
+    <MotionView
       accessible
       role="progressbar"
       aria-busy
       aria-label={t("loading")}
-      style={reducedMotion ? undefined : motion.pulse}
+      motion={PULSE}
     >
       {children}
-    </Animated.View>
+    </MotionView>
   );
 }
 

@@ -3,14 +3,14 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router, Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { z } from "zod";
-import { KitProvider, Overlays, TextField, UnsavedBar, useForm } from "..";
+import { KitProvider, TextField, UnsavedBar, useForm } from "..";
+import { Overlays } from "../dragged";
 
 function Layout() {
   return (
     <KitProvider themeId={null} textScale={1}>
-      <Overlays>
-        <Stack />
-      </Overlays>
+      <Stack />
+      <Overlays />
     </KitProvider>
   );
 }

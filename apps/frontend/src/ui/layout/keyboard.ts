@@ -3,5 +3,4 @@ export {
   KeyboardAwareScrollView,
   KeyboardProvider,
   KeyboardStickyView,
-  useReanimatedKeyboardAnimation,
 } from "react-native-keyboard-controller";

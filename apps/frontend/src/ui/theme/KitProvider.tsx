@@ -8,11 +8,11 @@ import {
   useColorScheme,
   useWindowDimensions,
 } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Surface } from "../base/Box";
 import { KeyboardProvider } from "../layout/keyboard";
 import { FONT_FILES } from "./fonts";
+import { GestureRoot } from "./gestureRoot";
 import { WIDE_PT } from "./metrics";
 import { SystemChrome } from "./SystemChrome";
 import { deriveColors, paletteFor } from "./theme";
@@ -61,7 +61,7 @@ export function KitProvider({
   return (
     <ThemeProvider theme={theme}>
       <SystemChrome />
-      <GestureHandlerRootView>
+      <GestureRoot>
         <SafeAreaProvider>
           <KeyboardProvider>
             <Surface level="page" flex dir={rtl ? "rtl" : "ltr"}>
@@ -70,7 +70,7 @@ export function KitProvider({
             </Surface>
           </KeyboardProvider>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </ThemeProvider>
   );
 }

@@ -1,0 +1,1 @@
+export { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
