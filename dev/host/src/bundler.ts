@@ -6,6 +6,8 @@ import { fileURLToPath } from "node:url";
 const DEV_APP = fileURLToPath(new URL("../../app", import.meta.url));
 const EXPO = createRequire(import.meta.url).resolve("expo/bin/cli");
 const ASK_EVERY_MS = 250;
+/** The address of a part of our code that the app fetches later. Languages bundle in a moment. */
+const LATER_PART = /(?<=")\/(?:apps|packages)\/(?![^"]*\/locales\/)[^"]+\.bundle\?[^"]+/g;
 
 interface Options {
   port: number;
@@ -38,14 +40,21 @@ export function startBundler({
   );
 }
 
-/** Builds the web bundle ahead of the first visit, which would otherwise be a blank page for minutes. */
+async function bundle(path: string, bundlerUrl: string): Promise<string> {
+  const response = await fetch(new URL(path, bundlerUrl));
+  const text = await response.text();
+  if (!response.ok) throw new Error(`The app did not bundle: ${text}`);
+  return text;
+}
+
+/** Bundles the PC app ahead of the first visit and the first sign-in, which would otherwise be blank pages for minutes. */
 export async function warmUp(bundlerUrl: string): Promise<void> {
   let page: Response | undefined;
   while (!(page = await fetch(bundlerUrl).catch(() => undefined))) {
     await sleep(ASK_EVERY_MS);
   }
   const [, script = ""] = /<script src="([^"]+)"/.exec(await page.text()) ?? [];
-  const bundle = await fetch(new URL(script, bundlerUrl));
-  const text = await bundle.text();
-  if (!bundle.ok) throw new Error(`The app did not bundle: ${text}`);
+  const entry = await bundle(script, bundlerUrl);
+  for (const part of new Set(entry.match(LATER_PART)))
+    await bundle(part, bundlerUrl);
 }
