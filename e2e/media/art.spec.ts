@@ -21,7 +21,7 @@ test("a server's emoji, stickers and GIFs are made by its owner and used by a me
   const picture = await transparentPng();
 
   await test.step("the owner adds one of each", async () => {
-    await choose(button(owner, "Add emoji"), { "Trail mix.png": picture });
+    await choose(button(owner, "Add emoji"), { "Trail (mix).png": picture });
     await button(owner, "Add").click();
     await expect(button(owner, "trail_mix")).toBeVisible();
 
@@ -44,8 +44,10 @@ test("a server's emoji, stickers and GIFs are made by its owner and used by a me
   await test.step("the emoji completes in text, and is a reaction", async () => {
     await composer(member).pressSequentially("Snack time :trail");
     await member.getByRole("option", { name: ":trail_mix:" }).click();
+    await composer(member).pressSequentially(":tada:");
+    await expect(composer(member)).toHaveValue("Snack time :trail_mix: :tada:");
     await pressSend(member);
-    await shownBytes(messageRow(owner, "Snack time"), ":trail_mix:");
+    await shownBytes(messageRow(owner, /Snack time.*🎉/), ":trail_mix:");
 
     await (
       await openActions(owner, "Snack time")

@@ -98,7 +98,7 @@ export async function addArt(
   const [stem] = splitFileName(picked.name);
   const name =
     kind === "emoji"
-      ? (emojiName.safeParse(stem).data ?? "")
+      ? (emojiName.safeParse(stem.replace(/[^\p{L}\p{N}]+/gu, " ")).data ?? "")
       : shorten(stem, SUGGESTED_LENGTH);
   openSheet({
     title: translate(`${kind}.add`, { ns: "media" }),

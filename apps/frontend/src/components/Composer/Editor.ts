@@ -11,6 +11,11 @@ import type { Draft } from "../../stores/conversations/DraftStore";
 import type { HeldMessage } from "../../stores/conversations/HeldMessage";
 import type { Composition, Unsent } from "../../stores/outbox/Unsent";
 import type { Profile } from "../../stores/Profile";
+import {
+  customEmojiToNames,
+  namesToEmoji,
+  type KnownEmoji,
+} from "../Emoji/typedNames";
 
 export interface TextRange {
   start: number;
@@ -22,6 +27,7 @@ export class Editor {
   selection: TextRange;
   /** Each new value asks the field to take the focus, with its caret there. */
   focusRequest: { caret: number } | undefined = undefined;
+  private knownEmoji: KnownEmoji = [];
 
   constructor(
     private readonly profile: Profile,
@@ -79,8 +85,18 @@ export class Editor {
     this.focusRequest = { caret };
   }
 
-  replace({ start, end }: TextRange, text: string): void {
-    this.type(this.text.slice(0, start) + text + this.text.slice(end));
+  /** What a `:name:` in the field stands for. */
+  learnEmoji(known: KnownEmoji): void {
+    this.knownEmoji = known;
+  }
+
+  replace({ start, end }: TextRange, inserted: string): void {
+    const before = this.text.slice(0, start);
+    let text = this.asTyped(inserted);
+    // A name is read as one only when it stands apart from other words.
+    if (text !== inserted)
+      text = `${/\S$/.test(before) ? " " : ""}${text.trimEnd()} `;
+    this.type(before + text + this.text.slice(end));
     this.focus(Math.min(start + text.length, this.text.length));
   }
 
@@ -103,7 +119,7 @@ export class Editor {
   }
 
   edit({ id, shown }: HeldMessage): void {
-    this.change({ edit: { messageId: id, text: shown.body } });
+    this.change({ edit: { messageId: id, text: this.asTyped(shown.body) } });
     this.focus();
   }
 
@@ -124,7 +140,10 @@ export class Editor {
   /** Sends the draft or saves the edit. A refusal leaves what was typed in place. */
   async submit(): Promise<void> {
     if (!this.canSubmit) return;
-    const body = parseOrRefuse(messageBody, this.text);
+    const body = parseOrRefuse(
+      messageBody,
+      namesToEmoji(this.text, this.knownEmoji),
+    );
     if (this.editingId) {
       await this.saveEdit(this.editingId, body);
       return;
@@ -157,6 +176,10 @@ export class Editor {
     return this.profile.drafts.get(this.conversation);
   }
 
+  private asTyped(body: string): string {
+    return customEmojiToNames(body, this.knownEmoji);
+  }
+
   private change(changes: Partial<Draft>): void {
     this.profile.drafts.change(this.conversation, changes);
   }
@@ -171,7 +194,7 @@ export class Editor {
     replyToId,
   }: Pick<Unsent, "body" | "replyToId">): void {
     this.change({
-      text: [body, this.draft.text].filter(Boolean).join("\n"),
+      text: [this.asTyped(body), this.draft.text].filter(Boolean).join("\n"),
       replyToId: replyToId ?? this.replyToId,
     });
   }

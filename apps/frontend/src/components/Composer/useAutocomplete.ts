@@ -1,5 +1,6 @@
-import { useId, useState } from "react";
+import { useEffect, useId, useState } from "react";
 import type { Chat } from "../Chat/Chat.types";
+import { useKnownEmoji } from "../Emoji/useKnownEmoji";
 import { findCompletion } from "./completion";
 import { useSuggestions, type Suggestion } from "./useSuggestions";
 
@@ -18,6 +19,10 @@ export interface Autocomplete {
 export function useAutocomplete(chat: Chat): Autocomplete {
   const { editor } = chat;
   const { text } = editor;
+  // A name that is typed out in full needs no suggestion.
+  const knownEmoji = useKnownEmoji(chat.conversation.serverId, text);
+  useEffect(() => editor.learnEmoji(knownEmoji), [editor, knownEmoji]);
+
   const id = useId();
   // What the keys chose holds only for the text that they chose it in.
   const [choice, setChoice] = useState({ text, index: 0, isDismissed: true });

@@ -1,14 +1,18 @@
 import { OPENING_SEQ, type Thread } from "@bandstand/protocol";
+import { observer } from "mobx-react";
 import { z } from "zod";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
 import type { Profile } from "../../stores/Profile";
 import { openSheet, SubmitButton, useForm, type Sheet } from "../../ui";
+import { useServerEmoji } from "../Art/useServerEmoji";
+import { customEmojiToNames, namesToEmoji } from "../Emoji/typedNames";
+import { useKnownEmoji } from "../Emoji/useKnownEmoji";
 import { PostFields, typedPostSchema } from "./PostFields";
 
 const headingSchema = typedPostSchema.extend({ body: z.string() });
 
-function EditPostPage({
+const EditPostPage = observer(function EditPostPage({
   post,
   body,
   sheet,
@@ -20,29 +24,31 @@ function EditPostPage({
 }) {
   const { api } = useProfile();
   const withBody = body !== undefined;
+  const ownEmoji = useServerEmoji(post.serverId);
   const form = useForm({
     schema: withBody ? typedPostSchema : headingSchema,
     initial: {
       title: post.title,
-      body: body ?? "",
+      body: customEmojiToNames(body ?? "", ownEmoji),
       tags: post.tags.join(", "),
     },
     onSubmit: async (fields) => {
       await api.updatePost({
         ...fields,
         threadId: post.id,
-        body: withBody ? fields.body : undefined,
+        body: withBody ? namesToEmoji(fields.body, knownEmoji) : undefined,
       });
       sheet.close();
     },
   });
+  const knownEmoji = useKnownEmoji(post.serverId, form.values.body);
   return (
     <>
       <PostFields form={form} channelId={post.channelId} withBody={withBody} />
       <SubmitButton form={form} label={t("save")} />
     </>
   );
-}
+});
 
 async function ownBodyOf(
   { api, userId }: Profile,

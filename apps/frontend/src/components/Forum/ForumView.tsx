@@ -135,7 +135,7 @@ export const ForumView = observer(function ForumView({
         <Fab
           icon={draft.isBlank ? PlusIcon : PencilSimpleIcon}
           label={t(draft.isBlank ? "forum.newPost" : "forum.continueDraft")}
-          onPress={() => openNewPost(draft)}
+          onPress={() => openNewPost(channel.serverId, draft)}
         />
       )}
     </ChannelScreen>

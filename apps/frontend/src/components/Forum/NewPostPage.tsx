@@ -14,13 +14,17 @@ import {
   useForm,
   type Sheet,
 } from "../../ui";
+import { namesToEmoji } from "../Emoji/typedNames";
+import { useKnownEmoji } from "../Emoji/useKnownEmoji";
 import { goTo } from "../Shell/goTo";
 import { PostFields, typedPostSchema } from "./PostFields";
 
 const NewPostPage = observer(function NewPostPage({
+  serverId,
   draft,
   sheet,
 }: {
+  serverId: string;
   draft: PostDraft;
   sheet: Sheet;
 }) {
@@ -32,13 +36,19 @@ const NewPostPage = observer(function NewPostPage({
     initial,
     keepsDraft: true,
     onSubmit: async (fields) => {
-      const post = await api.createPost({ channelId, id: draft.id, ...fields });
+      const post = await api.createPost({
+        channelId,
+        id: draft.id,
+        ...fields,
+        body: namesToEmoji(fields.body, knownEmoji),
+      });
       draft.clear();
       sheet.close();
-      goTo(paths.thread(post.serverId, channelId, post.id));
+      goTo(paths.thread(serverId, channelId, post.id));
     },
   });
   const { title, body, tags } = form.values;
+  const knownEmoji = useKnownEmoji(serverId, body);
   useEffect(
     () => draft.change({ title, body, tags }),
     [draft, title, body, tags],
@@ -68,13 +78,18 @@ const NewPostPage = observer(function NewPostPage({
   );
 });
 
-export async function openNewPost(draft: PostDraft): Promise<void> {
+export async function openNewPost(
+  serverId: string,
+  draft: PostDraft,
+): Promise<void> {
   // Another tab may have added to it.
   await draft.restore();
   openSheet({
     title: t("boards:forum.newPost"),
     width: 560,
-    content: (sheet) => <NewPostPage draft={draft} sheet={sheet} />,
+    content: (sheet) => (
+      <NewPostPage serverId={serverId} draft={draft} sheet={sheet} />
+    ),
     onClose: () => {
       if (!draft.isBlank) toast.info(t("boards:post.draftKept"));
     },
