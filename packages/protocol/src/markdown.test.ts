@@ -12,6 +12,17 @@ const outline = (text) =>
     .filter((token) => token.type !== "text" || token.content)
     .map((token) => token.content || token.type);
 
+it("keeps the line under a quote out of it", () => {
+  const lines = markdown
+    .parse("> Saturday?\n> Or Sunday?\nSunday", {})
+    .filter(({ type }) => type === "inline")
+    .map(({ content, level }) => [content, level]);
+  expect(lines).toEqual([
+    ["Saturday?\nOr Sunday?", 2],
+    ["Sunday", 1],
+  ]);
+});
+
 describe("mentions", () => {
   it.each([
     ["hi @Ada, and @trail_boss.", ["ada", "trail_boss"]],

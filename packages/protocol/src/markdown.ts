@@ -114,6 +114,16 @@ function tooDeep(state: StateBlock, line: number): boolean {
   return true;
 }
 
+/** Asked only whether a line with no `>` ends a quote. In chat it does: it is the answer to what was quoted. */
+function endsQuote(
+  _state: StateBlock,
+  _line: number,
+  _endLine: number,
+  isAsked: boolean,
+): boolean {
+  return isAsked;
+}
+
 /** A list opens itself and its first item before any rule can step in. */
 const LEVELS_PER_LIST = 2;
 
@@ -134,6 +144,9 @@ export const markdown = new MarkdownIt({
 
 markdown.validateLink = isSafeLink;
 markdown.block.ruler.before("blockquote", "too_deep", tooDeep);
+markdown.block.ruler.before("paragraph", "ends_quote", endsQuote, {
+  alt: ["blockquote"],
+});
 markdown.inline.ruler.at("text", plainText);
 markdown.inline.ruler.before("emphasis", "spoiler", spoiler);
 markdown.inline.ruler.before("emphasis", "mention", mention);
