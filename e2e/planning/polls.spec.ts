@@ -1,6 +1,7 @@
 import { befriend } from "@bandstand/dev-host";
 import type { Locator, Page } from "@playwright/test";
-import { closeSheet, keysMade, sheet } from "../support/dms";
+import { sheet } from "../support/community";
+import { closeSheet, keysMade } from "../support/dms";
 import { expect, gather, test } from "../support/fixtures";
 import { field, LONDON, NEW_YORK, setTime, words } from "../support/planning";
 import { button } from "../support/shell";
@@ -15,8 +16,9 @@ async function startPoll(page: Page, question: string, ...options: string[]) {
   await page.getByRole("menuitem", { name: "Poll" }).click();
   await field(page, "Question").fill(question);
   for (const [index, text] of options.entries()) {
-    if (index >= 2) await button(page, "Add option").click();
-    await field(page, `Option ${index + 1}`).fill(text);
+    await page.keyboard.press("Enter");
+    await expect(field(page, `Option ${index + 1}`)).toBeFocused();
+    await page.keyboard.insertText(text);
   }
 }
 

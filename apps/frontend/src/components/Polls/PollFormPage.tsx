@@ -7,7 +7,7 @@ import {
 import { instantOf, wallTimeOf } from "@bandstand/protocol/schedule";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import { useState } from "react";
+import { useRef, useState, type RefObject } from "react";
 import { z } from "zod";
 import { ownZone, t as translate, useTranslation } from "../../i18n";
 import type { Unsent } from "../../stores/outbox/Unsent";
@@ -22,6 +22,7 @@ import {
   Text,
   TextField,
   useForm,
+  type InputHandle,
   type Sheet,
 } from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
@@ -45,12 +46,20 @@ function OptionFields({
   value,
   onChange,
   error,
+  inputs,
 }: {
   value: string[];
   onChange: (texts: string[]) => void;
   error: string | undefined;
+  inputs: RefObject<Map<number, InputHandle | null>>;
 }) {
   const { t } = useTranslation(["planning", "common"]);
+  const add = () => onChange([...value, ""]);
+  const moveOnFrom = (index: number) => {
+    if (index + 1 < value.length) inputs.current.get(index + 1)?.focus();
+    else if (value[index] && value.length < max) add();
+    else inputs.current.get(index)?.blur();
+  };
   return (
     <Column gap={3}>
       {value.map((text, index) => {
@@ -58,9 +67,13 @@ function OptionFields({
         return (
           <TextField
             key={index}
+            ref={(input) => void inputs.current.set(index, input)}
             label={name}
             value={text}
             autoFocus={index >= min && !text}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => moveOnFrom(index)}
             onChange={(typed) =>
               onChange(value.map((old, at) => (at === index ? typed : old)))
             }
@@ -90,7 +103,7 @@ function OptionFields({
           intent="neutral"
           icon={PlusIcon}
           label={t("poll.addOption")}
-          onPress={() => onChange([...value, ""])}
+          onPress={add}
         />
       )}
     </Column>
@@ -107,6 +120,7 @@ function PollFormPage({
   sheet: Sheet;
 }) {
   const { t } = useTranslation("planning");
+  const optionInputs = useRef(new Map<number, InputHandle | null>());
   const [initial] = useState(() => {
     const { options = ["", ""], multi = false, closesAt } = unsent?.poll ?? {};
     return {
@@ -140,9 +154,12 @@ function PollFormPage({
       <TextField
         label={t("poll.question")}
         autoFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => optionInputs.current.get(0)?.focus()}
         {...form.field("question")}
       />
-      <OptionFields {...form.field("options")} />
+      <OptionFields inputs={optionInputs} {...form.field("options")} />
       <ListGroup>
         <SwitchRow title={t("poll.multi")} {...form.field("multi")} />
         <SwitchRow title={t("poll.setClose")} {...form.field("closes")} />
