@@ -1,7 +1,7 @@
 import { composer, messageRow, say } from "../support/chat";
 import { channelRow } from "../support/community";
 import { expect, gather, test } from "../support/fixtures";
-import { button } from "../support/shell";
+import { button, pressBrowserBack } from "../support/shell";
 
 test("the browser's Back closes a sheet and stays on the screen", async ({
   newUser,
@@ -13,19 +13,10 @@ test("the browser's Back closes a sheet and stays on the screen", async ({
   const question = page.getByRole("dialog", { name: /^Sign out of/ });
   await expect(question).toBeVisible();
 
-  // Playwright's own goBack waits for a navigation, and there must be none.
-  const browser = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await browser.send(
-    "Page.getNavigationHistory",
-  );
-  const goBack = () =>
-    browser.send("Page.navigateToHistoryEntry", {
-      entryId: entries[currentIndex - 1].id,
-    });
-  await goBack();
+  await pressBrowserBack(page);
   await expect(question).toBeHidden();
   await expect(page).toHaveURL(/settings/);
-  await goBack();
+  await pressBrowserBack(page);
   await expect(page).not.toHaveURL(/settings/);
 });
 

@@ -15,6 +15,17 @@ export const railItem = (page: Page, name: string) =>
 
 export const isWide = (page: Page) => page.viewportSize().width >= 900;
 
+/** Playwright's own goBack waits for a navigation, which the app may refuse. */
+export async function pressBrowserBack(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send(
+    "Page.getNavigationHistory",
+  );
+  await browser.send("Page.navigateToHistoryEntry", {
+    entryId: entries[currentIndex - 1].id,
+  });
+}
+
 /** From the centre. On wide screens the list is always there. */
 export async function showList(page: Page) {
   if (!isWide(page)) await button(page, "Back").click();

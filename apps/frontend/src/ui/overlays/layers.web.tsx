@@ -7,6 +7,7 @@ import {
 } from "react";
 import { Modal } from "react-native";
 import type { ModalLayerProps } from "./layers";
+import { useBrowserBack } from "./leaving";
 
 const COVER = { position: "absolute", inset: 0 } as const;
 
@@ -25,24 +26,6 @@ function moveFocus(event: KeyboardEvent): void {
   items
     .at(down ? (current + 1) % items.length : Math.max(current, 0) - 1)
     ?.focus();
-}
-
-/** Takes the browser's Back button, where the browser lets a page do so. */
-function useBrowserBack(isTaken: boolean, onBack: () => void): void {
-  useEffect(() => {
-    // Safari has had the Navigation API only since 26.2.
-    if (!isTaken || !("navigation" in window)) return;
-    const take = (event: NavigateEvent) => {
-      const isBack =
-        event.navigationType === "traverse" &&
-        event.destination.index < (navigation.currentEntry?.index ?? 0);
-      if (!isBack || !event.userInitiated) return;
-      event.preventDefault();
-      onBack();
-    };
-    navigation.addEventListener("navigate", take);
-    return () => navigation.removeEventListener("navigate", take);
-  }, [isTaken, onBack]);
 }
 
 /** Modal keeps the focus inside and answers Escape. */
@@ -83,7 +66,10 @@ export function ModalLayer({
       >
         <div
           style={COVER}
-          onClick={onPressOutside}
+          onClick={({ detail: clicks }) => {
+            // A double click on what opened this ends here.
+            if (clicks < 2) onPressOutside();
+          }}
           onContextMenu={(event) => {
             event.preventDefault();
             if (pressedHere.current) onPressOutside();

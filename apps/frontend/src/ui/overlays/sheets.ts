@@ -2,6 +2,7 @@ import { action, observable, runInAction } from "mobx";
 import { createContext, use, useEffect, type ReactNode } from "react";
 import { Keyboard, Platform } from "react-native";
 import type { Anchor } from "../base/anchor";
+import { useUnloadQuestion } from "./leaving";
 import { toasts } from "./toast";
 
 export interface Sheet {
@@ -111,6 +112,7 @@ export const EnclosingPage = createContext<Page | null>(null);
 /** While true, the enclosing sheet asks before the user dismisses it. */
 export function useUnsavedWork(unsaved: boolean): void {
   const page = use(EnclosingPage);
+  useUnloadQuestion(!!page && unsaved);
   useEffect(() => {
     if (!page || !unsaved) return;
     const work = Symbol();
