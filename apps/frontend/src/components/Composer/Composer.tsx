@@ -5,6 +5,7 @@ import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneR
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
 import { memo } from "react";
+import { useLingering } from "../../hooks/useLingering";
 import { useTranslation } from "../../i18n";
 import {
   attempt,
@@ -34,6 +35,7 @@ import { SuggestionList } from "./SuggestionList";
 import { useAutocomplete } from "./useAutocomplete";
 
 const TALLEST_PT = 160;
+const DOUBLE_TAP_MS = 400;
 
 interface Props {
   chat: Chat;
@@ -149,6 +151,11 @@ export const Composer = observer(function Composer({
 }: Props) {
   const { t } = useTranslation("chat");
   const recording = useVoiceRecording(chat.conversation);
+  // Send stays for a moment, or the second half of a double tap would open the microphone.
+  const showsSend = useLingering(
+    chat.editor.canSubmit || recording.isActive,
+    DOUBLE_TAP_MS,
+  );
   const { lockedReason } = chat.rules;
   if (lockedReason)
     return (
@@ -182,7 +189,7 @@ export const Composer = observer(function Composer({
               }
             />
             <Capsule chat={chat} placeholder={placeholder} />
-            {chat.editor.canSubmit ? (
+            {showsSend ? (
               <SendButton chat={chat} />
             ) : (
               <RecordButton recording={recording} />

@@ -59,7 +59,7 @@ export class Staging {
   /** What waits above a conversation's composer: all that no queued message carries. */
   tray(conversationId: string): StagedFile[] {
     const queued = this.profile.outbox
-      .in(conversationId)
+      .shownIn(conversationId)
       .flatMap((unsent) => unsent.fileIds);
     return [...this.files.values()]
       .filter(({ info }) => info.conversationId === conversationId)

@@ -248,3 +248,12 @@ test("a refused upload fails its message at once, and a retry sends it", async (
   await profile.outbox.retry(profile.outbox.items[0]);
   await expect.poll(arrived).toEqual(["[plan.pdf]"]);
 });
+
+test("files leave the tray as Send is pressed, so a second press cannot send them again", async () => {
+  const { attach, send, arrived } = await startSharing();
+  attach(picked("route.pdf", PDF));
+  const first = send();
+  await expect(send()).rejects.toMatchObject({ code: "message_empty" });
+  await first;
+  await expect.poll(arrived).toEqual(["[route.pdf]"]);
+});
