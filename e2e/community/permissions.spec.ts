@@ -12,7 +12,7 @@ import {
   sheet,
 } from "../support/community";
 import { expect, gather, test } from "../support/fixtures";
-import { button, showList } from "../support/shell";
+import { button, isWide, showList } from "../support/shell";
 
 const NO_SENDING =
   "You don't have permission to send messages in this channel.";
@@ -35,7 +35,8 @@ test("denying send to @everyone disables a member's composer @check-03", async (
 
   await chooseInServerMenu(owner, "Create channel");
   await owner.getByLabel("Channel name").fill("rules");
-  await pressInSheet(owner, "Create");
+  if (isWide(owner)) await owner.keyboard.press("Enter");
+  else await pressInSheet(owner, "Create");
   await chooseInMenuOf(channelRow(owner, "rules"), "Permissions");
   await expect(preview(owner)).toContainText("Send messages");
   await setOverride(owner, "Send messages", "Deny");

@@ -14,6 +14,7 @@ import {
   TextField,
   toast,
   useForm,
+  useTheme,
   type Sheet,
 } from "../../ui";
 import { RoleDot } from "../Roles/RoleDot";
@@ -33,6 +34,7 @@ const NewChannelPage = observer(function NewChannelPage({
   sheet,
 }: Props) {
   const { api } = useProfile();
+  const { wide } = useTheme();
   const roles = server.roles.filter(({ kind }) => kind === "custom");
   const form = useForm({
     schema: newChannelForm,
@@ -57,6 +59,8 @@ const NewChannelPage = observer(function NewChannelPage({
         autoCapitalize="none"
         icon={channelIcon({ type })}
         label={t("community:channel.name")}
+        // On a phone this key only puts away the keyboard, which hides the types.
+        onSubmitEditing={wide ? form.submit : undefined}
         {...form.field("name")}
       />
       <ListGroup role="radiogroup" label={t("community:channel.type")}>
