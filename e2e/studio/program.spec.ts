@@ -203,7 +203,6 @@ test(
 
     const pc = await openAs(ada, "/studio");
     await shrinkProgram(pc);
-    await addSource(pc, "Phone camera");
     await button(pc, "Pair a phone").click();
     await filmPicture(
       phone,
@@ -221,7 +220,9 @@ test(
     await colourOf(programOf(pc)).toBe("black");
 
     await startSmallCamera(phone);
+    await button(pc, "Show it in this scene").click();
     await colourOf(programOf(pc)).toBe("magenta");
+    await expect(button(pc, "Show it in this scene")).toBeHidden();
     await expect(cameraStatus(phone)).toHaveText(
       /^Wi-Fi · [\d.]+ Mbit\/s · \d+ ms$/,
     );

@@ -38,6 +38,9 @@ const AttentionPage = observer(function AttentionPage({
         <RadioRow
           key={level}
           title={t(`community:attention.${level}`)}
+          description={
+            level === "all" ? t("community:attention.allHint") : undefined
+          }
           checked={level === chosen}
           onPress={() => choose(level)}
         />

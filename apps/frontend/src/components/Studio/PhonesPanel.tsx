@@ -25,6 +25,7 @@ import { useSecondsUntil } from "../Chat/useTime";
 import { Discreet } from "../Live/Discreet";
 import { LinkRow } from "../Remote/LinkRow";
 import { Panel, PanelHint } from "./Panel";
+import { SOURCE_ICONS } from "./sourceMenus";
 
 function PairingCodePage({ sheet }: { sheet: Sheet }) {
   const { t } = useTranslation("studio");
@@ -85,6 +86,12 @@ export const PhonesPanel = observer(function PhonesPanel({
   const { t } = useTranslation("studio");
   const { api, link } = useProfile();
   const { phones } = studio.desk;
+  const { downlink, production, setup } = studio;
+  // The scene may be on air, so the camera never joins it by itself.
+  const isCameraUnseen =
+    !!downlink.camera &&
+    !!production &&
+    !setup.scene?.sources.some(({ content }) => content.kind === "phone");
   const title = t("pair.aPhone");
   const pair = () =>
     openSheet({ title, content: (sheet) => <PairingCodePage sheet={sheet} /> });
@@ -106,13 +113,23 @@ export const PhonesPanel = observer(function PhonesPanel({
               <LinkRow
                 key={phone.id}
                 link={phone}
-                {...(phone.id === studio.downlink.camera?.linkId && {
+                {...(phone.id === downlink.camera?.linkId && {
                   description: t("link.sendingCamera"),
                 })}
                 onUnpair={() => api.unpairDesktop({ linkId: phone.id })}
               />
             ))}
           </ListGroup>
+        )}
+        {isCameraUnseen && (
+          <Button
+            size="sm"
+            icon={SOURCE_ICONS.phone}
+            label={t("link.showCamera")}
+            onPress={() =>
+              setup.addSource(t("sources.kind.phone"), { kind: "phone" })
+            }
+          />
         )}
         <Button
           size="sm"
