@@ -1,7 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { test } from "../support/account";
 import { messageRow } from "../support/chat";
-import { homeRow, penFriend, sheet } from "../support/dms";
+import { sheet } from "../support/community";
+import { homeRow, penFriend } from "../support/dms";
 import { expect, gather, signIn } from "../support/fixtures";
 import { button, heading } from "../support/shell";
 

@@ -1,7 +1,8 @@
 import { admin, test } from "../support/account";
 import { chooseAction, messageRow, openActions } from "../support/chat";
 import { PC } from "../support/config";
-import { confirmWith, sheet } from "../support/dms";
+import { sheet } from "../support/community";
+import { confirmWith } from "../support/dms";
 import { expect, gather } from "../support/fixtures";
 import { button, heading } from "../support/shell";
 

@@ -12,13 +12,13 @@ import {
   reactionChip,
   say,
 } from "../support/chat";
+import { sheet } from "../support/community";
 import {
   closeSheet,
   homeRow,
   keysMade,
   openSafetyCode,
   pointCameraAt,
-  sheet,
 } from "../support/dms";
 import { expect, signIn, test as base } from "../support/fixtures";
 import {

@@ -1,12 +1,7 @@
 import { befriend, ScriptedDms } from "@bandstand/dev-host";
 import { chooseAction, messageRow, say } from "../support/chat";
-import {
-  closeSheet,
-  confirmWith,
-  homeRow,
-  keysMade,
-  sheet,
-} from "../support/dms";
+import { sheet } from "../support/community";
+import { closeSheet, confirmWith, homeRow, keysMade } from "../support/dms";
 import { expect, gather, test } from "../support/fixtures";
 import { button, heading } from "../support/shell";
 

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import ICAL from "ical.js";
-import { closeSheet, confirmWith, sheet } from "../support/dms";
+import { sheet } from "../support/community";
+import { closeSheet, confirmWith } from "../support/dms";
 import { expect, gather, test } from "../support/fixtures";
 import {
   field,

@@ -1,4 +1,4 @@
-import { sheet } from "../support/dms";
+import { sheet } from "../support/community";
 import { expect, gather, test } from "../support/fixtures";
 import { field, link, words } from "../support/planning";
 import { button } from "../support/shell";

@@ -1,9 +1,7 @@
 import { befriend, ScriptedDms, type ScriptedUser } from "@bandstand/dev-host";
 import { expect, type Locator, type Page } from "@playwright/test";
+import { sheet } from "./community";
 import { button } from "./shell";
-
-/** The front sheet or dialog. */
-export const sheet = (page: Page) => page.getByRole("dialog").last();
 
 export async function closeSheet(page: Page) {
   await sheet(page)
