@@ -6,7 +6,7 @@ import { StickerIcon } from "phosphor-react-native/src/icons/Sticker";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { z } from "zod";
 import { useProfile } from "../../contexts/profile";
-import { useTranslation } from "../../i18n";
+import { t as translate, useTranslation } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
 import {
   Button,
@@ -17,11 +17,9 @@ import {
   openSheet,
   Row,
   Section,
-  SubmitButton,
-  TextField,
-  useForm,
   type Anchor,
 } from "../../ui";
+import { NameForm } from "../Forms/NameForm";
 import { Unloaded } from "../Lists/Unloaded";
 import { SettingsPage } from "../Settings/SettingsPage";
 import { addArt } from "./artForms";
@@ -36,31 +34,16 @@ interface NameProps {
   onSubmit: (name: string) => Promise<unknown>;
 }
 
-function PackNamePage({ name, submitLabel, onSubmit }: NameProps) {
-  const { t } = useTranslation("media");
-  const form = useForm({
-    schema: packForm,
-    initial: { name },
-    onSubmit: (values) => onSubmit(values.name),
-  });
-  return (
-    <>
-      <TextField
-        autoFocus
-        label={t("art.name")}
-        onSubmitEditing={form.submit}
-        {...form.field("name")}
-      />
-      <SubmitButton form={form} label={submitLabel} />
-    </>
-  );
-}
-
-function askPackName(title: string, { onSubmit, ...page }: NameProps): void {
+function askPackName(title: string, page: NameProps): void {
   openSheet({
     title,
-    content: ({ close }) => (
-      <PackNamePage {...page} onSubmit={(name) => onSubmit(name).then(close)} />
+    content: (sheet) => (
+      <NameForm
+        sheet={sheet}
+        schema={packForm}
+        label={translate("media:art.name")}
+        {...page}
+      />
     ),
   });
 }

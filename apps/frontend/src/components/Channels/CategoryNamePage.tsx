@@ -2,13 +2,8 @@ import { categoryForm, type Category } from "@bandstand/protocol";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import {
-  openSheet,
-  SubmitButton,
-  TextField,
-  useForm,
-  type Sheet,
-} from "../../ui";
+import { openSheet, type Sheet } from "../../ui";
+import { NameForm } from "../Forms/NameForm";
 
 interface Props {
   serverId: string;
@@ -18,25 +13,19 @@ interface Props {
 
 function CategoryNamePage({ serverId, category, sheet }: Props) {
   const { api } = useProfile();
-  const form = useForm({
-    schema: categoryForm,
-    initial: { name: category?.name ?? "" },
-    onSubmit: async ({ name }) => {
-      if (category) await api.renameCategory({ categoryId: category.id, name });
-      else await api.createCategory({ serverId, name });
-      sheet.close();
-    },
-  });
   return (
-    <>
-      <TextField
-        autoFocus
-        label={t("community:category.name")}
-        onSubmitEditing={form.submit}
-        {...form.field("name")}
-      />
-      <SubmitButton form={form} label={t(category ? "save" : "create")} />
-    </>
+    <NameForm
+      sheet={sheet}
+      schema={categoryForm}
+      label={t("community:category.name")}
+      name={category?.name}
+      submitLabel={t(category ? "save" : "create")}
+      onSubmit={(name) =>
+        category
+          ? api.renameCategory({ categoryId: category.id, name })
+          : api.createCategory({ serverId, name })
+      }
+    />
   );
 }
 

@@ -7,40 +7,26 @@ import { z } from "zod";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
 import type { Profile } from "../../stores/Profile";
-import {
-  Button,
-  SubmitButton,
-  TextField,
-  useForm,
-  type PageOptions,
-  type Sheet,
-} from "../../ui";
+import { Button, type PageOptions, type Sheet } from "../../ui";
+import { NameForm } from "../Forms/NameForm";
 import { FriendPicker } from "./FriendPicker";
 
 const renameForm = z.object({ name: groupName });
 
 function Rename({ dm, sheet }: { dm: DmConversation; sheet: Sheet }) {
   const { dms, keys } = useProfile();
-  const form = useForm({
-    schema: renameForm,
-    initial: { name: dms.nameOf(dm) },
-    onSubmit: async ({ name }) => {
-      const { groups } = await keys.ready();
-      if (name !== dms.nameOf(dm)) await groups.rename(dm.id, name);
-      sheet.pop();
-    },
-  });
   return (
-    <>
-      <TextField
-        autoFocus
-        label={t("dms:group.name")}
-        hint={t("dms:group.nameHint")}
-        onSubmitEditing={form.submit}
-        {...form.field("name")}
-      />
-      <SubmitButton form={form} label={t("save")} />
-    </>
+    <NameForm
+      sheet={sheet}
+      schema={renameForm}
+      label={t("dms:group.name")}
+      hint={t("dms:group.nameHint")}
+      name={dms.nameOf(dm)}
+      onSubmit={async (name) => {
+        const { groups } = await keys.ready();
+        if (name !== dms.nameOf(dm)) await groups.rename(dm.id, name);
+      }}
+    />
   );
 }
 

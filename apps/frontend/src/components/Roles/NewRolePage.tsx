@@ -2,13 +2,8 @@ import { roleForm } from "@bandstand/protocol";
 import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
 import type { JoinedServer } from "../../stores/servers/JoinedServer";
-import {
-  openSheet,
-  SubmitButton,
-  TextField,
-  useForm,
-  type Sheet,
-} from "../../ui";
+import { openSheet, type Sheet } from "../../ui";
+import { NameForm } from "../Forms/NameForm";
 import { openItem } from "../ServerSettings/items";
 
 const schema = roleForm.pick({ name: true });
@@ -21,27 +16,19 @@ function NewRolePage({
   sheet: Sheet;
 }) {
   const { api, servers } = useProfile();
-  const form = useForm({
-    schema,
-    initial: { name: "" },
-    onSubmit: async ({ name }) => {
-      const role = await api.createRole({ serverId: server.id, name });
-      await servers.load(server);
-      sheet.close();
-      openItem("roles", role);
-    },
-  });
   return (
-    <>
-      <TextField
-        autoFocus
-        label={t("community:roles.name")}
-        hint={t("community:roles.createHint")}
-        onSubmitEditing={form.submit}
-        {...form.field("name")}
-      />
-      <SubmitButton form={form} label={t("create")} />
-    </>
+    <NameForm
+      sheet={sheet}
+      schema={schema}
+      label={t("community:roles.name")}
+      hint={t("community:roles.createHint")}
+      submitLabel={t("create")}
+      onSubmit={async (name) => {
+        const role = await api.createRole({ serverId: server.id, name });
+        await servers.load(server);
+        openItem("roles", role);
+      }}
+    />
   );
 }
 

@@ -10,61 +10,44 @@ import {
   useForm,
   type Sheet,
 } from "../../ui";
-
-interface Props<Values> {
-  initial: Values;
-  onSave: (values: Values) => unknown;
-  sheet: Sheet;
-}
-
-function useSheetForm<Values extends Record<string, unknown>>(
-  schema: z.ZodType<Values, Values>,
-  { initial, onSave, sheet }: Props<Values>,
-) {
-  return useForm({
-    schema,
-    initial,
-    onSubmit(values) {
-      onSave(values);
-      sheet.close();
-    },
-  });
-}
-
-type Name = z.infer<typeof nameForm>;
-
-function NamePage(props: Props<Name>) {
-  const form = useSheetForm(nameForm, props);
-  return (
-    <>
-      <TextField
-        autoFocus
-        label={t("studio:name")}
-        onSubmitEditing={form.submit}
-        {...form.field("name")}
-      />
-      <SubmitButton form={form} label={t("save")} />
-    </>
-  );
-}
+import { NameForm } from "../Forms/NameForm";
 
 export function askForName(
   title: string,
-  name: string,
-  onSave: Props<Name>["onSave"],
+  nameSoFar: string,
+  onSave: (values: { name: string }) => unknown,
 ) {
   openSheet({
     title,
     content: (sheet) => (
-      <NamePage initial={{ name }} onSave={onSave} sheet={sheet} />
+      <NameForm
+        sheet={sheet}
+        schema={nameForm}
+        label={t("studio:name")}
+        name={nameSoFar}
+        onSubmit={(name) => onSave({ name })}
+      />
     ),
   });
 }
 
 type Caption = z.infer<typeof textForm>;
 
-function TextPage(props: Props<Caption>) {
-  const form = useSheetForm(textForm, props);
+interface Props {
+  initial: Caption;
+  onSave: (caption: Caption) => unknown;
+  sheet: Sheet;
+}
+
+function TextPage({ initial, onSave, sheet }: Props) {
+  const form = useForm({
+    schema: textForm,
+    initial,
+    onSubmit(caption) {
+      onSave(caption);
+      sheet.close();
+    },
+  });
   return (
     <>
       <TextField
@@ -86,7 +69,7 @@ function TextPage(props: Props<Caption>) {
 
 export function askForText(
   { text, hasPlate }: Caption,
-  onSave: Props<Caption>["onSave"],
+  onSave: Props["onSave"],
 ) {
   openSheet({
     title: t("studio:sources.kind.text"),
