@@ -2,6 +2,7 @@ import type { Cancel } from "@bandstand/client";
 import { AndroidForegroundServiceType as ServiceType } from "@notifee/react-native";
 import { createAudioPlayer } from "expo-audio";
 import {
+  AppState,
   NativeEventEmitter,
   NativeModules,
   Platform,
@@ -16,12 +17,14 @@ import type {
   SystemCall,
   SystemRequests,
 } from "../stores/calls/device";
+import { claimAudio, isAudioInUse } from "./audioSession";
 import { keepRunning } from "./foregroundService";
 import { SOUNDS } from "./sounds";
 
 const RING_PATTERN_MS = [0, 600, 2400];
+const CHIME_MS = 1500;
 
-function playSound(sound: Sound): Cancel {
+function play(sound: Sound): Cancel {
   const { asset, loop } = SOUNDS[sound];
   // Otherwise the end of a chime would end the call's audio session on iOS.
   const player = createAudioPlayer(asset, { keepAudioSessionActive: true });
@@ -40,6 +43,36 @@ function playSound(sound: Sound): Cancel {
   player.play();
   if (sound === "ring") Vibration.vibrate(RING_PATTERN_MS, true);
   return stop;
+}
+
+/** Heeds silent mode, plays over other apps' sound, and gives way to any of this app's. */
+function chime(): Cancel {
+  if (isAudioInUse() || AppState.currentState !== "active")
+    return () => undefined;
+  const audio = claimAudio("chime");
+  // The system refuses it during a cellular call, which is as it should be.
+  const playing = audio.ready
+    .then(() => play("message"))
+    .catch(() => undefined);
+  const end = () =>
+    void playing.then((stop) => stop?.()).finally(audio.release);
+  // In silent mode Android never starts it, and so never says that it is over.
+  setTimeout(end, CHIME_MS);
+  return end;
+}
+
+function ring(): Cancel {
+  const stop = play("ring");
+  const audio = claimAudio("selfManaged");
+  return () => {
+    stop();
+    audio.release();
+  };
+}
+
+function playSound(sound: Sound): Cancel {
+  if (sound === "message") return chime();
+  return sound === "ring" ? ring() : play(sound);
 }
 
 function listenToSystem({ resume, setHeadset }: SystemRequests) {
@@ -71,6 +104,7 @@ function listenToSystem({ resume, setHeadset }: SystemRequests) {
 
 function begin(requests: SystemRequests): SystemCall {
   const subscriptions = listenToSystem(requests);
+  const audio = claimAudio("selfManaged");
   const types = new Set([ServiceType.FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK]);
   // Anything but a boolean lets the system choose, and so a headset win.
   const forceSpeaker = (flag: true | null) =>
@@ -106,6 +140,7 @@ function begin(requests: SystemRequests): SystemCall {
     end() {
       for (const subscription of subscriptions) subscription.remove();
       InCallManager.stop();
+      audio.release();
       return keepRunning("call");
     },
   };

@@ -3,10 +3,10 @@ import {
   AudioModule,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
   type RecordingOptions,
 } from "expo-audio";
 import type { Microphone } from "../stores/files/device";
+import { claimAudio } from "./audioSession";
 import { temporaryFile } from "./localFile";
 
 /** AAC in MP4, on both systems. */
@@ -17,25 +17,25 @@ const VOICE: RecordingOptions = {
   isMeteringEnabled: true,
 };
 
-// While recording is allowed, iOS plays everything through the earpiece.
-const allowRecording = (allowsRecording: boolean) =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
-
 export async function openMicrophone(): Promise<Microphone> {
   const { granted } = await requestRecordingPermissionsAsync();
   if (!granted) throw new Refusal("microphone_not_allowed");
 
-  await allowRecording(true);
+  const audio = claimAudio("recording");
+  await audio.ready.catch(() => {
+    audio.release();
+    throw new Refusal("microphone_unavailable");
+  });
   const recorder = new AudioModule.AudioRecorder(VOICE);
   const close = () => {
     recorder.release();
-    return allowRecording(false);
+    audio.release();
   };
   try {
     await recorder.prepareToRecordAsync(VOICE);
     recorder.record({ forDuration: FILE_LIMITS.voiceNoteSec });
   } catch {
-    await close();
+    close();
     throw new Refusal("microphone_unavailable");
   }
 
@@ -46,7 +46,7 @@ export async function openMicrophone(): Promise<Microphone> {
       if (!recorder.uri) throw new Refusal("microphone_unavailable");
       return temporaryFile(recorder.uri);
     } finally {
-      await close();
+      close();
     }
   }
 

@@ -2,6 +2,7 @@ import { Refusal } from "@bandstand/protocol";
 import { Linking, Platform } from "react-native";
 import * as native from "react-native-webrtc";
 import type { Rtc, ScreenCapture, VideoQuality } from "../stores/rtc";
+import { claimAudio, type AudioClaim } from "./audioSession";
 import { startBroadcast } from "./broadcast";
 import { captureFrom } from "./mediaDevices";
 import { followSystemMicrophone } from "./systemMicrophone";
@@ -10,9 +11,12 @@ import { followSystemMicrophone } from "./systemMicrophone";
 const asNative = (track: MediaStreamTrack) =>
   track as unknown as native.MediaStreamTrack;
 
+const microphones = new WeakMap<MediaStreamTrack, AudioClaim>();
+
 function release(track: MediaStreamTrack): void {
   track.stop();
   asNative(track).release();
+  microphones.get(track)?.release();
 }
 
 async function openScreen(
@@ -36,6 +40,12 @@ const capture = captureFrom(
   (deviceId) => deviceId,
 );
 
+async function openMicrophone(deviceId?: string): Promise<MediaStreamTrack> {
+  const track = await capture.openMicrophone(deviceId);
+  microphones.set(track, claimAudio("selfManaged"));
+  return track;
+}
+
 export const rtc: Rtc = {
   ...capture,
   ...followSystemMicrophone(capture.listDevices),
@@ -43,6 +53,7 @@ export const rtc: Rtc = {
     new (native.RTCPeerConnection as unknown as typeof RTCPeerConnection)(
       configuration,
     ),
+  openMicrophone,
   openScreen,
   release,
   // A phone plays what it receives by itself, wherever its sound is routed.

@@ -24,7 +24,6 @@ jest.mock(
 jest.mock("expo-media-library", () => ({}));
 jest.mock("expo-video", () => ({}));
 jest.mock("react-native-compressor", () => ({}));
-jest.mock("expo-audio", () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
 jest.mock("react-native-webrtc", () => ({
   RTCView: "RTCView",
   MediaStream: class {

@@ -22,6 +22,10 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: jest.requireActual("react-native").View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("expo-audio", () => ({
+  RecordingPresets: { HIGH_QUALITY: {} },
+  setAudioModeAsync: jest.fn(),
+}));
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],

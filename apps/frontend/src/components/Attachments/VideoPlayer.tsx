@@ -1,6 +1,7 @@
-import { useEventListener } from "expo";
+import { useEvent, useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect } from "react";
+import { claimAudio } from "../../platform/audioSession";
 
 interface Props {
   uri: string;
@@ -11,6 +12,11 @@ interface Props {
 export function VideoPlayer({ uri, onFailure }: Props) {
   const player = useVideoPlayer(uri);
   useEffect(() => player.play(), [player]);
+  const isPlaying = useEvent(player, "playingChange")?.isPlaying;
+  useEffect(
+    () => (isPlaying ? claimAudio("selfManaged").release : undefined),
+    [isPlaying],
+  );
   useEventListener(player, "statusChange", ({ status }) => {
     if (status === "error") onFailure();
   });

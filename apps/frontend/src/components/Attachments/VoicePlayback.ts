@@ -1,5 +1,6 @@
 import type { AudioPlayer, AudioStatus } from "expo-audio";
 import { action, makeObservable, observable } from "mobx";
+import { claimAudio, type AudioClaim } from "../../platform/audioSession";
 import { offline } from "../../stores/files/offline";
 
 const SPEEDS = [1, 1.5, 2];
@@ -14,6 +15,7 @@ export class VoicePlayback {
   seconds = 0;
   speed = 1;
   private player: AudioPlayer | undefined;
+  private claim: AudioClaim | undefined;
 
   constructor(
     private readonly locate: () => Promise<string>,
@@ -35,7 +37,6 @@ export class VoicePlayback {
     if (!this.player) {
       const uri = await this.locate();
       const audio = await import("expo-audio").catch(offline);
-      await audio.setAudioModeAsync({ playsInSilentMode: true });
       if (sounding !== this) return;
       this.player = audio.createAudioPlayer(uri, {
         updateInterval: UPDATE_EVERY_MS,
@@ -45,11 +46,13 @@ export class VoicePlayback {
     const { player } = this;
     player.setPlaybackRate(this.speed, "high");
     await player.seekTo(this.seconds);
+    if (sounding === this) await this.holdAudio();
     if (sounding === this) player.play();
   }
 
   pause(): void {
     this.player?.pause();
+    this.releaseAudio();
   }
 
   seek(seconds: number): void {
@@ -67,9 +70,27 @@ export class VoicePlayback {
     this.player?.release();
     this.player = undefined;
     this.isPlaying = false;
+    this.releaseAudio();
   }
 
-  private hear({ playing, currentTime, duration, error }: AudioStatus): void {
+  private async holdAudio(): Promise<void> {
+    this.claim ??= claimAudio("listening");
+    try {
+      await this.claim.ready;
+    } catch (error) {
+      this.releaseAudio();
+      throw error;
+    }
+  }
+
+  private releaseAudio(): void {
+    this.claim?.release();
+    this.claim = undefined;
+  }
+
+  private hear(status: AudioStatus): void {
+    const { playing, currentTime, duration, didJustFinish, error } = status;
+    if (didJustFinish) this.releaseAudio();
     if (error) {
       this.close();
       this.onFailure();

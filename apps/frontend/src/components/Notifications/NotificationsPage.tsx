@@ -84,10 +84,9 @@ const ThisDevice = observer(function ThisDevice({
 
 const Chime = observer(function Chime() {
   const { t } = useTranslation("account");
-  const { notifications, services } = useDevice();
+  const { notifications } = useDevice();
   // A notification brings the system's own sound.
-  if (services.calls.isPhone || notifications.permission === "granted")
-    return null;
+  if (notifications.permission === "granted") return null;
   return (
     <ListGroup>
       <SwitchRow

@@ -103,11 +103,10 @@ test("permission is offered once, when there is first something to tell", async 
   await expect.poll(() => [...device.push.registered]).toEqual([id]);
 });
 
-test("a PC without notifications chimes for a mention, until told not to", async () => {
+test("a device without notifications chimes for a mention, until told not to", async () => {
   const { ada, ben, general } = await startCommunity();
   const device = new TestDevice();
   device.push.permission = "denied";
-  device.calls.isPhone = false;
   const { events } = await device.signIn(ben);
   await ada.say(general, "@everyone hello");
   await expect.poll(() => [...device.calls.sounds]).toEqual(["message"]);

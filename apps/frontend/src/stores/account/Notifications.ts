@@ -20,7 +20,7 @@ const choicesSchema = z.object({
   /** The user has answered the offer to turn notifications on. */
   wasOffered: z.boolean(),
   staysConnected: z.boolean(),
-  /** On a PC, a sound stands in for a message's notification while those are off. */
+  /** A sound stands in for a message's notification while those are off. */
   chimes: z.boolean().default(true),
 });
 type Choices = z.infer<typeof choicesSchema>;
@@ -157,10 +157,10 @@ export class Notifications {
   }
 
   private miss({ kind }: Push): void {
-    const { isPhone, playSound } = this.services.calls;
     const isMessage = kind === "mention" || kind === "dm";
     this.hasMissedOne = true;
-    if (isMessage && !isPhone && this.choices.chimes) playSound("message");
+    if (isMessage && this.choices.chimes)
+      this.services.calls.playSound("message");
   }
 
   private async register({ id: accountId, api }: Profile): Promise<void> {
