@@ -1,3 +1,4 @@
+import type { Locator } from "@playwright/test";
 import { animation, transparentPng } from "../../apps/backend/test/samples";
 import {
   composer,
@@ -8,6 +9,19 @@ import {
 } from "../support/chat";
 import { expect, gather, test } from "../support/fixtures";
 import { button, choose, openPicker, shownBytes } from "../support/media";
+
+/** A browser cannot pause a picture, so a still one is a canvas with something on it. */
+async function expectStill(holder: Locator) {
+  const isDrawn = (canvas: HTMLCanvasElement) =>
+    canvas
+      .getContext("2d")
+      .getImageData(0, 0, canvas.width, canvas.height)
+      .data.some(Boolean);
+  await expect(holder.locator("img")).toBeHidden();
+  await expect
+    .poll(() => holder.locator("canvas").evaluate(isDrawn))
+    .toBe(true);
+}
 
 test("a server's emoji, stickers and GIFs are made by its owner and used by a member @media", async ({
   newUser,
@@ -97,16 +111,20 @@ test("a server's emoji, stickers and GIFs are made by its owner and used by a me
     await shownBytes(button(owner, "GIF: Hello"), "Hello");
   });
 
-  await test.step("asking for less motion stills the picker's GIFs at once", async () => {
+  await test.step("asking for less motion stills what is playing at once, until it is allowed again", async () => {
     await openPicker(member, "GIFs");
     await member.emulateMedia({ reducedMotion: "reduce" });
-    const still = button(member, "Hello").locator("canvas");
-    const isDrawn = (canvas: HTMLCanvasElement) =>
-      canvas
-        .getContext("2d")
-        .getImageData(0, 0, canvas.width, canvas.height)
-        .data.some(Boolean);
-    await expect.poll(() => still.evaluate(isDrawn)).toBe(true);
-    await expect(button(member, "Hello").locator("img")).toBeHidden();
+    await expectStill(button(member, "Hello"));
+
+    await owner.emulateMedia({ reducedMotion: "reduce" });
+    await expectStill(button(owner, "GIF: Beacon"));
+    await expect(button(owner, "GIF: Beacon")).toHaveText("GIF");
+    await expectStill(button(owner, "Sticker: Boot"));
+    await expectStill(
+      reactionChip(messageRow(owner, "Snack time"), ":trail_mix:", 1),
+    );
+
+    await owner.emulateMedia({ reducedMotion: "no-preference" });
+    await expect(button(owner, "GIF: Beacon").locator("img")).toBeVisible();
   });
 });

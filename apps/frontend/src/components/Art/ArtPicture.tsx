@@ -13,7 +13,7 @@ export function ArtPicture({ art, fit = "contain" }: Props) {
   const { sources } = useProfile().files;
   return (
     <MovingPicture
-      source={sources.artAddress(art.id)}
+      source={{ uri: sources.artAddress(art.id) }}
       accessibilityLabel={art.name}
       contentFit={fit}
       style={{ width: "100%", height: "100%" }}

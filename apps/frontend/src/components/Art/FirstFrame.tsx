@@ -1,7 +1,7 @@
-import { Image, type ImageContentFit } from "expo-image";
+import { Image, type ImageContentFit, type ImageProps } from "expo-image";
 
-export interface PictureProps {
-  source: string;
+export interface PictureProps extends Pick<ImageProps, "cachePolicy"> {
+  source: { uri: string; cacheKey?: string };
   accessibilityLabel: string;
   contentFit: ImageContentFit;
   style: Record<"width" | "height", number | "100%">;
@@ -9,5 +9,5 @@ export interface PictureProps {
 }
 
 export function FirstFrame(props: PictureProps) {
-  return <Image {...props} recyclingKey={props.source} autoplay={false} />;
+  return <Image {...props} recyclingKey={props.source.uri} autoplay={false} />;
 }

@@ -3,7 +3,7 @@ import type { PictureProps } from "./FirstFrame";
 
 /** A browser cannot pause an image, but it draws only the first frame on a canvas. */
 export function FirstFrame({
-  source,
+  source: { uri },
   accessibilityLabel,
   contentFit,
   style,
@@ -18,9 +18,9 @@ export function FirstFrame({
   };
   return (
     <>
-      <img hidden alt="" src={source} onLoad={draw} onError={onError} />
+      <img hidden alt="" src={uri} onLoad={draw} onError={onError} />
       <canvas
-        key={source}
+        key={uri}
         ref={canvas}
         role="img"
         aria-label={accessibilityLabel}

@@ -6,5 +6,5 @@ import { FirstFrame, type PictureProps } from "./FirstFrame";
 export function MovingPicture(props: PictureProps) {
   const { reducedMotion } = useTheme();
   if (reducedMotion) return <FirstFrame {...props} />;
-  return <Image {...props} recyclingKey={props.source} draggable={false} />;
+  return <Image {...props} recyclingKey={props.source.uri} draggable={false} />;
 }

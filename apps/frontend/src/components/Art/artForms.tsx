@@ -8,7 +8,6 @@ import {
   splitFileName,
   type Art,
 } from "@bandstand/protocol";
-import { Image } from "expo-image";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { z } from "zod";
@@ -26,6 +25,7 @@ import {
   useForm,
   type MenuItem,
 } from "../../ui";
+import { MovingPicture } from "./MovingPicture";
 
 const PREVIEW_PT = { emoji: 64, sticker: 140, gif: 160 };
 const SUGGESTED_LENGTH = 32;
@@ -57,11 +57,11 @@ function ArtForm({ kind, uri, initial, submitLabel, onSubmit }: Props) {
   return (
     <>
       <Column p={4} radius="lg" level="surface">
-        <Image
-          source={uri}
+        <MovingPicture
+          source={{ uri }}
           accessibilityLabel={form.values.name}
           contentFit="contain"
-          style={{ height: PREVIEW_PT[kind] }}
+          style={{ width: "100%", height: PREVIEW_PT[kind] }}
         />
       </Column>
       <TextField

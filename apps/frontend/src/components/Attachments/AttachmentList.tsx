@@ -64,10 +64,13 @@ function PictureAttachment({
       onPress={() => openViewer(attachments.filter(isPicture), file)}
       onMenu={onMenu}
     >
-      <FilePicture file={file} part={part} />
-      {kind === "gif" && part !== "content" && (
-        <MediaTag text={t("kind.gif")} />
-      )}
+      {/* Stickers and library GIFs have no preview to stand in for them. */}
+      <FilePicture
+        file={file}
+        part={part}
+        still={reducedMotion && part === "content"}
+      />
+      {kind === "gif" && !plays && <MediaTag text={t("kind.gif")} />}
     </Tappable>
   );
 }

@@ -36,7 +36,7 @@ export function Emoji({ emoji, size }: { emoji: string; size: number }) {
   }
   return (
     <MovingPicture
-      source={sources.artAddress(id)}
+      source={{ uri: sources.artAddress(id) }}
       accessibilityLabel={spokenEmoji(emoji)}
       contentFit="contain"
       style={style}

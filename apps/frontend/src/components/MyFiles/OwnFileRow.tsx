@@ -95,7 +95,7 @@ export function OwnFileRow({ file }: { file: OwnFile }) {
           aria-hidden
         >
           {opened && part ? (
-            <FilePicture file={opened} part={part} />
+            <FilePicture file={opened} part={part} still={part === "content"} />
           ) : (
             <Icon
               glyph={opened ? fileGlyph(opened) : LockSimpleIcon}

@@ -1,4 +1,5 @@
 import { observer } from "mobx-react";
+import { MotionSetting } from "../theme/MotionSetting";
 import { BareView } from "./BareView";
 import { openSheets } from "./sheets";
 import { SheetView } from "./SheetView";
@@ -22,6 +23,7 @@ export const Overlays = observer(function Overlays() {
         );
       })}
       <Toasts />
+      <MotionSetting />
     </>
   );
 });
