@@ -7,11 +7,11 @@ import { measure } from "./measure";
 import { runsFrom, sheetsAt } from "./sheets";
 import { Visitor } from "./Visitor";
 
-/** `SCREENSHOTS=folder` keeps a picture of each screen, and `THEME=2` tries another theme. */
+/** `SCREENSHOTS=folder` keeps a picture of each screen, and `THEME=2` and `TEXT_SIZE=100` try another look. */
 const SCREENSHOTS = process.env.SCREENSHOTS;
 const THEME = process.env.THEME ?? "7";
 export const PALETTE = PALETTES[Number(THEME) - 1];
-export const TEXT_SCALE = 1.6;
+export const TEXT_SCALE = Number(process.env.TEXT_SIZE ?? 160) / 100;
 
 const rgb = (hex: string) =>
   `rgb(${Buffer.from(hex.slice(1), "hex").join(", ")})`;
@@ -47,6 +47,7 @@ export class Inspector extends Visitor {
 
   async bringAxe() {
     await this.page.evaluate(axe.source);
+    await this.page.addInitScript(axe.source);
     this.usesAxe = true;
   }
 

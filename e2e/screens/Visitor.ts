@@ -206,6 +206,14 @@ export class Visitor {
     }).toPass({ intervals: [20], timeout: 20_000 });
   }
 
+  /** The app is unloaded meanwhile. */
+  async signInAtProvider(button: string, name: string) {
+    await this.raise("click", PRESSABLE, button);
+    const field = this.page.locator("form input[name=name]");
+    await field.fill(name);
+    await field.press("Enter");
+  }
+
   /** From a direct conversation on a device that is not linked yet. */
   async unlockMessages() {
     await this.press("keys:locked.byKey");

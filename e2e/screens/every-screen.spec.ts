@@ -7,7 +7,8 @@ import { Inspector, PALETTE, TEXT_SCALE, type Findings } from "./Inspector";
 import * as scenes from "./scenes";
 import { sheetsAt } from "./sheets";
 
-const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+/** `PHONE=390x844` tries a larger one. */
+const [width, height] = (process.env.PHONE ?? "320x568").split("x").map(Number);
 const SIGNED_OUT = ["sign in", "sign up"];
 /** `SCREENS=board|forum` narrows a run to some of the tour, and `LANGUAGES=ja,ru` tries others. */
 const SCREENS = process.env.SCREENS;
@@ -32,6 +33,8 @@ async function chooseLook(ada: Inspector) {
   const before = await size();
   await ada.press(PALETTE.name);
   await ada.page.getByRole("slider").press("End");
+  for (let tenths = 16; tenths > Math.round(TEXT_SCALE * 10); tenths--)
+    await ada.press("shell:appearance.smaller");
   await expect.poll(size).toBeCloseTo(before * TEXT_SCALE);
 }
 
@@ -57,7 +60,7 @@ for (const language of LANGUAGES.split(",")) {
           baseURL: url,
           reducedMotion: "reduce",
           serviceWorkers: "block",
-          ...(isMobile && SMALL_PHONE),
+          ...(isMobile && { viewport: { width, height } }),
         });
         await page.goto("/");
         await signIn(page, login);
@@ -91,6 +94,7 @@ for (const language of LANGUAGES.split(",")) {
         await scenes.onAir(ada, cleo, stage);
         await scenes.asGuest(cleo, stage);
         await scenes.signedOut(ada, stage);
+        await scenes.byProvider(ada, stage);
         for (const way of sheetsAt(project.name))
           if (findings.seen.get(way) !== "sheet")
             findings.faults.push(`${way}: no sheet was measured`);

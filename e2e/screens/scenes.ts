@@ -1,6 +1,10 @@
 // Screens that no address leads to, since something has to happen first.
 import { ScriptedDms, ScriptedUser, uniqueLogin } from "@bandstand/dev-host";
-import { PERMISSIONS } from "@bandstand/protocol";
+import {
+  DESKTOP_BEAT_MS,
+  PERMISSIONS,
+  type CameraSignal,
+} from "@bandstand/protocol";
 import { expect } from "@playwright/test";
 import type { Cast } from "../../dev/host/src/demo/Demo";
 import type { Inspector } from "./Inspector";
@@ -42,7 +46,7 @@ export async function overtakenNote(ada: Inspector, { cast, paths }: Stage) {
   await ada.explore("overtaken note");
 }
 
-/** Plays a desktop studio, and pairs the deck with it. */
+/** Plays a desktop studio, and pairs the deck and the camera with it. */
 export async function pairedDeck(ada: Inspector, { cast, paths }: Stage) {
   const scenes = ["Main", "Starting soon", "Interval"].map((name) => ({
     id: name,
@@ -54,22 +58,77 @@ export async function pairedDeck(ada: Inspector, { cast, paths }: Stage) {
   await ada.fill("studio:pair.code", code);
   await ada.press("studio:pair.submit");
   await cast.ada.hears("desktop.followed");
-  await cast.ada.request({
-    type: "desktop.beat",
-    sentAt: Date.now(),
-    deck: {
-      target: "studio",
-      isReady: true,
-      scenes,
-      activeSceneId: "Main",
-      isMuted: false,
-      isBuffering: true,
-      recordingSince: null,
-      fault: null,
-    },
+  const beat = () =>
+    cast.ada.request({
+      type: "desktop.beat",
+      sentAt: Date.now(),
+      deck: {
+        target: "studio",
+        isReady: true,
+        scenes,
+        activeSceneId: "Main",
+        isMuted: false,
+        isBuffering: true,
+        recordingSince: null,
+        fault: null,
+      },
+    });
+  const beating = setInterval(beat, DESKTOP_BEAT_MS);
+  try {
+    await beat();
+    await expect(ada.page.getByText("Interval")).toBeVisible();
+    await ada.explore("paired deck");
+    await cameraWithoutCable(ada, cast);
+  } finally {
+    clearInterval(beating);
+  }
+}
+
+/** Runs in a page, and takes a camera's offer as a studio would. */
+async function answerCamera(offer: RTCSessionDescriptionInit) {
+  const desktop = new RTCPeerConnection();
+  const candidates: RTCIceCandidateInit[] = [];
+  const gathered = new Promise((resolve) => {
+    desktop.onicecandidate = ({ candidate }) =>
+      candidate ? candidates.push(candidate.toJSON()) : resolve(undefined);
   });
-  await expect(ada.page.getByText("Interval")).toBeVisible();
-  await ada.explore("paired deck");
+  await desktop.setRemoteDescription(offer);
+  await desktop.setLocalDescription();
+  await gathered;
+  const description = desktop.localDescription.toJSON();
+  desktop.close();
+  return { description, candidates };
+}
+
+/** The camera asks for USB, and its desktop is only on Wi-Fi. */
+async function cameraWithoutCable(ada: Inspector, cast: Cast) {
+  await ada.press("studio:camera.tab", "studio:transport.usb");
+  await ada.explore("cable steps");
+  await ada.press("studio:camera.start");
+  const { type, linkId, attemptId, signal } = await cast.ada.hears(
+    "camera.signal",
+    (event) => event.signal.kind === "description",
+  );
+  const tell = (signal: CameraSignal) =>
+    cast.ada.request({ type, linkId, attemptId, signal });
+  const { description, candidates } = await ada.page.evaluate(
+    answerCamera,
+    signal.description,
+  );
+  await tell({ kind: "description", description });
+  for (const candidate of candidates)
+    await tell({ kind: "candidate", candidate });
+  await tell({
+    kind: "report",
+    address: null,
+    frames: 30,
+    bitsPerSec: 2_400_000,
+    delayMs: 80,
+    silentMs: 0,
+  });
+  await ada.sees("studio:camera.notice.noCable");
+  await ada.explore("camera without cable");
+  await ada.press("studio:camera.stop");
 }
 
 export async function call(ada: Inspector, { cast, paths }: Stage) {
@@ -152,10 +211,21 @@ export async function signedOut(ada: Inspector, { paths }: Stage) {
   await expect(ada.page).toHaveURL(/sign-in/);
   await ada.visit("sign in", paths["sign in"]);
   await ada.visit("sign up", paths["sign up"]);
-  const { email, password } = uniqueLogin("Newcomer");
-  await ada.fill("auth:email", email);
-  await ada.fill("auth:password", password);
-  await ada.press("auth:signUp.submit");
-  await ada.sees("auth:identity.username");
-  await ada.explore("new profile");
+}
+
+/** From the sign-up screen, as someone who has no password to confirm with. */
+export async function byProvider(maya: Inspector, { paths }: Stage) {
+  const { username, displayName } = uniqueLogin("Maya");
+  await maya.signInAtProvider("account:provider.continue", username);
+  await maya.sees("auth:identity.username");
+  await maya.explore("new profile");
+  await maya.fill("auth:identity.username", username);
+  await maya.fill("auth:identity.displayName", displayName);
+  await maya.press("auth:identity.submit");
+  await maya.sees("shell:dock.own");
+  await maya.explore("newcomer's home");
+  await maya.visit("data before proof", paths["settings data"]);
+  await maya.signInAtProvider("account:deletion.prove", username);
+  await maya.sees("account:deletion.start");
+  await maya.explore("provider's data");
 }

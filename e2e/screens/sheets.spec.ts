@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "@playwright/test";
 import { REPOSITORY } from "../support/host";
@@ -32,5 +32,7 @@ test(
       ways.length,
     ]);
     expect(Object.fromEntries(listed)).toEqual(Object.fromEntries(defined));
+    for (const { native } of Object.values(SHEETS).flat())
+      if (native) expect(existsSync(join(SOURCE, native)), native).toBe(true);
   },
 );

@@ -1,8 +1,9 @@
 /**
  * A screen of the tour or a scene, then the presses that follow, joined by " > ".
  * `Visitor.press` says how a press is written. What each one brings up is measured.
+ * What only the native app has names its jest-expo test instead.
  */
-type Way = string | { phone?: string; pc?: string; unvisited?: string };
+type Way = string | { phone?: string; pc?: string; native?: string };
 
 const SERVER_MENU = "server > community:server.menu";
 const INVITES = `${SERVER_MENU} > shell:invites.title`;
@@ -29,7 +30,7 @@ const TAKE_MENU = "open studio > studio:optionsFor=·";
 export const SHEETS: Record<string, Way[]> = {
   "Account/Deletion": [
     "guest's data > account:deletion.start",
-    { unvisited: "It needs an account from a sign-in provider." },
+    "provider's data > account:deletion.start",
   ],
   "Account/loginForms": [
     "settings login > account:login.changeEmail",
@@ -54,7 +55,7 @@ export const SHEETS: Record<string, Way[]> = {
   ],
   "Attachments/Viewer": ["photo > media:open.image=Heron"],
   "Attachments/offerSettings": [
-    { unvisited: "A browser gets a toast in its place." },
+    { native: "components/Attachments/offerSettings.phone.test.tsx" },
   ],
   "Auth/openForgotPassword": ["sign in > account:reset.forgot"],
   "Board/CardDetailsPage": ["guest's board > Plan Saturday's dinner"],
@@ -202,9 +203,7 @@ export const SHEETS: Record<string, Way[]> = {
   "Remote/LinkRow": [
     "paired deck > studio:link.desktops > studio:link.unpairNamed",
   ],
-  "Remote/UplinkNotice": [
-    { unvisited: "It needs a camera that a real studio is receiving." },
-  ],
+  "Remote/UplinkNotice": ["camera without cable > studio:cable.help"],
   "Remote/pairing": [
     "deck > studio:pair.withDesktop",
     "deck > studio:pair.withDesktop > studio:pair.scan",

@@ -1,5 +1,7 @@
 import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
+import { startProvider } from "../account/provider";
+import { freePort } from "../free-port";
 import { startMemoryBackend } from "../memory-backend";
 import { FAKE_FFMPEG, FAKE_RELAY } from "../streaming";
 import { FakeIngest } from "../streaming/FakeIngest";
@@ -110,10 +112,13 @@ async function screensOf({ ada, ben, cleo }: Cast): Promise<Screens> {
 /** The demo on a backend in memory, and where Ada finds every screen in it. */
 export async function startTour({ withWebApp = true } = {}): Promise<Tour> {
   const clock = new DemoClock();
+  const port = await freePort();
+  const provider = await startProvider(`http://127.0.0.1:${port}`);
   const { url, app, stop } = await startMemoryBackend({
     clock,
+    port,
     webDir: withWebApp ? fileURLToPath(new URL("dist", FRONTEND)) : undefined,
-    settings: { OUTBOUND_ALLOW: "127.0.0.1" },
+    settings: { ...provider.settings, OUTBOUND_ALLOW: "127.0.0.1" },
     services: {
       streamPrograms: {
         relay: withWebApp ? BUILT_RELAY : FAKE_RELAY,
@@ -132,5 +137,13 @@ export async function startTour({ withWebApp = true } = {}): Promise<Tour> {
     key: "demo-key",
     watchUrl: "",
   });
-  return { url, cast, screens: await screensOf(cast), stop };
+  return {
+    url,
+    cast,
+    screens: await screensOf(cast),
+    async stop() {
+      await stop();
+      await provider.stop();
+    },
+  };
 }
