@@ -9,6 +9,8 @@ import type { CallSession } from "../../stores/calls/CallSession";
 import { Column, useIsWide } from "../../ui";
 import { useShell } from "../Shell/useShell";
 import { CallBar } from "./CallStrip";
+import { isFloorShown } from "./Floor";
+import { MiniPlayer } from "./MiniPlayer";
 import { openCallScreen } from "./openCallScreen";
 
 function KeepAwake() {
@@ -45,6 +47,9 @@ export const CallCompanion = observer(function CallCompanion({
         <Column level="page" px={2} py={0.5}>
           <CallBar session={session} />
         </Column>
+      )}
+      {!isFloorShown() && (
+        <MiniPlayer session={session} isAboveDock={!isDockAway} />
       )}
     </>
   );

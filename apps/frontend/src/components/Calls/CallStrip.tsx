@@ -14,9 +14,8 @@ import {
   useIsWide,
 } from "../../ui";
 import { RoundControl } from "../Rtc/RoundControls";
-import { goTo } from "../Shell/goTo";
-import { openCallScreen } from "./openCallScreen";
-import { nameOf, pathOf } from "./place";
+import { returnToCall } from "./openCallScreen";
+import { nameOf } from "./place";
 import { useControls } from "./useControls";
 import { useStatus } from "./useStatus";
 
@@ -38,7 +37,7 @@ const WayBack = observer(function WayBack({ session }: Props) {
       minHeight={TARGET_PT}
       radius="md"
       label={t("returnTo", { name })}
-      onPress={() => (wide ? goTo(pathOf(session)) : openCallScreen(session))}
+      onPress={() => returnToCall(session, wide)}
     >
       <Column center width={40} height={36} radius="lg" tint={intent}>
         <Icon glyph={WaveformIcon} size={20} weight="bold" tone={intent} />

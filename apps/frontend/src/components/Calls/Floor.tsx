@@ -1,6 +1,7 @@
+import { action, observable } from "mobx";
 import { observer } from "mobx-react";
 import { SlidersHorizontalIcon } from "phosphor-react-native/src/icons/SlidersHorizontal";
-import type { ReactNode } from "react";
+import { useLayoutEffect, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useTranslation } from "../../i18n";
 import type { CallSession } from "../../stores/calls/CallSession";
@@ -11,6 +12,12 @@ import { ConnectionLine } from "./ConnectionLine";
 import { openCallOptions } from "./openCallOptions";
 import { Tiles } from "./Tiles";
 import { useControls } from "./useControls";
+
+const floors = observable.box(0);
+const countFloor = action((step: number) => floors.set(floors.get() + step));
+
+/** For an observer. */
+export const isFloorShown = (): boolean => floors.get() > 0;
 
 const Controls = observer(function Controls({
   session,
@@ -44,6 +51,10 @@ export function Floor({
   corner?: ReactNode;
 }) {
   const { t } = useTranslation("calls");
+  useLayoutEffect(() => {
+    countFloor(1);
+    return () => countFloor(-1);
+  }, []);
   return (
     <Column role="region" aria-label={t("call")} flex px={2} pb={3}>
       <Row justify="between">

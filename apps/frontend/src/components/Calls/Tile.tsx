@@ -33,7 +33,7 @@ import { QualityMark } from "./QualityMark";
 import { useWho } from "./useWho";
 
 const RING_PT = 3;
-const LARGEST_AVATAR_PT = 112;
+const LARGEST_AVATAR_PT = 160;
 /** Below this height a tile is a thumbnail, with no room for buttons or notes. */
 const ROOMY_FROM_PT = 110;
 /** In a lower tile, a centred avatar would run under the name. */
@@ -52,7 +52,7 @@ interface PortraitProps {
 }
 
 function Portrait({ who, size: { width, height }, note }: PortraitProps) {
-  const side = Math.min(LARGEST_AVATAR_PT, Math.min(width, height) * 0.4);
+  const side = Math.min(LARGEST_AVATAR_PT, Math.min(width, height) * 0.36);
   return (
     <Column
       flex
@@ -74,10 +74,23 @@ function Portrait({ who, size: { width, height }, note }: PortraitProps) {
   );
 }
 
-function NameTag({ name, children }: { name: string; children?: ReactNode }) {
+export function NameTag({
+  name,
+  atFoot,
+  children,
+}: {
+  name: string;
+  atFoot?: boolean;
+  children?: ReactNode;
+}) {
   const { colors } = useTheme();
   return (
-    <Column p={2} align="start" style={[...OVERLAY]}>
+    <Column
+      p={2}
+      align="start"
+      justify={atFoot ? "end" : undefined}
+      style={[...OVERLAY]}
+    >
       <Row
         gap={1}
         px={2}

@@ -5,10 +5,11 @@ import { useProfile } from "../../contexts/profile";
 import { t } from "../../i18n";
 import type { CallSession } from "../../stores/calls/CallSession";
 import { Header, IconButton, Screen, useTheme, type Sheet } from "../../ui";
+import { goTo } from "../Shell/goTo";
 import { ChatButton } from "./ChatButton";
 import { Floor } from "./Floor";
 import { openDuring } from "./openDuring";
-import { nameOf } from "./place";
+import { nameOf, pathOf } from "./place";
 import { useStatus } from "./useStatus";
 
 const RISE = {
@@ -67,4 +68,10 @@ export function openCallScreen(session: CallSession): void {
     label: t("calls:call"),
     content: (sheet) => <CallScreen session={session} sheet={sheet} />,
   });
+}
+
+/** On a wide screen the call is shown in its room or conversation. */
+export function returnToCall(session: CallSession, wide: boolean): void {
+  if (wide) goTo(pathOf(session));
+  else openCallScreen(session);
 }
