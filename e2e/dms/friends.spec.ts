@@ -42,8 +42,14 @@ test(
     await expect(
       sheet(adas).getByRole("group", { name: "Mutual servers" }),
     ).toContainText("Hiking Crew");
+    await sheet(adas).getByLabel("Message Ben").fill("Hello, friend");
+    await button(sheet(adas), "Send").click();
+    await expect(messageRow(adas, "Hello, friend")).toBeVisible();
+
+    await adas.goto("/friends");
+    await adas.getByText(`@${ben.login.username}`).click();
     await button(adas, "Message").click();
-    await say(adas, "Hello, friend");
+    await expect(messageRow(adas, "Hello, friend")).toBeVisible();
 
     await tab(bens, "All").click();
     await button(bens, "Message Ada").click();

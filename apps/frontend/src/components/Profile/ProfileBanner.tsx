@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Column, identityColor, Row } from "../../ui";
 
-const BANNER_PT = 120;
+const BANNER_PT = 140;
 export const BANNER_AVATAR_PT = 80;
 
 interface Props {

@@ -2,6 +2,7 @@ import { observer } from "mobx-react";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { UserCheckIcon } from "phosphor-react-native/src/icons/UserCheck";
 import { XIcon } from "phosphor-react-native/src/icons/X";
+import { ScrollView } from "react-native";
 import { useProfile } from "../../contexts/profile";
 import { useAnswer } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
@@ -25,6 +26,7 @@ import { goTo } from "../Shell/goTo";
 import { PersonAvatar } from "./PersonAvatar";
 import { ProfileActions } from "./ProfileActions";
 import { BANNER_AVATAR_PT, ProfileBanner } from "./ProfileBanner";
+import { QuickMessage } from "./QuickMessage";
 
 const About = observer(function About({ userId }: { userId: string }) {
   const { t } = useTranslation("friends");
@@ -86,7 +88,8 @@ export const ProfilePage = observer(function ProfilePage({
   const { t } = useTranslation(["friends", "common"]);
   const profile = useProfile();
   const person = profile.people.get(userId, serverId);
-  return (
+  const isFriend = profile.friends.stateWith(userId) === "accepted";
+  const details = (
     <>
       <ProfileBanner
         userId={userId}
@@ -129,7 +132,7 @@ export const ProfilePage = observer(function ProfilePage({
                   @{person.user.username}
                 </Text>
               </Column>
-              {profile.friends.stateWith(userId) === "accepted" && (
+              {isFriend && (
                 <Chip
                   intent="success"
                   icon={UserCheckIcon}
@@ -149,6 +152,19 @@ export const ProfilePage = observer(function ProfilePage({
           />
         )}
       </Column>
+    </>
+  );
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+      >
+        {details}
+      </ScrollView>
+      {person && isFriend && profile.keys.status === "linked" && (
+        <QuickMessage userId={userId} name={person.name} />
+      )}
     </>
   );
 });

@@ -19,7 +19,7 @@ export function openProfile(
     anchor,
     width: WIDTH_PT,
     banner: true,
-    padded: false,
+    scroll: false,
     content: (sheet) => (
       <ProfilePage userId={userId} serverId={serverId} sheet={sheet} />
     ),
