@@ -1,8 +1,10 @@
 import type { TextRange } from "./Editor";
 
 const LONGEST_WORD = 40;
-// An emoji needs two letters, so that ":)" and ":D" are left in peace.
-const BEING_TYPED = /(?:^|[^\w/@:])(@[\p{L}\p{M}\p{N}_.-]*|:[a-z+-][\w+-]+)$/iu;
+// An emoji needs two letters, so that ":)" and ":D" are left in peace. Beyond ASCII it
+// also needs a space before it, since Japanese and Chinese put none after a colon.
+const BEING_TYPED =
+  /(?:^|[^\w/@:])(@[\p{L}\p{M}\p{N}_.-]*|:[a-z+-][\w+-]+|(?<!\S):\p{L}[\p{L}\p{M}_]+)$/iu;
 
 /** A mention or an emoji's name that is being typed. */
 export interface Completion extends TextRange {
