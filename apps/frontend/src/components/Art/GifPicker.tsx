@@ -23,6 +23,7 @@ import {
   Row,
   SearchField,
 } from "../../ui";
+import { ChipRow } from "../Lists/ChipRow";
 import { Unloaded } from "../Lists/Unloaded";
 import { addArt, artActions } from "./artForms";
 import { ArtGrid } from "./ArtGrid";
@@ -92,16 +93,18 @@ export function GifPicker({ onPick }: { onPick: (gif: Art) => unknown }) {
           onPress={() => addArt("gif", api.createGif)}
         />
       </Row>
-      <Row wrap px={2} py={1}>
-        {GIF_SHELVES.map((each) => (
-          <Chip
-            key={each}
-            label={t(`gif.shelf.${each}`)}
-            selected={each === shelf}
-            onPress={() => setShelf(each)}
-          />
-        ))}
-      </Row>
+      <Column py={1}>
+        <ChipRow label={t("gif.title")} px={2}>
+          {GIF_SHELVES.map((each) => (
+            <Chip
+              key={each}
+              label={t(`gif.shelf.${each}`)}
+              selected={each === shelf}
+              onPress={() => setShelf(each)}
+            />
+          ))}
+        </ChipRow>
+      </Column>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}

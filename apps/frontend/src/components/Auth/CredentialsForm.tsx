@@ -140,19 +140,6 @@ export function CredentialsForm({ purpose, errand }: Props) {
           {...invite}
         />
       )}
-      {!!host && !!provider && (
-        <>
-          <ProviderButton
-            label={t("account:provider.continue", { provider })}
-            trip={{
-              host,
-              next: errand.next,
-              invite: invite.value.trim() || undefined,
-            }}
-          />
-          <Divider label={t("account:provider.or")} />
-        </>
-      )}
       <TextField
         ref={emailInput}
         label={t("email")}
@@ -188,6 +175,19 @@ export function CredentialsForm({ purpose, errand }: Props) {
               })
             }
           />
+        )}
+        {!!host && !!provider && (
+          <Column gap={3} py={1}>
+            <Divider label={t("account:provider.or")} />
+            <ProviderButton
+              label={t("account:provider.continue", { provider })}
+              trip={{
+                host,
+                next: errand.next,
+                invite: invite.value.trim() || undefined,
+              }}
+            />
+          </Column>
         )}
         <Row wrap justify="center">
           <Text variant="small" tone="muted" align="center">

@@ -150,6 +150,7 @@ export const Composer = observer(function Composer({
   placeholder,
 }: Props) {
   const { t } = useTranslation("chat");
+  const { colors, wide } = useTheme();
   const recording = useVoiceRecording(chat.conversation);
   // Send stays for a moment, or the second half of a double tap would open the microphone.
   const showsSend = useLingering(
@@ -162,7 +163,11 @@ export const Composer = observer(function Composer({
       <Locked chat={chat} placeholder={placeholder} reason={lockedReason} />
     );
   return (
-    <Column px={3} pb={3}>
+    <Column
+      px={3}
+      pb={3}
+      style={!wide && { borderTopWidth: 1, borderColor: colors.border }}
+    >
       <StatusLine chat={chat} />
       <AttachmentTray conversation={chat.conversation} />
       <Column gap={2}>

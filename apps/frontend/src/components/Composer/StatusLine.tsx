@@ -8,7 +8,7 @@ import type { Chat } from "../Chat/Chat.types";
 import { useSecondsUntil } from "../Chat/useTime";
 import { nameOf } from "../Message/Author";
 
-const HEIGHT_PT = 22;
+const HEIGHT_PT = 20;
 const COUNT_FROM_CHARACTERS = LIMITS.messageLength - 200;
 /** Counting a huge paste at every key press would make it hard to cut down. */
 const COUNT_UP_TO_CHARACTERS = LIMITS.messageLength * 5;
@@ -32,7 +32,7 @@ const Typists = observer(function Typists({
   else if (other) words = t("typing.two", { name, other });
   return (
     <>
-      <Icon glyph={DotsThreeIcon} size={18} tone="brand" />
+      <Icon glyph={DotsThreeIcon} size={16} tone="brand" />
       <Text variant="caption" tone="secondary" numberOfLines={1}>
         {words}
       </Text>

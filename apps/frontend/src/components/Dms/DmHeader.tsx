@@ -2,6 +2,7 @@ import type { DmConversation } from "@bandstand/protocol";
 import { observer } from "mobx-react";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { useWindowDimensions } from "react-native";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { IconButton, Notice, openSheet, useIsWide } from "../../ui";
@@ -15,6 +16,9 @@ import { DmAvatar } from "./DmAvatar";
 import { DmDetails } from "./DmDetails";
 import { dmSearchPage } from "./dmSearchPage";
 import { subtitleOf, titleOf } from "./titles";
+
+/** On a narrower phone, the name needs the room. */
+const AVATAR_FROM_PT = 360;
 
 const Actions = observer(function Actions({ dm }: { dm: DmConversation }) {
   const { t } = useTranslation("dms");
@@ -62,6 +66,7 @@ export const DmHeader = observer(function DmHeader({
   const { t } = useTranslation(["dms", "keys"]);
   const profile = useProfile();
   const { dms, keys } = profile;
+  const { width } = useWindowDimensions();
   const changed = dms
     .othersIn(dm)
     .find(({ user }) => keys.trustIn([user.id]) === "changed");
@@ -70,7 +75,7 @@ export const DmHeader = observer(function DmHeader({
       <ChatHeader
         title={titleOf(profile, dm)}
         subtitle={subtitleOf(profile, dm)}
-        leading={<DmAvatar dm={dm} size={32} />}
+        leading={width >= AVATAR_FROM_PT && <DmAvatar dm={dm} size={32} />}
         actions={keys.status === "linked" && <Actions dm={dm} />}
       />
       <CallInDm roomId={dm.id} />

@@ -1,6 +1,13 @@
 import { useState } from "react";
 import { t } from "../../i18n";
-import { attempt, openSheet, Tabs, type Anchor, type Sheet } from "../../ui";
+import {
+  attempt,
+  Column,
+  openSheet,
+  Tabs,
+  type Anchor,
+  type Sheet,
+} from "../../ui";
 import type { Chat } from "../Chat/Chat.types";
 import { PICKER_PAGE } from "./EmojiPicker";
 import { pickerTabs } from "./pickerTabs";
@@ -15,12 +22,14 @@ function PickerPage({ chat, sheet }: { chat: Chat; sheet: Sheet }) {
   return (
     <>
       {tabs.length > 1 && (
-        <Tabs
-          label={t("chat:picker.open")}
-          options={tabs}
-          value={chosen}
-          onChange={setChosen}
-        />
+        <Column px={3} pt={2}>
+          <Tabs
+            label={t("chat:picker.open")}
+            options={tabs}
+            value={chosen}
+            onChange={setChosen}
+          />
+        </Column>
       )}
       {tabs.find(({ value }) => value === chosen)?.content}
     </>

@@ -1,6 +1,10 @@
 import type { Art } from "@bandstand/protocol";
+import { GifIcon } from "phosphor-react-native/src/icons/Gif";
+import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
+import { StickerIcon } from "phosphor-react-native/src/icons/Sticker";
 import type { ReactNode } from "react";
 import { t } from "../../i18n";
+import type { Glyph } from "../../ui";
 import { GifPicker } from "../Art/GifPicker";
 import { StickerPicker } from "../Art/StickerPicker";
 import type { Chat } from "../Chat/Chat.types";
@@ -9,6 +13,7 @@ import { EmojiPicker } from "./EmojiPicker";
 interface PickerTab {
   value: string;
   label: string;
+  icon: Glyph;
   content: ReactNode;
 }
 
@@ -23,16 +28,19 @@ export function pickerTabs(
     {
       value: "emoji",
       label: t("chat:picker.emoji"),
+      icon: SmileyIcon,
       content: <EmojiPicker serverId={conversation.serverId} onPick={insert} />,
     },
     {
       value: "gifs",
       label: t("media:gif.title"),
+      icon: GifIcon,
       content: <GifPicker onPick={send} />,
     },
     {
       value: "stickers",
       label: t("media:sticker.title"),
+      icon: StickerIcon,
       content: <StickerPicker onPick={send} />,
     },
   ];

@@ -3,8 +3,9 @@ import { observer } from "mobx-react";
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
-import { Button, Chip, Field, Row, type Sheet } from "../../ui";
+import { Button, Chip, Field, type Sheet } from "../../ui";
 import { FriendPicker } from "../Dms/FriendPicker";
+import { ChipGroup } from "../Lists/ChipRow";
 
 export const InviteeField = observer(function InviteeField({
   sheet,
@@ -50,7 +51,7 @@ export const InviteeField = observer(function InviteeField({
       hint={t(all.length > 0 ? "form.inviteHint" : "form.noFriends")}
       error={error}
     >
-      <Row wrap>
+      <ChipGroup>
         {value.map((userId) => (
           <Chip
             key={userId}
@@ -66,7 +67,7 @@ export const InviteeField = observer(function InviteeField({
             onPress={choose}
           />
         )}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 });

@@ -4,15 +4,8 @@ import { z } from "zod";
 import { useAnswer } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
 import type { TypedPost } from "../../stores/boards/PostDraft";
-import {
-  Chip,
-  Column,
-  Row,
-  SPACE_PT,
-  TextField,
-  type Form,
-  type InputHandle,
-} from "../../ui";
+import { Chip, Column, TextField, type Form, type InputHandle } from "../../ui";
+import { ChipGroup } from "../Lists/ChipRow";
 
 const BODY_PT = 168;
 const TAGS_OFFERED = 8;
@@ -49,7 +42,7 @@ function TagsField({
         autoCapitalize="none"
         {...field}
       />
-      <Row wrap style={{ marginHorizontal: -SPACE_PT }}>
+      <ChipGroup>
         {inUse.slice(0, TAGS_OFFERED).map((tag) => {
           const rest = typed.filter(
             (own) => postTag.safeParse(own).data !== tag,
@@ -65,7 +58,7 @@ function TagsField({
             />
           );
         })}
-      </Row>
+      </ChipGroup>
     </Column>
   );
 }

@@ -24,6 +24,7 @@ export const FriendRow = observer(function FriendRow({
   const showMenu = (anchor?: Anchor) => openPersonMenu(profile, user, anchor);
   const drop = (label: string) => (
     <IconButton
+      size="sm"
       look="tinted"
       icon={XIcon}
       label={label}
@@ -35,12 +36,14 @@ export const FriendRow = observer(function FriendRow({
     accepted: (
       <>
         <IconButton
+          size="sm"
           look="tinted"
           icon={ChatCircleIcon}
           label={t("actions.messageNamed", { name })}
           onPress={() => goToDmWith(profile, user.id)}
         />
         <IconButton
+          size="sm"
           icon={DotsThreeIcon}
           label={t("actions.moreNamed", { name })}
           onPress={showMenu}
@@ -50,6 +53,7 @@ export const FriendRow = observer(function FriendRow({
     pending_in: (
       <>
         <IconButton
+          size="sm"
           look="tinted"
           intent="success"
           icon={CheckIcon}

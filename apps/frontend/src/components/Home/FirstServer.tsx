@@ -11,10 +11,11 @@ import { goTo } from "../Shell/goTo";
 const BUTTONS_WIDTH_PT = 280;
 
 /** Home's empty state. */
-export function FirstServer() {
+export function FirstServer({ compact }: { compact?: boolean }) {
   const { t } = useTranslation("shell");
   return (
     <EmptyState
+      compact={compact}
       icon={UsersThreeIcon}
       title={t("home.empty")}
       description={t("home.emptyHint")}

@@ -16,10 +16,10 @@ const Sections = observer(function Sections() {
   const isNew = servers.all.length === 0 && link.state !== "starting";
   return (
     <>
+      {isNew && !wide && <FirstServer compact />}
       <GoLiveRow />
       <StudioRows />
       <LiveNow />
-      {isNew && !wide && <FirstServer />}
     </>
   );
 });

@@ -47,10 +47,12 @@ const Mention = observer(function Mention({
     .in(conversationId)
     ?.mentionSeqs.includes(seq);
   return (
-    <Column px={3} pb={2}>
+    <Column px={4} pb={2}>
       <Column
         role="article"
         radius="lg"
+        bordered
+        level={isUnread ? undefined : "card"}
         tint={isUnread ? "warning" : undefined}
       >
         <MessagePreview
@@ -119,6 +121,8 @@ const ReadAllButton = observer(function ReadAllButton() {
     );
   return (
     <IconButton
+      size="sm"
+      look="tinted"
       icon={ChecksIcon}
       label={t("boards:inbox.markAllRead")}
       onPress={readAll}

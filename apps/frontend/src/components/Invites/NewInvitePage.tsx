@@ -6,7 +6,8 @@ import {
 } from "@bandstand/protocol";
 import type { z } from "zod";
 import { useTranslation } from "../../i18n";
-import { Chip, Field, Row, SubmitButton, useForm, type Choice } from "../../ui";
+import { Chip, Field, SubmitButton, useForm, type Choice } from "../../ui";
+import { ChipGroup } from "../Lists/ChipRow";
 
 const LIVES_IN_HOURS = [1, 6];
 const LIVES_IN_DAYS = [1, 7, 30];
@@ -25,7 +26,7 @@ interface LimitProps {
 function Limit({ label, options, value, onChange }: LimitProps) {
   return (
     <Field label={label}>
-      <Row role="group" aria-label={label} wrap>
+      <ChipGroup label={label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -35,7 +36,7 @@ function Limit({ label, options, value, onChange }: LimitProps) {
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }

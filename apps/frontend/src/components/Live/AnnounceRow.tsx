@@ -23,9 +23,11 @@ interface Props {
 }
 
 export function channelsToAnnounceIn(server: JoinedServer): Channel[] {
-  return server.channels.filter(
-    (channel) => channel.type === "text" && server.can("send", channel),
-  );
+  const rankOf = ({ categoryId }: Channel) =>
+    server.categories.findIndex(({ id }) => id === categoryId);
+  return server.channels
+    .filter((channel) => channel.type === "text" && server.can("send", channel))
+    .sort((a, b) => rankOf(a) - rankOf(b));
 }
 
 const Channels = observer(function Channels({

@@ -65,8 +65,14 @@ function directionOfItem([first]: Block[] = []) {
 function BlockView({
   block,
   suffix,
+  follows,
   ...shared
-}: Shared & { block: Block; suffix?: ReactNode }) {
+}: Shared & {
+  block: Block;
+  suffix?: ReactNode;
+  /** Something comes before it, from which a heading stands apart. */
+  follows?: boolean;
+}) {
   const { colors, textScale } = useTheme();
   const nested = (blocks: Block[], tone = shared.tone) => (
     <Column flex gap={0.5}>
@@ -81,19 +87,21 @@ function BlockView({
       return <Line spans={block.spans} suffix={suffix} {...shared} />;
     case "heading":
       return (
-        <Line
-          variant="title"
-          size={HEADING_SIZES_PT[block.level - 1] ?? SMALL_HEADING_PT}
-          spans={block.spans}
-          {...shared}
-        />
+        <Column pt={follows ? 2 : 0}>
+          <Line
+            variant="title"
+            size={HEADING_SIZES_PT[block.level - 1] ?? SMALL_HEADING_PT}
+            spans={block.spans}
+            {...shared}
+          />
+        </Column>
       );
     case "code":
       return <CodeBlock language={block.language} code={block.text} />;
     case "quote":
       return (
         <Row align="stretch" gap={2}>
-          <Column width={3} radius="full" fill={colors.outline} />
+          <Column width={4} radius="full" fill={colors.outline} />
           {nested(block.blocks, shared.tone ?? "secondary")}
         </Row>
       );
@@ -149,6 +157,7 @@ export function Markdown({ body, tone, suffix, ...audience }: Props) {
           key={index}
           block={block}
           suffix={block === last && suffix}
+          follows={index > 0}
           {...shared}
         />
       ))}

@@ -5,7 +5,8 @@ import { useState } from "react";
 import { useProfile } from "../../contexts/profile";
 import { usePages, useServerEvent } from "../../hooks/useApi";
 import { useTranslation } from "../../i18n";
-import { Chip, EmptyState, Row, SkeletonRows } from "../../ui";
+import { Chip, EmptyState, SkeletonRows } from "../../ui";
+import { ChipGroup } from "../Lists/ChipRow";
 import { PagedList } from "../Lists/PagedList";
 import { useLiveRefetch } from "../Lists/useLiveRefetch";
 import { chooseMember } from "../ServerSettings/chooseMember";
@@ -30,7 +31,7 @@ export const AuditLogPage = observer(function AuditLogPage({
   return (
     <ListPage
       controls={
-        <Row>
+        <ChipGroup>
           {actor ? (
             <Chip
               icon={FunnelIcon}
@@ -45,7 +46,7 @@ export const AuditLogPage = observer(function AuditLogPage({
               onPress={() => chooseMember(filter, serverId, setActorId)}
             />
           )}
-        </Row>
+        </ChipGroup>
       }
     >
       <PagedList

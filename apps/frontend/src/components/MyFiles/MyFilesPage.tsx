@@ -18,7 +18,7 @@ import {
   SPACE_PT,
 } from "../../ui";
 import { Unloaded } from "../Lists/Unloaded";
-import { SettingsPage } from "../Settings/SettingsPage";
+import { ListPage } from "../ServerSettings/ListPage";
 import { OwnFileRow } from "./OwnFileRow";
 import { UsageCard } from "./UsageCard";
 
@@ -96,7 +96,7 @@ export function MyFilesPage() {
   );
 
   return (
-    <SettingsPage scroll={false}>
+    <ListPage>
       <FlashList
         data={files}
         keyExtractor={({ id }) => id}
@@ -127,6 +127,6 @@ export function MyFilesPage() {
           ) : undefined
         }
       />
-    </SettingsPage>
+    </ListPage>
   );
 }

@@ -103,6 +103,8 @@ export async function openNote(
     width: NOTE_WIDTH_PT,
     actions: (sheet) => (
       <IconButton
+        size="sm"
+        look="tinted"
         icon={ClockCounterClockwiseIcon}
         label={translate("planning:notes.history")}
         onPress={() => sheet.push(historyPage(server))}

@@ -1,9 +1,11 @@
 import type { DesktopLink } from "@bandstand/protocol";
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { LinkBreakIcon } from "phosphor-react-native/src/icons/LinkBreak";
 import { t } from "../../i18n";
 import {
   confirm,
   Dot,
+  Icon,
   IconButton,
   ListRow,
   type Intent,
@@ -42,6 +44,9 @@ export function LinkRow({ link, onUnpair, ...rest }: Props) {
       title={name}
       description={t(`studio:link.state.${link.state}`)}
       leading={<Dot intent={STATE_INTENTS[link.state]} size={10} />}
+      // A fill would stop short of the button.
+      fill={undefined}
+      trailing={rest.selected && <Icon glyph={CheckIcon} tone="brand" />}
       actions={
         <IconButton
           icon={LinkBreakIcon}

@@ -1,5 +1,6 @@
 import { roleColor } from "@bandstand/protocol";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import { useTranslation } from "../../i18n";
 import {
   Column,
@@ -68,6 +69,9 @@ export function ColorField({ value, onChange, error }: Props) {
                 bordered={!color}
                 fill={color || colors.field}
               >
+                {!color && chosen !== color && (
+                  <Icon glyph={ProhibitIcon} size={16} tone="muted" />
+                )}
                 {color === chosen && (
                   <Icon
                     glyph={CheckIcon}

@@ -19,13 +19,13 @@ import {
   Chip,
   ListGroup,
   openChoices,
-  Row,
   Section,
   SwitchRow,
   UnsavedBar,
   type Anchor,
 } from "../../ui";
 import { isPrivate, letView, setPrivacy } from "../Channels/privacy";
+import { ChipGroup } from "../Lists/ChipRow";
 import { closeItem } from "../ServerSettings/items";
 import { useLiveForm } from "../ServerSettings/useLiveForm";
 import { SettingsPage } from "../Settings/SettingsPage";
@@ -121,7 +121,7 @@ export const OverridesPage = observer(function OverridesPage({
         />
       </ListGroup>
       <Section title={t("overrides.byRole")} description={t("overrides.hint")}>
-        <Row wrap role="group" aria-label={t("overrides.byRole")}>
+        <ChipGroup label={t("overrides.byRole")}>
           {listed.reverse().map(({ id, name, color }) => (
             <Chip
               key={id}
@@ -138,7 +138,7 @@ export const OverridesPage = observer(function OverridesPage({
               onPress={addRole}
             />
           )}
-        </Row>
+        </ChipGroup>
       </Section>
       <Outcome
         server={server}

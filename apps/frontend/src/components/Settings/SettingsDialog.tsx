@@ -75,7 +75,7 @@ export function SettingsDialog({
   };
 
   return (
-    <Column flex center p={8} fill={colors.scrim}>
+    <Column flex center p={6} fill={colors.scrim}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -107,10 +107,10 @@ export function SettingsDialog({
               sidebarOffsets.set(title, nativeEvent.contentOffset.y)
             }
           >
-            <Column p={3} gap={4}>
+            <Column p={3} gap={2.5}>
               {summary}
               {sections.map((section, index) => (
-                <Column key={index} gap={0.5}>
+                <Column key={index}>
                   {!!section.title && (
                     <Column px={3} pb={1}>
                       <Text

@@ -3,7 +3,7 @@ import { Icon, type Glyph } from "../base/Icon";
 import { Tappable } from "../base/Tappable";
 import { Text } from "../base/Text";
 import { Badge } from "../display/Badge";
-import { TARGET_PT } from "../theme/metrics";
+import { RADII, TARGET_PT } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 
 interface TabsProps<T> {
@@ -26,7 +26,7 @@ export function Tabs<T extends string>({
   look = "underlined",
   iconsOnly,
 }: TabsProps<T>) {
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   const segmented = look === "segmented";
   const radius = segmented ? "sheet" : "none";
   return (
@@ -46,6 +46,8 @@ export function Tabs<T extends string>({
               borderColor: selected ? colors.brand : "transparent",
             }
           : {
+              borderTopLeftRadius: RADII.md,
+              borderTopRightRadius: RADII.md,
               borderBottomWidth: 2,
               borderColor: selected ? colors.brand : colors.border,
             };
@@ -66,11 +68,11 @@ export function Tabs<T extends string>({
             minHeight={TARGET_PT}
             maxWidth="100%"
             radius={radius}
-            tint={selected && segmented ? "brand" : undefined}
+            tint={selected && (segmented || tab.icon) ? "brand" : undefined}
             fill={undefined}
             style={edge}
           >
-            {tab.icon && (
+            {tab.icon && !(largeText && !iconsOnly) && (
               <Icon
                 glyph={tab.icon}
                 size={iconsOnly ? 22 : 18}

@@ -5,7 +5,7 @@ import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle
 import type { PressHandler } from "../base/anchor";
 import { Column, Row } from "../base/Box";
 import { Icon, type Glyph } from "../base/Icon";
-import { Text } from "../base/Text";
+import { Text, typeStyle } from "../base/Text";
 import { Button } from "../controls/Button";
 import type { Intent } from "../theme/theme";
 import { useTheme } from "../theme/useTheme";
@@ -20,7 +20,8 @@ export const INTENT_GLYPHS: Record<Intent, Glyph> = {
 };
 
 /** With less room than this for the words, the action drops below them. */
-const MIN_WORDS_PT = 180;
+const MIN_WORDS_PT = { few: 180, many: 300 };
+const MANY_CHARACTERS = 80;
 
 interface NoticeProps {
   text: string;
@@ -40,7 +41,8 @@ export function Notice({
   action,
   banner,
 }: NoticeProps) {
-  const { textScale } = useTheme();
+  const theme = useTheme();
+  const isLong = !banner && `${title ?? ""}${text}`.length > MANY_CHARACTERS;
   return (
     <Row
       role={intent === "danger" ? "alert" : "status"}
@@ -58,13 +60,19 @@ export function Notice({
         gap={2.5}
         pe={2}
         py={banner ? 2 : 3}
-        style={{ flexBasis: MIN_WORDS_PT * textScale }}
+        align="start"
+        style={{
+          flexBasis: MIN_WORDS_PT[isLong ? "many" : "few"] * theme.textScale,
+        }}
       >
-        <Icon
-          glyph={icon ?? INTENT_GLYPHS[intent]}
-          size={banner ? 16 : 20}
-          tone={intent}
-        />
+        {/* Beside the first line, however many follow. */}
+        <Column center minHeight={typeStyle(theme, "small").lineHeight}>
+          <Icon
+            glyph={icon ?? INTENT_GLYPHS[intent]}
+            size={banner ? 16 : 20}
+            tone={intent}
+          />
+        </Column>
         <Column flex>
           {!!title && (
             <Text variant="label" weight="semibold">

@@ -111,12 +111,16 @@ export const SheetView = observer(function SheetView({
                       width={36}
                       height={4}
                       radius="full"
-                      fill={colors.outline}
+                      fill={front.banner ? colors.onMedia : colors.outline}
                     />
                   </Column>
                 )}
                 {!!front.title && !dense && (
-                  <Column pe={1.5} pt={drawer ? 0 : 1}>
+                  <Column
+                    pe={1.5}
+                    pt={drawer ? 0 : 1}
+                    pb={front.subtitle ? 1.5 : 0}
+                  >
                     <Header
                       plain
                       title={front.title}

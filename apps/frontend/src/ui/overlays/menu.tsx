@@ -39,6 +39,7 @@ interface MenuOptions extends Pick<
 
 function MenuRow({ item, sheet }: { item: MenuItem; sheet: Sheet }) {
   const glyph = item.checked ? CheckIcon : item.icon;
+  const tone = item.checked ? "brand" : "muted";
   const choose = () => {
     if ("page" in item) {
       sheet.push(item.page);
@@ -55,9 +56,10 @@ function MenuRow({ item, sheet }: { item: MenuItem; sheet: Sheet }) {
       description={item.description}
       danger={item.danger}
       selected={item.checked}
+      fill={undefined}
       trailing={
         glyph ? (
-          <Icon glyph={glyph} tone={item.danger ? "danger" : "muted"} />
+          <Icon glyph={glyph} tone={item.danger ? "danger" : tone} />
         ) : null
       }
       onPress={choose}

@@ -5,7 +5,7 @@ import { RADII } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import type { OpenSheet } from "./sheets";
 
-const DIALOG_WIDTH_PT = { fit: 480, tall: 520, full: 1100 };
+const DIALOG_WIDTH_PT = { fit: 480, tall: 520, full: 520 };
 const DIALOG_HEIGHT_PT = { fit: undefined, tall: 640, full: 760 };
 const POPOVER_WIDTH_PT = 400;
 const POPOVER_HEIGHT_PT = 480;
