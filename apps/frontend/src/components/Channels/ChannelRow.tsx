@@ -39,7 +39,7 @@ export const ChannelRow = observer(function ChannelRow({
   // A text channel's unread threads have rows of their own.
   const unread =
     channel.type === "text"
-      ? unreads.badgeWhere(({ conversationId: id }) => id === channel.id)
+      ? unreads.badgeIn(channel.id)
       : unreads.badgeFor(channel.id);
   const Beneath = BENEATH[channel.type];
   const mark = { size: 14, tone: "muted" } as const;

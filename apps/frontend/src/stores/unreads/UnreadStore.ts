@@ -40,9 +40,10 @@ export class UnreadStore {
 
   constructor(private readonly profile: Profile) {
     this.marks = new ReadMarks(profile);
-    makeObservable(this, {
+    makeObservable<this, "byPlace">(this, {
       attention: observableRef,
       all: computed,
+      byPlace: computed,
       replace: action,
       readThrough: action,
     });
@@ -77,16 +78,37 @@ export class UnreadStore {
 
   /** For a server, a channel with its threads, or one thread or DM. */
   badgeFor(id: string): Badge {
-    return this.badgeWhere((unread) =>
-      [unread.conversationId, unread.channelId, unread.serverId].includes(id),
-    );
+    return this.badgeOf(() => this.byPlace.get(id) ?? []);
+  }
+
+  /** For a channel without its threads. */
+  badgeIn(conversationId: string): Badge {
+    return this.badgeOf(() => [this.in(conversationId) ?? []].flat());
+  }
+
+  /** It looks through all, so it is not for each row of a list. */
+  badgeWhere(matches: (unread: Unread) => boolean): Badge {
+    return this.badgeOf(() => this.all.filter(matches));
+  }
+
+  private get byPlace(): Map<string | undefined, Unread[]> {
+    const places = new Map<string | undefined, Unread[]>();
+    for (const unread of this.all) {
+      const { conversationId, channelId, serverId } = unread;
+      for (const id of new Set([conversationId, channelId, serverId])) {
+        const within = places.get(id) ?? [];
+        within.push(unread);
+        places.set(id, within);
+      }
+    }
+    return places;
   }
 
   /** An observer that reads this draws again only when the sum changes. */
-  badgeWhere(matches: (unread: Unread) => boolean): Badge {
+  private badgeOf(find: () => Unread[]): Badge {
     const sum = () => {
       const badge = { count: 0, mentions: 0 };
-      for (const unread of this.all.filter(matches)) {
+      for (const unread of find()) {
         const { serverId = "", channelId = unread.conversationId } = unread;
         const level = this.attentionFor(serverId, channelId);
         if (level === "all") badge.count += unread.count;
