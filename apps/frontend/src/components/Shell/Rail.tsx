@@ -2,6 +2,7 @@ import { observer } from "mobx-react";
 import { CompassIcon } from "phosphor-react-native/src/icons/Compass";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { useDeferredValue } from "react";
 import { ScrollView } from "react-native";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
@@ -26,6 +27,8 @@ import { RAIL_ICON_PT, RailItem } from "./RailItem";
 import { waitingFor } from "./waiting";
 
 const RAIL_PT = 72;
+/** As many as a tall screen shows. */
+const DRAWN_FIRST = 16;
 const TILE = { center: true, width: RAIL_ICON_PT, height: RAIL_ICON_PT };
 
 const RailServer = observer(function RailServer({
@@ -72,6 +75,7 @@ export const Rail = observer(function Rail({
   const { brand } = useTheme().intents;
   const profile = useProfile();
   const { direct } = waitingFor(profile);
+  const drawn = useDeferredValue(Infinity, DRAWN_FIRST);
   const isHome = !serverId && !isDiscover;
   const offerWaysIn = (anchor: Anchor) =>
     openMenu({
@@ -111,7 +115,7 @@ export const Rail = observer(function Rail({
         <Column px={5}>
           <Divider />
         </Column>
-        {profile.servers.all.map((server) => (
+        {profile.servers.all.slice(0, drawn).map((server) => (
           <RailServer
             key={server.id}
             server={server}
