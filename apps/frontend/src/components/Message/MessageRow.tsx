@@ -23,7 +23,8 @@ import { RowWash, washOf } from "./RowWash";
 import { ThreadCard } from "./ThreadCard";
 import { Toolbar } from "./Toolbar";
 
-const FROM_COMPOSER = { from: 16, duration: 240 };
+/** In sight from its first frame, since the field is already empty. */
+const FROM_COMPOSER = { from: 16, opacity: 1, duration: 240 };
 /** In steps of the kit's spacing. */
 const INSET = { side: 4, top: 0.75, avatar: 1.25 };
 const CONTENT = {

@@ -6,6 +6,8 @@ import { ENTER_MS } from "../theme/metrics";
 interface Props {
   /** How far below its place it starts, in points. */
   from?: number;
+  /** What it starts at. */
+  opacity?: number;
   duration?: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -14,6 +16,7 @@ interface Props {
 /** Fades in when it is mounted. */
 export function Arriving({
   from = 0,
+  opacity = 0,
   duration = ENTER_MS,
   style,
   children,
@@ -23,7 +26,7 @@ export function Arriving({
       style={style}
       motion={{
         animationName: {
-          from: { opacity: 0, transform: `translateY(${from}px)` },
+          from: { opacity, transform: `translateY(${from}px)` },
         },
         animationDuration: `${duration}ms`,
         animationTimingFunction: "ease-out",
