@@ -23,7 +23,8 @@ class MixedShelf<T extends { serverId?: string }> extends Shelf<T> {
 /** Storage that is encrypted at rest, under a key in the secure store. */
 export class Vault implements KeyValueStore {
   readonly secretName: string;
-  private key: string | undefined;
+  /** Shared while it is read, since a long history opens hundreds of values at once. */
+  private key: Promise<string> | undefined;
   /** Writes that are still being encrypted. What follows on the same name waits for them. */
   private readonly writes = new Map<string, Promise<void>>();
 
@@ -101,12 +102,15 @@ export class Vault implements KeyValueStore {
   private async cipher() {
     const { secrets, withLock } = this.profile.services;
     const { crypto } = await this.profile.keys.load();
-    this.key ??= await withLock(this.secretName, async () => {
+    this.key ??= withLock(this.secretName, async () => {
       const stored = await secrets.get(this.secretName);
       const key = stored ?? crypto.encode(crypto.random());
       if (!stored) await secrets.set(this.secretName, key);
       return key;
+    }).catch((error: unknown) => {
+      this.key = undefined;
+      throw error;
     });
-    return { crypto, key: crypto.decode(this.key) };
+    return { crypto, key: crypto.decode(await this.key) };
   }
 }

@@ -1,7 +1,8 @@
 import { when } from "mobx";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { connected, TestDevice } from "../../../test/device";
 import { linked, showDm, startDm } from "../../../test/dms";
+import { Vault } from "./Vault";
 
 const allStored = ({ storage, preferences }) =>
   JSON.stringify([...storage.values, ...preferences.values]);
@@ -61,6 +62,20 @@ test("history, drafts, the outbox and the index work offline, and are stored onl
   await expect
     .poll(() => ada.read(pair))
     .toEqual(["heron received", "heron queued"]);
+});
+
+test("many stored values that open at once read their key once, and a failed read is tried again", async () => {
+  const { profile } = await startDm();
+  const names = ["a", "b", "c"].map((name) => `${profile.id}/test/${name}`);
+  for (const name of names) await profile.keys.vault.set(name, name);
+  const vault = new Vault(profile);
+  const readKey = vi.spyOn(profile.services.secrets, "get");
+  const openAll = () => Promise.all(names.map((name) => vault.get(name)));
+
+  readKey.mockRejectedValueOnce(new Error("Locked"));
+  await expect(openAll()).rejects.toThrow("Locked");
+  expect(await openAll()).toEqual(names);
+  expect(readKey).toHaveBeenCalledTimes(2);
 });
 
 test("a device linked by approval, and one by recovery key, open everything without a restart", async () => {
