@@ -1,10 +1,11 @@
 import { isRefusal } from "@bandstand/protocol";
 import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
+import { computed } from "mobx";
 import { observer } from "mobx-react";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
-import { useDeferredValue, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useProfile } from "../../contexts/profile";
 import { describeError, t } from "../../i18n";
 import { paths } from "../../paths";
@@ -31,6 +32,11 @@ const DmSearchPage = observer(function DmSearchPage({
   const { dms, keys } = useProfile();
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed.trim());
+  // A key press first draws the field with the old query, which is not searched again.
+  const found = useMemo(
+    () => computed(() => dms.search.find(query, conversationId)),
+    [dms, query, conversationId],
+  );
   const { isFetching, error, refetch } = useQuery({
     queryKey: ["dm-search", conversationId],
     queryFn: () => dms.search.catchUp(conversationId).then(() => true),
@@ -50,7 +56,7 @@ const DmSearchPage = observer(function DmSearchPage({
     );
   }
 
-  const hits = dms.search.find(query, conversationId);
+  const hits = found.get();
   const empty = query ? (
     !isFetching && (
       <EmptyState
