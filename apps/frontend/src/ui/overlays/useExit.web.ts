@@ -11,12 +11,18 @@ const ENDS: Record<Exit, Keyframe> = {
   sink: { translate: "0 100%" },
 };
 
+let copied: { count: number; styles: CSSStyleSheet } | undefined;
+
+/** The page only ever gains rules, so a copy holds until their number changes. */
 function stylesForPicture(): CSSStyleSheet {
-  const rules = [...document.styleSheets].flatMap(({ cssRules }) =>
-    [...cssRules].map(({ cssText }) => cssText),
-  );
+  const lists = [...document.styleSheets].map(({ cssRules }) => cssRules);
+  const count = lists.reduce((sum, { length }) => sum + length, 0);
+  if (copied?.count === count) return copied.styles;
+
+  const rules = lists.flatMap((list) => [...list].map((rule) => rule.cssText));
   const styles = new CSSStyleSheet();
   styles.replaceSync(`${rules.join("")} * { animation: none !important; }`);
+  copied = { count, styles };
   return styles;
 }
 
