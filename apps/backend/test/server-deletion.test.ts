@@ -54,9 +54,7 @@ test("a crowded server is gone for everyone while its members' rows still wait t
   await host.app.write(({ db }) =>
     db
       .insertInto("members")
-      .values(
-        [ada, ben].map(({ id }) => ({ ...members[0], userId: id })),
-      )
+      .values([ada, ben].map(({ id }) => ({ ...members[0], userId: id })))
       .onConflict((conflict) => conflict.doNothing())
       .execute(),
   );

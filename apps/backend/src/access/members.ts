@@ -1,7 +1,7 @@
 import type { Member } from "@bandstand/protocol";
-import type { InferResult } from "kysely";
+import type { InferResult, SelectQueryBuilder } from "kysely";
 import { groupBy } from "../collections";
-import type { Db } from "../db/database";
+import type { Db, Tables } from "../db/database";
 import { prepared, type OfUser, type WithIds } from "../db/prepared";
 import type { Scope } from "../db/Tx";
 import { toInstant } from "../services/clock";
@@ -38,7 +38,8 @@ const readMemberships = prepared((db, { userId }: OfUser) =>
   selectMembers(db)
     .innerJoin("servers", "servers.id", "m.serverId")
     .select("servers.rev")
-    .where("m.userId", "=", userId).where("isDeleted", "=", 0)
+    .where("m.userId", "=", userId)
+    .where("isDeleted", "=", 0)
     .orderBy("joinedAt")
     .orderBy("m.serverId"),
 );
@@ -78,7 +79,14 @@ export async function loadMemberships(
 }
 
 /** A query for the ids of someone's servers. `members` alone may still list a deleted one. */
-export function serverIdsOf(db: Db, userId: string) {
+export function serverIdsOf(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<
+  Tables & { own: Tables["members"] },
+  "own" | "servers",
+  { serverId: string }
+> {
   return db
     .selectFrom("members as own")
     .innerJoin("servers", "servers.id", "own.serverId")

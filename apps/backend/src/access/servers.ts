@@ -113,7 +113,8 @@ export async function findServerAccess(
   const revs = await scope.db
     .selectFrom("servers")
     .select(REVS)
-    .where("id", "=", serverId).where("isDeleted", "=", 0)
+    .where("id", "=", serverId)
+    .where("isDeleted", "=", 0)
     .executeTakeFirst();
   return revs && accessAt(scope, userId, revs);
 }

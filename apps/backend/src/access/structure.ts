@@ -67,7 +67,8 @@ export async function loadStructure(
   const server = await db
     .selectFrom("servers")
     .select(["id", "name", "ownerId", "rev"])
-    .where("id", "=", serverId).where("isDeleted", "=", 0)
+    .where("id", "=", serverId)
+    .where("isDeleted", "=", 0)
     .executeTakeFirst();
   if (!server) refuse("not_found");
   const cached = structures.get(serverId, server.rev);

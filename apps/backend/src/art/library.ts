@@ -33,7 +33,11 @@ async function packsOpenTo(scope: Scope, userId: string) {
     )
     .select(["id", "serverId", "name", "preset", "added", "chosenAt"])
     .where((eb) =>
-      eb("serverId", "is", null).or("serverId", "in", serverIdsOf(scope.db, userId)),
+      eb("serverId", "is", null).or(
+        "serverId",
+        "in",
+        serverIdsOf(scope.db, userId),
+      ),
     )
     .orderBy("createdAt")
     .execute();

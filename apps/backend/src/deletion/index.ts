@@ -34,7 +34,7 @@ async function markForDeletion(
   userId: string,
   mark: string,
 ): Promise<void> {
-  const joined = await serverIdsOf(tx.db, userId).select("ownerId")    .execute();
+  const joined = await serverIdsOf(tx.db, userId).select("ownerId").execute();
   if (joined.some(({ ownerId }) => ownerId === userId)) refuse("owns_servers");
 
   await tx.db

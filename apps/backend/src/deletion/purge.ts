@@ -117,7 +117,9 @@ export async function purge(
     await app.write((tx) => eraseMessages(tx, ids));
   }
   for (const removeSome of [removeReactionsOf, removeMentionsOf]) {
-    await writeInSteps(app, signal, (tx) => removeSome(tx, userId, ROWS_PER_STEP));
+    await writeInSteps(app, signal, (tx) =>
+      removeSome(tx, userId, ROWS_PER_STEP),
+    );
   }
   await leaveDirectConversations(app, userId);
 

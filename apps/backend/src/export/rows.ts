@@ -38,10 +38,12 @@ async function* asJson(
   let separator = "\n";
   yield "[";
   for await (const rows of batches) {
-    for (const row of rows) {
-      yield separator + JSON.stringify(readable(row));
-      separator = ",\n";
-    }
+    if (rows.length === 0) continue;
+    // Each piece is a trip to the thread that compresses.
+    const lines = rows.map((row) => JSON.stringify(readable(row)));
+    yield separator + lines.join(",\n");
+    separator = ",\n";
+    await nextTurn();
   }
   yield "\n]\n";
 }

@@ -1,5 +1,11 @@
 import { LIMITS, type Member, type Rate } from "@bandstand/protocol";
-import { accessServer, loadMembers, serverIdsOf, topicsOfMember, toServer } from "../access";
+import {
+  accessServer,
+  loadMembers,
+  serverIdsOf,
+  topicsOfMember,
+  toServer,
+} from "../access";
 import { unique } from "../collections";
 import type { Tx } from "../db/Tx";
 import { refuse } from "../failures";
@@ -37,7 +43,7 @@ async function checkMayJoin({ db }: Tx, key: MemberKey): Promise<void> {
     .where((eb) => eb.and(key))
     .executeTakeFirst();
   if (ban) refuse("banned");
-  const joined = await serverIdsOf(db, key.userId)    .execute();
+  const joined = await serverIdsOf(db, key.userId).execute();
   if (joined.length >= LIMITS.serversPerUser) refuse("server_limit");
 }
 

@@ -31,6 +31,8 @@ declare module "../jobs/schedule" {
 }
 
 const ERASED_AT_ONCE = 500;
+/** A job may take thousands of steps, and chat waits for each. */
+const MESSAGES_PER_STEP = 100;
 
 const NO_CONTENT = {
   body: "",
@@ -187,7 +189,7 @@ export async function eraseSomeOf(tx: Tx, id: string): Promise<boolean> {
     .selectFrom("messages")
     .select(["id", "parts"])
     .where("conversationId", "=", id)
-    .limit(ERASED_AT_ONCE)
+    .limit(MESSAGES_PER_STEP)
     .execute();
   await removeParts(tx, rows);
   await db
@@ -198,7 +200,7 @@ export async function eraseSomeOf(tx: Tx, id: string): Promise<boolean> {
       rows.map((row) => row.id),
     )
     .execute();
-  if (rows.length === ERASED_AT_ONCE) return true;
+  if (rows.length === MESSAGES_PER_STEP) return true;
 
   const { numDeletedRows } = await db
     .deleteFrom("reads")

@@ -54,7 +54,11 @@ export async function acquaintancesAmong(
     .where("other.userId", "in", among)
     .where((eb) =>
       eb.exists(
-        serverIdsOf(scope.db, userId).where("own.serverId", "=", eb.ref("other.serverId")),
+        serverIdsOf(scope.db, userId).where(
+          "own.serverId",
+          "=",
+          eb.ref("other.serverId"),
+        ),
       ),
     )
     .execute();

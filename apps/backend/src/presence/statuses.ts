@@ -15,9 +15,7 @@ const PRECEDENCE: Status[] = ["offline", "busy", "online", "idle"];
 export const presenceOf = (userId: string): string => `presence:${userId}`;
 const onlineKey = (serverId: string): string => `online:${serverId}`;
 
-const serversOf = prepared((db, { userId }: OfUser) =>
-  serverIdsOf(db, userId),
-);
+const serversOf = prepared((db, { userId }: OfUser) => serverIdsOf(db, userId));
 
 /** What others see of someone. */
 export async function statusOf(

@@ -9,7 +9,7 @@ declare module "../jobs/schedule" {
   }
 }
 
-const PEOPLE_AT_ONCE = 200;
+const PEOPLE_AT_ONCE = 100;
 /** These can be reached without asking for access to their server. */
 const SHOWN_OUTSIDE = [
   "listings",

@@ -24,7 +24,11 @@ export function describeServer(row: Selectable<Tables["servers"]>): Server {
 }
 
 const readServers = prepared((db, { ids }: WithIds) =>
-  db.selectFrom("servers").selectAll().where("id", "in", ids).where("isDeleted", "=", 0),
+  db
+    .selectFrom("servers")
+    .selectAll()
+    .where("id", "in", ids)
+    .where("isDeleted", "=", 0),
 );
 
 export async function loadServers(
