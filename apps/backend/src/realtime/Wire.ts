@@ -34,10 +34,11 @@ export class Wire extends WebSocket {
 
   /** Without compression `ws` queues nothing itself, so its frames and ours stay in order. */
   write(frame: Buffer): void {
-    if (this.readyState !== WebSocket.OPEN) return;
-    if (this.bufferedAmount > LIMITS.unsentSocketBytes)
+    const { stream } = this;
+    if (!stream || this.readyState !== WebSocket.OPEN) return;
+    if (stream.writableLength > LIMITS.unsentSocketBytes)
       this.close(CLOSE_CODES.tooSlow);
-    else this.stream?.write(frame);
+    else stream.write(frame);
   }
 
   writeEvent(event: ServerEvent): void {

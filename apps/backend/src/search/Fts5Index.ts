@@ -39,10 +39,10 @@ export class Fts5Index implements SearchIndex {
   }
 
   /** The cursor is committed with its batch, and a batch may be applied twice, so a crash loses nothing. */
-  async catchUp(source: Pick<App, "db" | "write">): Promise<boolean> {
+  async catchUp(source: App): Promise<boolean> {
     this.cursor ??= await this.resume(source);
     const { stale, lastNote, messages, cursor, hasMore } = await readChanges(
-      source.db,
+      source,
       this.cursor,
     );
     if (cursor === this.cursor && lastNote === undefined) return false;

@@ -22,7 +22,7 @@ export interface SearchHit {
 /** Full-text search, which each database engine does its own way. */
 export interface SearchIndex {
   /** Takes in a batch of what was sent, edited or deleted, and says whether more waits. Never called twice at once. */
-  catchUp: (source: Pick<App, "db" | "write">) => Promise<boolean>;
+  catchUp: (source: App) => Promise<boolean>;
   /** Newest first. */
   find: (query: SearchQuery, db: Db) => Promise<SearchHit[]>;
   close?: () => Promise<void>;

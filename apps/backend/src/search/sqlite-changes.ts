@@ -1,5 +1,7 @@
 import { sql } from "kysely";
 import type { Db } from "../db/database";
+import { prepared } from "../db/prepared";
+import type { Scope } from "../db/Tx";
 import { TITLE, TITLED_MESSAGE } from "./titles";
 import type { Indexable } from "./tokens";
 
@@ -38,16 +40,16 @@ export async function forgetStale(db: Db, lastNote: number): Promise<void> {
   await sql`delete from "searchStale" where note <= ${lastNote}`.execute(db);
 }
 
-/** No write can come between these reads, since they wait for nothing. */
-export async function readChanges(db: Db, cursor: number): Promise<Changes> {
-  const position = sql<number>`m.rowid`;
-  const messages = db
+const POSITION = sql<number>`m.rowid`;
+
+function selectMessages(db: Db) {
+  return db
     .selectFrom("messages as m")
     .leftJoin("conversations as c", (join) =>
       join.onRef("c.id", "=", "m.conversationId").on("m.deletedAt", "is", null),
     )
     .select([
-      position.as("position"),
+      POSITION.as("position"),
       "m.id",
       "body",
       TITLE.as("title"),
@@ -55,32 +57,47 @@ export async function readChanges(db: Db, cursor: number): Promise<Changes> {
       "serverId",
       "channelId",
     ])
-    .orderBy(position)
+    .orderBy(POSITION)
     .limit(ROWS_PER_BATCH);
+}
 
-  const { rows: notes } = await sql<{ note: number; position: number }>`
-    select note, position from "searchStale" order by note limit ${ROWS_PER_BATCH}
-  `.execute(db);
-  const stale = notes.map((note) => note.position);
-  const changed = await messages
-    .where(
-      position,
-      "in",
-      stale.filter((at) => at <= cursor),
-    )
-    .execute();
-  const added = await messages.where(position, ">", cursor).execute();
-  // When the newest rows are deleted, SQLite hands their rowids out again.
-  const { end } = await db
+const readNotes = prepared((db) => ({
+  compile: () =>
+    sql<{ note: number; position: number }>`
+      select note, position from "searchStale" order by note limit ${ROWS_PER_BATCH}
+    `.compile(db),
+}));
+const readAt = prepared((db, { positions }: { positions: number[] }) =>
+  selectMessages(db).where(POSITION, "in", positions),
+);
+const readAfter = prepared((db, { cursor }: { cursor: number }) =>
+  selectMessages(db).where(POSITION, ">", cursor),
+);
+const readEnd = prepared((db) =>
+  db
     .selectFrom("messages")
-    .select(sql<number>`coalesce(max(rowid), 0)`.as("end"))
-    .executeTakeFirstOrThrow();
+    .select(sql<number | null>`max(rowid)`.as("position")),
+);
+
+/** No write can come between these reads, since they wait for nothing. */
+export async function readChanges(
+  scope: Scope,
+  cursor: number,
+): Promise<Changes> {
+  const notes = await readNotes(scope, {});
+  const stale = notes.map((note) => note.position);
+  const positions = stale.filter((at) => at <= cursor);
+  const changed = await readAt(scope, { positions });
+  const added = await readAfter(scope, { cursor });
+
+  // When the newest rows are deleted, SQLite hands their rowids out again.
+  const [end] = await readEnd(scope, {});
 
   return {
     stale,
     lastNote: notes.at(-1)?.note,
     messages: [...changed, ...added],
-    cursor: added.at(-1)?.position ?? end,
+    cursor: added.at(-1)?.position ?? end?.position ?? 0,
     hasMore: Math.max(notes.length, added.length) === ROWS_PER_BATCH,
   };
 }
