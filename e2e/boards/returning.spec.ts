@@ -107,7 +107,7 @@ test(
       await ada.say(id, "More chatter");
       await expectBadges(both, "unread");
       await chooseInMenuOf(railItem(first, "Hiking Crew"), "Notifications");
-      await first.getByRole("radio", { name: "Only mentions" }).click();
+      await first.getByRole("radio", { name: /^Only mentions/ }).click();
       await expectBadges(both);
 
       await ada.say(id, `Last call, ${atBen}`);

@@ -1,4 +1,4 @@
-import { composer, messageRow } from "../support/chat";
+import { composer, messageRow, say } from "../support/chat";
 import {
   channelRow,
   chooseInMenuOf,
@@ -16,7 +16,9 @@ test(
     const page = await openAs(ada, (await gather(ada)).path);
 
     await test.step("the microphone waits before it takes Send's place", async () => {
-      await composer(page).waitFor();
+      await say(page, "Hello");
+      await ada.hears("message.new");
+      await expect(messageRow(page, "Hello")).toBeVisible();
       await page.clock.pauseAt(Date.now() + 5000);
       await composer(page).fill("Once");
       await button(page, "Send").dblclick();
