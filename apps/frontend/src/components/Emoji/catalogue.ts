@@ -21,8 +21,12 @@ export interface EmojiSection {
 /** These are written without spaces, so a word can start anywhere. */
 const UNSPACED = /[\u3040-\u30ff\u4e00-\u9fff]/;
 
+/** Turkish's dotless i has a plain capital, and Arabic joins its article to a word. */
+const loosely = (words: string): string =>
+  words.replaceAll("ı", "i").replaceAll(" ال", " ");
+
 function wordsOf(text: string): string {
-  return ` ${foldForSearch(text).replace(/[_:]/g, " ").trim()}`;
+  return loosely(` ${foldForSearch(text).replace(/[_:]/g, " ").trim()}`);
 }
 
 /** Best first: the very name, then names that start that way, then any word that does. */
@@ -38,7 +42,9 @@ export function searchEmoji(
     if (names.includes(wanted)) ranks[0].push(choice);
     else if (names.some((name) => name.startsWith(wanted)))
       ranks[1].push(choice);
-    else if (`${names.join("")} ${choice.keywords ?? ""}`.includes(anywhere))
+    else if (
+      loosely(`${names.join("")} ${choice.keywords ?? ""}`).includes(anywhere)
+    )
       ranks[2].push(choice);
   }
   return ranks.flat();

@@ -19,7 +19,7 @@ export function emojiOfGroup(
     .map((entry) => {
       const { hexcode, label, tags = [], skins } = entry;
       const names = [shortcodes[hexcode] ?? []].flat();
-      const local = localNames.get(hexcode);
+      const local = localNames(entry.emoji);
       const toned = skins?.find(
         (skin) => skin.tone === tone && skin.version <= NEWEST_VERSION,
       );
