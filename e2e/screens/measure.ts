@@ -136,6 +136,9 @@ export function measure({
 
   const direction = style(front.querySelector("button") ?? front).direction;
   if (direction !== document.dir) faults.add(`it runs ${direction}`);
+  for (const field of front.querySelectorAll("input:placeholder-shown"))
+    if (style(field).direction !== document.dir)
+      faults.add(`the hint in “${nameOf(field)}” runs the wrong way`);
 
   const painted = new Set(
     [...front.querySelectorAll("*")]

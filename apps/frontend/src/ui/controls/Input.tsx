@@ -28,6 +28,8 @@ export function Input({ variant = "body", style, ...rest }: InputProps) {
         rest.multiline && { lineHeight, verticalAlign: "top" },
         style,
       ]}
+      // A browser goes by what is typed, and so lays out a placeholder from the left.
+      {...(theme.rtl && !rest.value && { dir: "rtl" })}
       {...rest}
     />
   );
