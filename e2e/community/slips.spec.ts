@@ -1,4 +1,4 @@
-import { composer, messageRow, say } from "../support/chat";
+import { composer, messageRow } from "../support/chat";
 import {
   channelRow,
   chooseInMenuOf,
@@ -15,17 +15,18 @@ test(
     const ada = await newUser("Ada");
     const page = await openAs(ada, (await gather(ada)).path);
 
-    await test.step("the microphone waits before it takes Send's place", async () => {
-      await say(page, "Hello");
-      await ada.hears("message.new");
-      await expect(messageRow(page, "Hello")).toBeVisible();
-      await page.clock.pauseAt(Date.now() + 5000);
+    await test.step("Send does not give way to the microphone", async () => {
       await composer(page).fill("Once");
+      await page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = () => {
+          document.body.dataset.microphone = "opened";
+          return new Promise(() => undefined);
+        };
+      });
       await button(page, "Send").dblclick();
-      await expect(button(page, "Send")).toBeDisabled();
-      await page.clock.resume();
-      await expect(button(page, "Record a voice note")).toBeVisible();
       await expect(messageRow(page, "Once")).toHaveCount(1);
+      await expect(button(page, "Record a voice note")).toBeVisible();
+      await expect(page.locator("body")).not.toHaveAttribute("data-microphone");
     });
 
     await test.step("a sheet stays open", async () => {
