@@ -29,23 +29,24 @@ function wordsOf(text: string): string {
   return loosely(` ${foldForSearch(text).replace(/[_:]/g, " ").trim()}`);
 }
 
-/** Best first: the very name, then names that start that way, then any word that does. */
+/** Best first: the very name, names that start that way, a whole word of a name, then the start of any word. */
 export function searchEmoji(
   sections: Pick<EmojiSection, "emoji">[],
   query: string,
 ): EmojiChoice[] {
   const wanted = wordsOf(query);
   const anywhere = UNSPACED.test(wanted) ? wanted.trim() : wanted;
-  const ranks: [EmojiChoice[], EmojiChoice[], EmojiChoice[]] = [[], [], []];
+  const ranks: EmojiChoice[][] = [[], [], [], []];
   for (const choice of sections.flatMap(({ emoji }) => emoji)) {
     const names = [choice.shortcode, choice.label].map(wordsOf);
-    if (names.includes(wanted)) ranks[0].push(choice);
-    else if (names.some((name) => name.startsWith(wanted)))
-      ranks[1].push(choice);
-    else if (
-      loosely(`${names.join("")} ${choice.keywords ?? ""}`).includes(anywhere)
-    )
-      ranks[2].push(choice);
+    const words = `${names.join("")} `;
+    const rank = [
+      names.includes(wanted),
+      names.some((name) => name.startsWith(wanted)),
+      words.includes(`${wanted} `),
+      loosely(words + (choice.keywords ?? "")).includes(anywhere),
+    ].indexOf(true);
+    ranks[rank]?.push(choice);
   }
   return ranks.flat();
 }
