@@ -78,11 +78,10 @@ test(
       serviceWorkers: "block",
     });
     await expect(heading(page, "Join or create a server")).toBeVisible();
-    await page.route("**/signedIn-*.js", (route) => route.abort(), {
-      times: 1,
-    });
+    await page.route("**/signedIn-*.js", (route) => route.abort());
     await page.reload();
     await expect(heading(page, "Bandstand hit a wrong note")).toBeVisible();
+    await page.unrouteAll();
     await button(page, "Restart").click();
     await expect(heading(page, "Join or create a server")).toBeVisible();
   },
