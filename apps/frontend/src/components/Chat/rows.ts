@@ -5,6 +5,9 @@ import type { Unsent } from "../../stores/outbox/Unsent";
 
 /** Messages from one author, no further apart than this, share a header. */
 const GROUP_WITHIN_MS = 10 * 60_000;
+const HEIGHTS_PT = { padding: 6, line: 22, byline: 32, picture: 200 };
+const LETTERS_IN_LINE = { wide: 90, narrow: 40 };
+const ROWS_IN_ESTIMATE = 12;
 
 export type Run = Pick<History, "messages" | "hasOlder" | "hasNewer">;
 
@@ -110,4 +113,22 @@ export function layOut(
   if (run.hasNewer) entries.push({ kind: "newer", id: "newer" });
   for (const item of waiting) place(item, readerId);
   return entries;
+}
+
+/** A good guess at the last rows lets the list fill the screen in one pass. */
+export function estimateRowPt(entries: Entry[], wide: boolean): number {
+  const { padding, line, byline, picture } = HEIGHTS_PT;
+  const letters = LETTERS_IN_LINE[wide ? "wide" : "narrow"];
+  const heights = entries.slice(-ROWS_IN_ESTIMATE).map((entry) => {
+    if (entry.kind !== "message") return byline + line;
+    const { source, startsGroup } = entry;
+    const { body, attachments } = "stored" in source ? source.stored : source;
+    return (
+      padding +
+      (1 + Math.floor(body.length / letters)) * line +
+      (startsGroup ? byline : 0) +
+      (attachments.length > 0 ? picture : 0)
+    );
+  });
+  return heights.reduce((sum, height) => sum + height) / heights.length;
 }

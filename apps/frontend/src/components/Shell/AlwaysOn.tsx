@@ -6,6 +6,7 @@ import { NotificationOffer } from "../Notifications/NotificationOffer";
 import { useQuickSwitcher } from "../QuickSwitcher/useQuickSwitcher";
 import { StudioBanner } from "../Studio/mounts";
 import { ExpiredToolBanner } from "../Work/mounts";
+import { Afterwards } from "./Afterwards";
 import { OfflineBanner, UpdateBanner } from "./Banners";
 import { RollbackBanner } from "./RollbackBanner";
 
@@ -21,7 +22,9 @@ export const AlwaysOn = memo(function AlwaysOn({
       <OfflineBanner />
       <UpdateBanner />
       <StudioBanner />
-      <ExpiredToolBanner />
+      <Afterwards>
+        <ExpiredToolBanner />
+      </Afterwards>
       <NotificationOffer />
       <OtherAccountBanners />
       <LiveBanner />

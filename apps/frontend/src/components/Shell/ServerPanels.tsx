@@ -1,7 +1,6 @@
 import { observer } from "mobx-react";
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
 import { HashIcon } from "phosphor-react-native/src/icons/Hash";
-import { useDeferredValue } from "react";
 import { useProfile } from "../../contexts/profile";
 import { useTranslation } from "../../i18n";
 import { paths } from "../../paths";
@@ -12,6 +11,7 @@ import { ChatHeader } from "../Chat/ChatHeader";
 import { ServerPending } from "../Lists/ServerPending";
 import { MemberList } from "../Members/MemberList";
 import { ThreadView } from "../Threads/ThreadView";
+import { Afterwards } from "./Afterwards";
 import { CHANNEL_VIEWS } from "./channelViews";
 import { goTo } from "./goTo";
 import type { Scene } from "./useScene";
@@ -78,8 +78,6 @@ export const ServerCentre = observer(function ServerCentre(scene: Scene) {
 });
 
 export function ServerSide({ server, channel, place: { threadId } }: Scene) {
-  // The messages beside them are drawn first.
-  const areMembersDue = useDeferredValue(true, false);
   if (!server || !channel) return null;
   if (threadId) {
     return (
@@ -91,5 +89,9 @@ export function ServerSide({ server, channel, place: { threadId } }: Scene) {
       />
     );
   }
-  return areMembersDue && <MemberList key={server.id} server={server} />;
+  return (
+    <Afterwards key={server.id}>
+      <MemberList server={server} />
+    </Afterwards>
+  );
 }
