@@ -7,7 +7,6 @@ export const paths = {
   home: "/",
   signIn: "/sign-in",
   signUp: "/sign-up",
-  switch: "/switch",
   discover: "/discover",
   friends: "/friends",
   studio: "/studio",

@@ -30,7 +30,7 @@ const DEV_HOST = join(__dirname, "../../../../dev/host");
 const TICK_MS = 10;
 const MOST_TICKS = 2000;
 /** Where a phone goes instead. */
-const LEADS_HOME = ["switch", "reset-password"];
+const LEADS_HOME = ["reset-password"];
 const SIGNED_OUT = ["sign-in", "sign-up"];
 
 let host, tour;

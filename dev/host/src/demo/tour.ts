@@ -97,7 +97,6 @@ async function screensOf({ ada, ben, cleo }: Cast): Promise<Screens> {
       overrides: `${settings}/channels/${idOf("rules")}`,
     },
     "invite/[code]": { invite: `/invite/${code}` },
-    switch: { switch: "/switch" },
     "obs-camera": { "camera page": "/obs-camera" },
     "+not-found": { "not found": "/nowhere" },
     "from-provider": { "provider return": "/from-provider" },

@@ -19,7 +19,6 @@ import {
 import { authLink } from "../Auth/errand";
 import { hostLabel } from "../Auth/hostLabel";
 import { waitingFor } from "../Shell/waiting";
-import { switchTo } from "./switchTo";
 
 const AVATAR_PT = 30;
 
@@ -56,6 +55,7 @@ const AccountRow = observer(function AccountRow({
   sheet: Sheet;
 }) {
   const { t } = useTranslation("account");
+  const device = useDevice();
   const isActive = profile === useProfile();
   const { id, displayName, username, avatarUrl } = profile.user;
   const details = [
@@ -82,7 +82,7 @@ const AccountRow = observer(function AccountRow({
           <WaitingBadge profiles={[profile]} />
         )
       }
-      onPress={() => (isActive ? sheet.close() : switchTo(profile))}
+      onPress={() => (isActive ? sheet.close() : device.activate(profile))}
     />
   );
 });

@@ -5,7 +5,6 @@ import { useDevice } from "../../contexts/device";
 import { useTranslation } from "../../i18n";
 import type { Profile } from "../../stores/Profile";
 import { Notice } from "../../ui";
-import { switchTo } from "./switchTo";
 
 function doingsOf({ calls, live }: Profile) {
   if (calls.incoming) return "ringing";
@@ -16,9 +15,9 @@ function doingsOf({ calls, live }: Profile) {
 /** A profile that is not on screen may be ringing, or still have the microphone or camera on. */
 export const OtherAccountBanners = observer(function OtherAccountBanners() {
   const { t } = useTranslation("account");
-  const { profiles, active } = useDevice();
-  return profiles.map((profile) => {
-    const doing = profile !== active && doingsOf(profile);
+  const device = useDevice();
+  return device.profiles.map((profile) => {
+    const doing = profile !== device.active && doingsOf(profile);
     return (
       doing && (
         <Notice
@@ -29,7 +28,7 @@ export const OtherAccountBanners = observer(function OtherAccountBanners() {
           text={t(`switcher.${doing}`, { name: profile.user.displayName })}
           action={{
             label: t("switcher.switch"),
-            onPress: () => switchTo(profile),
+            onPress: () => device.activate(profile),
           }}
         />
       )

@@ -12,16 +12,13 @@ import { Ringing } from "./Ringing";
 /** Above the panels: rings for any of the device's profiles, and the way back to a call. */
 export const CallLayer = observer(function CallLayer() {
   const device = useDevice();
-  const profile = useProfile();
-  const { session } = profile.calls;
+  const { session } = useProfile().calls;
   useEffect(
     () => () => {
-      // Under another profile nothing would show that the microphone is on.
-      if (device.active !== profile) session?.leave();
       const parting = session?.parting ?? "left";
       if (parting !== "left") toast.info(t(`calls:parting.${parting}`));
     },
-    [device, profile, session],
+    [session],
   );
 
   const called = device.profiles.find(({ calls }) => calls.incoming);

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useDevice } from "../../contexts/device";
 import { useProfile } from "../../contexts/profile";
 import { paths } from "../../paths";
-import { switchTo } from "../Account/switchTo";
+import { toast } from "../../ui";
 import { goTo } from "../Shell/goTo";
 
 function pathOf({ kind, place, eventId }: Push): string {
@@ -30,7 +30,8 @@ export function useTappedNotification(): void {
         );
         // It stays tapped through the switch, and that profile's screens finish the job.
         if (profile && profile !== onScreen) {
-          switchTo(profile, pathOf(tapped));
+          profile.whereabouts.note({ path: pathOf(tapped) });
+          device.activate(profile).catch(toast.failure);
           return;
         }
         notifications.setTapped(undefined);

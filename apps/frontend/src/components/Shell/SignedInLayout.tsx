@@ -21,17 +21,16 @@ interface Arrival {
   address: string;
   /** The address was another profile's, which signed out or was switched away from. */
   isInherited: boolean;
-  /** The profile goes on from where it last was. */
+  /** The app was launched, and goes on from where it last was. */
   resumes: boolean;
 }
 
 function arrivalAt(address: string, profile: Profile | undefined): Arrival {
-  const isInherited = onStage !== undefined && onStage !== profile?.id;
   const isLaunch = isColdStart() && !!profile && !openedBefore.has(profile);
   return {
     address,
-    isInherited,
-    resumes: isInherited || (isLaunch && address === paths.home),
+    isInherited: onStage !== undefined && onStage !== profile?.id,
+    resumes: isLaunch && address === paths.home,
   };
 }
 
@@ -42,7 +41,7 @@ function Screens({ arrival }: { arrival: Arrival }) {
   const [lastPath] = useState(whereabouts.last.path ?? paths.home);
 
   useEffect(() => {
-    const isElsewhere = arrival.isInherited || arrival.address !== lastPath;
+    const isElsewhere = arrival.address !== lastPath;
     if (arrival.resumes && isElsewhere && !notifications.tapped)
       router.replace(lastPath);
   }, [arrival, lastPath, notifications]);
@@ -82,8 +81,15 @@ export const SignedInLayout = observer(function SignedInLayout() {
     };
   }, [profile]);
 
-  if (profile?.hasFinishedSignUp)
-    return hasScreens && profile.isRestored && <Screens arrival={arrival} />;
-  const next = arrival.isInherited ? undefined : arrival.address;
-  return <Redirect href={authLink(profile ? "signUp" : "signIn", { next })} />;
+  if (!profile?.hasFinishedSignUp) {
+    const next = arrival.isInherited ? undefined : arrival.address;
+    return (
+      <Redirect href={authLink(profile ? "signUp" : "signIn", { next })} />
+    );
+  }
+  if (!hasScreens || !profile.isRestored) return null;
+  // At the other's address it would mark a channel that they share as read.
+  if (arrival.isInherited)
+    return <Redirect href={profile.whereabouts.last.path ?? paths.home} />;
+  return <Screens arrival={arrival} />;
 });

@@ -1,1 +1,0 @@
-export { SwitchScreen as default } from "../components/Account/SwitchScreen";
