@@ -8,6 +8,7 @@ import { grammarFor } from "./grammars";
 import { Sideways } from "./Sideways";
 
 const WIDEST_PT = 720;
+const FROM_LEFT = { textAlign: "left", writingDirection: "ltr" } as const;
 
 /** Plain until its colours have loaded, which changes nothing of its size. */
 export function CodeBlock({
@@ -40,7 +41,7 @@ export function CodeBlock({
       </Row>
       <Sideways>
         <Column px={3} pb={3}>
-          <Text variant="code">
+          <Text variant="code" style={FROM_LEFT}>
             {pieces?.map(({ text, tone }, index) =>
               tone ? (
                 <Text key={index} tone={tone}>
