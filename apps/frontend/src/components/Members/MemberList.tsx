@@ -13,6 +13,7 @@ import {
   Text,
   useIsWide,
 } from "../../ui";
+import { Afterwards } from "../Shell/Afterwards";
 import { useShell } from "../Shell/useShell";
 import { MemberRow } from "./MemberRow";
 import { useMembers } from "./useMembers";
@@ -74,7 +75,9 @@ export function MemberList({ server }: Props) {
   );
   return (
     <Screen edges={["bottom"]} header={header}>
-      <Rows server={server} />
+      <Afterwards>
+        <Rows server={server} />
+      </Afterwards>
     </Screen>
   );
 }

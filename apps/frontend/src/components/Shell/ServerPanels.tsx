@@ -11,7 +11,6 @@ import { ChatHeader } from "../Chat/ChatHeader";
 import { ServerPending } from "../Lists/ServerPending";
 import { MemberList } from "../Members/MemberList";
 import { ThreadView } from "../Threads/ThreadView";
-import { Afterwards } from "./Afterwards";
 import { CHANNEL_VIEWS } from "./channelViews";
 import { goTo } from "./goTo";
 import type { Scene } from "./useScene";
@@ -89,9 +88,5 @@ export function ServerSide({ server, channel, place: { threadId } }: Scene) {
       />
     );
   }
-  return (
-    <Afterwards key={server.id}>
-      <MemberList server={server} />
-    </Afterwards>
-  );
+  return <MemberList key={server.id} server={server} />;
 }
