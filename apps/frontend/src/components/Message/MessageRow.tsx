@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
     top: INSET.avatar * SPACE_PT,
   },
   byline: { marginBottom: -CONTENT.gap * SPACE_PT },
-  quote: { marginBottom: -INSET.top * SPACE_PT },
 });
 
 /** An unsent message as it will look once the host has it. */
@@ -76,9 +75,9 @@ function mentionsMe(
   );
 }
 
-function UnreadLine() {
-  const { t } = useTranslation("chat");
-  return <Divider label={t("timeline.firstUnread")} intent="danger" />;
+function UnreadLine({ day }: { day: string | undefined }) {
+  const news = useTranslation("chat").t("timeline.firstUnread");
+  return <Divider label={day ? `${day} · ${news}` : news} intent="danger" />;
 }
 
 /** One message, sent or not, with the dividers above it. */
@@ -96,6 +95,7 @@ export const MessageRow = observer(function MessageRow({
   const message = isHeld ? source.shown : foresee(source, chat.profile.userId);
   const { id, authorId, serverId, replyToId, createdAt } = message;
   const wash = washOf(chat, id, mentionsMe(chat.profile, message));
+  const day = startsDay ? formatDay(createdAt) : undefined;
   const hasByline = startsGroup || !!replyToId || message.pinned;
   const openMenu = (anchor: Anchor) =>
     isHeld
@@ -106,9 +106,12 @@ export const MessageRow = observer(function MessageRow({
   const row = (
     <>
       {startsDay || startsUnread ? (
-        <Column gap={2} px={INSET.side} pt={3.5} pb={2.5}>
-          {startsDay && <Divider label={formatDay(createdAt)} tone="accent" />}
-          {startsUnread && <UnreadLine />}
+        <Column px={INSET.side} pt={3.5} pb={2.5}>
+          {startsUnread ? (
+            <UnreadLine day={day} />
+          ) : (
+            <Divider label={day} tone="accent" />
+          )}
         </Column>
       ) : (
         hasByline && <Column pt={2.5} />
@@ -126,7 +129,7 @@ export const MessageRow = observer(function MessageRow({
       >
         {wash && <RowWash {...wash} />}
         {!!replyToId && (
-          <Column px={INSET.side} pt={INSET.top} style={styles.quote}>
+          <Column px={INSET.side} pt={INSET.top}>
             <ReplyLine chat={chat} parentId={replyToId} />
           </Column>
         )}

@@ -21,7 +21,7 @@ const THUMB_TARGET = { minHeight: TARGET_PT, marginTop: -13, paddingTop: 13 };
 const ELBOW = {
   position: "absolute",
   top: "50%",
-  bottom: 0,
+  bottom: -3,
   start: AVATAR_PT / 2 - 1,
   end: 4,
   marginTop: -1,
