@@ -20,6 +20,11 @@ export async function otherServers(demo: Demo): Promise<void> {
     emi,
     farid,
   ]);
+  await ben.api.updateServer({
+    serverId: jam.server.id,
+    description: "Thursday sessions in the hall, for any instrument.",
+    category: "music",
+  });
   await talk(
     demo,
     jam.generalId,
@@ -29,6 +34,11 @@ export async function otherServers(demo: Demo): Promise<void> {
   );
 
   const bakers = await found("Sourdough Club (demo)", ICONS.loaf, [cleo, dara]);
+  await cleo.api.updateServer({
+    serverId: bakers.server.id,
+    description: "Starters, schedules and second opinions.",
+    category: "food",
+  });
   await talk(demo, bakers.generalId, [
     cleo,
     "Show us your crumb, flops included.",
