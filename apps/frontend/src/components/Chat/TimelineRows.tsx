@@ -14,6 +14,7 @@ import { LANDING_SHARE } from "./Viewport";
 
 const PAGE_WITHIN_SCREENS = 1;
 const FOLLOW_WITHIN_SCREENS = 0.07;
+const ABOVE_COMPOSER = { paddingBottom: 8 };
 
 const ANCHORING = {
   data: true,
@@ -82,6 +83,7 @@ export const TimelineRows = observer(function TimelineRows({
       estimatedItemSize={rowPt * textScale}
       recycleItems={false}
       renderItem={renderItem}
+      contentContainerStyle={ABOVE_COMPOSER}
       alignItemsAtEnd
       initialScrollAtEnd={!landing}
       initialScrollIndex={landing}
