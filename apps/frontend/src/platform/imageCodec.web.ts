@@ -2,14 +2,14 @@ import { rgbaToThumbHash } from "thumbhash";
 import type { Codecs } from "../stores/files/device";
 import { blobOf } from "./blobFile.web";
 import { decodeImage } from "./decodeImage.web";
-import { drawWithin, redraw } from "./redraw.web";
+import { drawWithin } from "./drawWithin.web";
+import { redraw } from "./redraw.web";
 
 const HASHED_SIDE = 64;
 
 export const imageCodec: Pick<Codecs, "redrawImage" | "hashImage"> = {
   async redrawImage(file, mime, how) {
-    const image = await decodeImage(blobOf(file), mime);
-    return redraw(image, how).finally(() => image.close());
+    return redraw(await decodeImage(blobOf(file), mime), how);
   },
 
   async hashImage(file) {

@@ -12,6 +12,6 @@ export async function pickPicture(): Promise<PickedPicture | undefined> {
 
   const { mime } = await typeOf(picked.file);
   const image = await decodeImage(blobOf(picked.file), mime).catch(unreadable);
-  const { file } = await redraw(image, AVATAR).finally(() => image.close());
+  const { file } = await redraw(image, AVATAR);
   return { file: blobOf(file), previewUri: file.uri };
 }

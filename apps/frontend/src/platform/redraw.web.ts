@@ -1,33 +1,25 @@
-import {
-  fitWithin,
-  square,
-  type Picture,
-  type Redraw,
-  type Size,
-} from "../stores/files/device";
+import type { Picture, Redraw } from "../stores/files/device";
+import { offline } from "../stores/files/offline";
 import { BlobFile } from "./blobFile.web";
+import type { Job, Redrawn } from "./redrawer.web";
 
-type Source = CanvasImageSource & Size;
+/**
+ * Uses up the image. In a worker, since scaling a photo would stall the page,
+ * where Chromium also encodes JPEG only in idle moments.
+ */
+export async function redraw(
+  image: ImageBitmap,
+  how: Redraw,
+): Promise<Picture> {
+  const worker = new Worker(new URL("./redrawer.web", window.location.href));
+  const outcome = await new Promise<Event>((resolve) => {
+    worker.onmessage = worker.onerror = resolve;
+    worker.postMessage({ ...how, image } satisfies Job, [image]);
+  }).finally(() => worker.terminate());
 
-export function drawWithin(
-  source: Source,
-  longSide: number,
-): OffscreenCanvasRenderingContext2D {
-  const { width, height } = fitWithin(source, square(longSide));
-  const context = new OffscreenCanvas(width, height).getContext("2d");
-  if (!context) throw new Error("The browser gave no canvas to draw on.");
-
-  context.imageSmoothingQuality = "high";
-  context.drawImage(source, 0, 0, width, height);
-  return context;
-}
-
-export async function redraw(source: Source, how: Redraw): Promise<Picture> {
-  const { canvas } = drawWithin(source, how.longSide);
-  const blob = await canvas.convertToBlob({
-    type: how.keepAlpha ? "image/webp" : "image/jpeg",
-    quality: how.quality,
-  });
-  const { width, height } = canvas;
-  return { file: new BlobFile(blob), width, height };
+  if (outcome instanceof ErrorEvent) throw new Error(outcome.message);
+  // A script that could not be fetched gives a plain event.
+  if (!(outcome instanceof MessageEvent)) return offline();
+  const { blob, ...size } = outcome.data as Redrawn;
+  return { file: new BlobFile(blob), ...size };
 }

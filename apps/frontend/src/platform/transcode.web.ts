@@ -75,7 +75,7 @@ export async function inspectVideo(
   if (!frame) throw new Error("The video has no picture.");
   return {
     durationSec: await input.computeDuration(),
-    poster: await redraw(frame.canvas, how),
+    poster: await redraw(await createImageBitmap(frame.canvas), how),
   };
 }
 
