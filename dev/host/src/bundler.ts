@@ -7,7 +7,8 @@ const DEV_APP = fileURLToPath(new URL("../../app", import.meta.url));
 const EXPO = createRequire(import.meta.url).resolve("expo/bin/cli");
 const ASK_EVERY_MS = 250;
 /** The address of a part of our code that the app fetches later. Languages bundle in a moment. */
-const LATER_PART = /(?<=")\/(?:apps|packages)\/(?![^"]*\/locales\/)[^"]+\.bundle\?[^"]+/g;
+const LATER_PART =
+  /(?<=")\/(?:apps|packages)\/(?![^"]*\/locales\/)[^"]+\.bundle\?[^"]+/g;
 
 interface Options {
   port: number;
