@@ -202,3 +202,30 @@ test(
     await expect(card(page, "Idea 0")).not.toBeInViewport();
   },
 );
+
+test(
+  "a quick flick of the mouse moves a card",
+  { tag: ["@community", "@pc-only"] },
+  async ({ newUser, openAs }) => {
+    const ada = await newUser("Ada");
+    const { channelId, path } = await makeBoard(ada);
+    const [first, second] = [randomUUID(), randomUUID()];
+    await ada.api.addColumn({ channelId, id: first, name: "To do" });
+    await ada.api.addColumn({ channelId, id: second, name: "Done" });
+    await ada.api.addCard({
+      channelId,
+      id: randomUUID(),
+      column: first,
+      title: "Maps",
+    });
+    const page = await openAs(ada, path);
+
+    await card(page, "Maps").hover();
+    const { x, y } = await column(page, "Done").boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + 140, y + 80, { steps: 4 });
+    await page.mouse.up();
+    await expectCards([page], "Done", ["Maps"]);
+    await expect(page.getByRole("dialog")).toBeHidden();
+  },
+);

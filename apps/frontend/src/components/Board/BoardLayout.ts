@@ -1,6 +1,8 @@
 import type { CardFace } from "@bandstand/protocol";
 import type { FlashListRef } from "@shopify/flash-list";
-import type { ScrollView, View } from "react-native";
+import { createRef } from "react";
+import type { View } from "react-native";
+import type { ScrollView } from "react-native-gesture-handler";
 import type { Lane } from "../../stores/boards/lanes";
 import { countWhile, edgeSpeed, type Frame, type Point } from "./geometry";
 
@@ -22,17 +24,13 @@ interface LaneViews {
  * are placed from the list's layout, so those that are not drawn count too.
  */
 export class BoardLayout {
+  readonly scroller = createRef<ScrollView>();
   private surface: View | null = null;
-  private scroller: ScrollView | null = null;
   private scrollX = 0;
   private readonly lanes = new Map<string, Partial<LaneViews>>();
 
   readonly holdSurface = (view: View | null): void => {
     this.surface = view;
-  };
-
-  readonly holdScroller = (view: ScrollView | null): void => {
-    this.scroller = view;
   };
 
   holdLane(laneId: string, views: Partial<LaneViews>): void {
@@ -83,7 +81,10 @@ export class BoardLayout {
     const { width } = this.measure(this.surface);
     const across = Math.round(edgeSpeed(point.x, 0, width) * elapsedMs);
     if (across !== 0) {
-      this.scroller?.scrollTo({ x: this.scrollX + across, animated: false });
+      this.scroller.current?.scrollTo({
+        x: this.scrollX + across,
+        animated: false,
+      });
     }
 
     const list = lane && this.lanes.get(lane.id)?.list;

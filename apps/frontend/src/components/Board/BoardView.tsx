@@ -48,10 +48,11 @@ const Lanes = observer(function Lanes() {
   }
   if (board.lanes.length === 0) return <NoColumns />;
 
+  const { scroller } = drag.layout;
   return (
     <DragSurface>
       <ScrollView
-        ref={(view) => drag.layout.holdScroller(view)}
+        ref={scroller}
         horizontal
         scrollEventThrottle={1}
         onScroll={(event) =>

@@ -100,7 +100,7 @@ export function DragSurface({ children }: { children: ReactNode }) {
           if (held.card) openCardMenu(board, held.card.id, { x, y });
           else openLaneMenu(board, held.lane, { x, y });
         });
-    return dragGesture(makePan, HOLD_MS);
+    return dragGesture(makePan, HOLD_MS, drag);
   }, [board, drag, editable]);
 
   const holdSurface = useCallback(

@@ -6,6 +6,7 @@ import type { Drag } from "./Drag";
 export function dragGesture(
   makePan: () => PanGesture,
   holdMs: number,
+  _drag: Drag,
 ): PanGesture | ComposedGesture {
   return makePan().activateAfterLongPress(holdMs);
 }

@@ -13,13 +13,17 @@ const MOUSE_SLOP_PT = 8;
 export function dragGesture(
   makePan: () => PanGesture,
   holdMs: number,
+  drag: Drag,
 ): ComposedGesture {
   const panFor = (mouse: boolean) =>
     makePan().onTouchesDown(({ pointerType }, state) => {
       if ((pointerType === PointerType.MOUSE) !== mouse) state.fail();
     });
   return Gesture.Race(
-    panFor(true).minDistance(MOUSE_SLOP_PT),
+    panFor(true)
+      .minDistance(MOUSE_SLOP_PT)
+      // Or the scroll view would claim a mouse that sets off quickly.
+      .simultaneousWithExternalGesture(drag.layout.scroller),
     panFor(false).activateAfterLongPress(holdMs),
   );
 }
