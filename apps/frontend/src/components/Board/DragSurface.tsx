@@ -80,7 +80,6 @@ export function DragSurface({ children }: { children: ReactNode }) {
   const gesture = useMemo(() => {
     const makePan = () =>
       Gesture.Pan()
-        .withTestId("board-drag")
         .runOnJS(true)
         .enabled(editable)
         .maxPointers(1)
